@@ -1,0 +1,30 @@
+const MB = 1024 * 1024;
+
+/** Every limit of size, nesting and rate that the product enforces. */
+export const LIMITS = {
+  jsonBytes: 1 * MB,
+  jsonDepth: 16,
+  idsPerRequest: 2000,
+  fileBytes: 20 * MB,
+  fileRows: 200_000,
+  photoBytes: 5 * MB,
+  photoPixels: 40_000_000,
+  photosPerTicket: 6,
+  uploadsPerMinute: 120,
+
+  pageSize: 100,
+  maxPageSize: 500,
+  nameLength: 120,
+  noteLength: 2000,
+
+  planSets: 200,
+  planRoundDepth: 3,
+
+  codeMinutes: 10,
+  triesPerCode: 5,
+  codeSendsPerHour: 5,
+  wrongCodesPerDay: 20,
+  inviteDays: 7,
+  wrongInvitesPerHour: 10,
+  signInCallsPerNetworkPer10Minutes: 1000,
+} as const;
