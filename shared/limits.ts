@@ -17,6 +17,10 @@ export const LIMITS = {
   nameLength: 120,
   noteLength: 2000,
 
+  swimmersPerSave: 500,
+  swimmersCompared: 4,
+  goalYears: 5,
+
   planSets: 200,
   planRoundDepth: 3,
 
