@@ -7,6 +7,10 @@ export const LIMITS = {
   idsPerRequest: 2000,
   fileBytes: 20 * MB,
   fileRows: 200_000,
+  /** Blank ones included: a spreadsheet may write out its whole million. */
+  fileLines: 1_100_000,
+  fileLineLength: 10_000,
+  swimmerListRows: 5000,
   photoBytes: 5 * MB,
   photoPixels: 40_000_000,
   photosPerTicket: 6,

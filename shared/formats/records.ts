@@ -1,0 +1,102 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+import Papa from "papaparse";
+import { LIMITS } from "../limits";
+import { FileProblem } from "./problems";
+
+export interface Row {
+  /** Where the row starts in the file, from 1. */
+  line: number;
+  cells: string[];
+}
+
+/** Stands for columns that are set apart by runs of spaces. */
+export const SPACES = " ";
+
+const SAVE_AS_CSV = 'Open it in a spreadsheet, save it as "CSV UTF-8" and choose that file.';
+const OTHER_KINDS: [RegExp, string][] = [
+  [/^(PK\x03\x04|\uFFFD+\x11)/, `This is a workbook or a zip file, not a CSV. ${SAVE_AS_CSV}`],
+  [/^%PDF/, "This is a PDF, which cannot be read as a table. Export the same data as CSV or text."],
+  [/^[^]{4,8}\.FIT/, "This is a FIT file. Export the workout's laps or splits as CSV instead."],
+  [/^\s*<(\?xml|!doctype|html|table|meta|style)/i, `This is a web page or XML. ${SAVE_AS_CSV}`],
+  [
+    /^([^\0]{0,8}\0){2}[^\0]|^\uFFFD{2}|^\uFFFDPNG/,
+    `This is not a plain text file. ${SAVE_AS_CSV}`,
+  ],
+];
+
+const BLANK_LINE = /^[\s\0\x1A,;|"]*$/;
+const CONTROL_CHARACTERS = /[\0-\x08\x0E-\x1F\u200B\uFEFF]/g;
+const LINES_IN_ONE_CELL = 30;
+
+export const tooManyRows = (): FileProblem =>
+  new FileProblem(
+    "file_too_large",
+    `The file has more than ${LIMITS.fileRows.toLocaleString("en-IN")} rows. Export a shorter period, or split the file.`,
+  );
+
+export function checkFileSize(bytes: number): void {
+  if (bytes <= LIMITS.fileBytes) return;
+  throw new FileProblem(
+    "file_too_large",
+    `The file is larger than ${LIMITS.fileBytes / 2 ** 20} MB. Export a shorter period, or split the file.`,
+  );
+}
+
+export function linesOf(bytes: Uint8Array): string[] {
+  checkFileSize(bytes.length);
+  const text = legacyHookDecode(bytes);
+  const opening = text.slice(0, 200);
+  const otherKind = OTHER_KINDS.find(([signature]) => signature.test(opening));
+  if (otherKind) throw new FileProblem("unreadable_file", otherKind[1]);
+  const lines = text.split(/\r\r?\n|\r|\n/, LIMITS.fileLines + 1);
+  if (lines.length > LIMITS.fileLines) throw tooManyRows();
+  return lines;
+}
+
+function tidy(cell: string): string {
+  const text = cell.replace(CONTROL_CHARACTERS, "").trim();
+  // Quotes survive the parser after a space, and in the ="0101" that keeps zeros in a spreadsheet.
+  return text.endsWith('"') ? text.replace(/^=?"([^"]*)"$/, "$1").trim() : text;
+}
+
+/**
+ * The rows that hold anything, from the line with index `from`. The parser is fed one row at a
+ * time, so that line numbers stay true and a stray quote spoils no row but its own.
+ */
+export function* rowsOf(lines: string[], delimiter: string, from = 0): Generator<Row> {
+  const config = { delimiter: delimiter === SPACES ? "\t" : delimiter, newline: "\n" } as const;
+  const quoted = new Papa.Parser(config);
+  const literal = new Papa.Parser({ ...config, fastMode: true });
+  const parse = (parser: Papa.Parser, text: string): Papa.ParseResult<string[]> =>
+    parser.parse(text, 0, false);
+  const lineAt = (index: number): string => {
+    const text = (lines[index] ?? "").slice(0, LIMITS.fileLineLength);
+    return delimiter === SPACES ? text.trim().replace(/\s+/g, "\t") : text;
+  };
+
+  for (let first = from; first < lines.length; first++) {
+    let text = lineAt(first);
+    if (BLANK_LINE.test(text)) continue;
+    let last = first;
+    let parsed = parse(quoted, text);
+    const limit = Math.min(lines.length - 1, first + LINES_IN_ONE_CELL);
+    while (parsed.errors[0]?.code === "MissingQuotes" && last < limit) {
+      const more = lineAt(++last);
+      text += `\n${more}`;
+      if (more.includes('"')) parsed = parse(quoted, text);
+    }
+    // Two stray quotes can enclose whole rows, which are not part of a cell.
+    const width = Math.max(2, parsed.data[0]?.length ?? 0);
+    const swallowed =
+      last > first &&
+      lines
+        .slice(first + 1, last)
+        .some((inner) => inner.split(config.delimiter, width).length === width);
+    if (parsed.errors.length > 0 || parsed.data.length > 1 || swallowed) {
+      last = first;
+      parsed = parse(literal, lineAt(first));
+    }
+    yield { line: first + 1, cells: (parsed.data[0] ?? []).map(tidy) };
+    first = last;
+  }
+}

@@ -1,0 +1,88 @@
+import { LIMITS } from "../limits";
+import { isEmpty, readSwimmerNumber } from "./cells";
+import { cellAt, requireColumns, type Columns } from "./columns";
+import { readTime, stampReader, type DateReading } from "./dates";
+import type { RejectedRow } from "./problems";
+import { openTable, ROWS_BETWEEN_PAUSES, type Pause, type Table } from "./table";
+import { TERMINAL_VOCABULARY, type TerminalRole } from "./terminalColumns";
+
+export interface WrittenPunch {
+  line: number;
+  /** The person's number on the terminal, without padding. */
+  number: string;
+  /** Still open to either order of day and month, which the whole file decides. */
+  date: DateReading;
+  /** Milliseconds after the date's midnight. */
+  time: number;
+}
+
+export interface TerminalLog {
+  rowCount: number;
+  punches: WrittenPunch[];
+  rejected: RejectedRow[];
+  /** What the terminal calls each number, to help a coach link unknown ones. */
+  names: Map<string, string>;
+}
+
+export const UNREADABLE = {
+  failedRead: "The terminal recorded no person: the id is 0 or missing.",
+  id: "The id is not a number, so it is neither a swimmer code nor a terminal id.",
+  date: "The date or time is missing or not a real one.",
+  time: "The row has a date but no readable time.",
+};
+
+export const openTerminalFile = (bytes: Uint8Array): Table => openTable(bytes, TERMINAL_VOCABULARY);
+
+/** Files split at spaces have AM or PM in a column of its own. */
+function momentAt(cells: string[], column: number | undefined): string {
+  const next = column === undefined ? "" : cellAt(cells, column + 1);
+  return /^[ap]\.?m\.?$/i.test(next) ? `${cellAt(cells, column)} ${next}` : cellAt(cells, column);
+}
+
+export async function readTerminalLog(
+  table: Table,
+  columns: Columns<TerminalRole>,
+  pause?: Pause,
+): Promise<TerminalLog> {
+  requireColumns(columns, {
+    person: "the swimmer's code or terminal id",
+    date: "the date and time",
+  });
+  const log: TerminalLog = { rowCount: 0, punches: [], rejected: [], names: new Map() };
+  const readStamp = stampReader();
+
+  /** Adds the row's punches (a daily report has two, in and out), or says why it has none. */
+  function readRow(line: number, cells: string[]): string | null {
+    const stamp = readStamp(momentAt(cells, columns.date));
+    if (!stamp) return UNREADABLE.date;
+    const person = cellAt(cells, columns.person);
+    const number = readSwimmerNumber(person);
+    if (!number)
+      return isEmpty(person) || /^'?0+$/.test(person) ? UNREADABLE.failedRead : UNREADABLE.id;
+
+    const before = log.punches.length;
+    if (columns.time === undefined && stamp.time !== null) {
+      log.punches.push({ line, number, date: stamp.date, time: stamp.time });
+    }
+    for (const column of [columns.time, columns.outTime]) {
+      if (column === undefined) continue;
+      const text = momentAt(cells, column);
+      const own = readStamp(text);
+      const time = own?.time ?? readTime(text);
+      // Daily reports write 00:00 for a punch that never happened.
+      if (time) log.punches.push({ line, number, date: own?.time ? own.date : stamp.date, time });
+    }
+    if (log.punches.length === before) return UNREADABLE.time;
+
+    const name = cellAt(cells, columns.name);
+    if (name && !log.names.has(number)) log.names.set(number, name.slice(0, LIMITS.nameLength));
+    return null;
+  }
+
+  for (const { line, cells } of table.rows()) {
+    const reason = readRow(line, cells);
+    if (reason) log.rejected.push({ line, reason });
+    if (++log.rowCount % ROWS_BETWEEN_PAUSES === 0) await pause?.();
+  }
+  return log;
+}

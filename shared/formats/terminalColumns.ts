@@ -1,0 +1,119 @@
+import { readSwimmerNumber } from "./cells";
+import { columnsNamed, foldHeading, type Columns, type Vocabulary } from "./columns";
+import { readTime, stampReader } from "./dates";
+import { sampleOf, type Table } from "./table";
+
+export type TerminalRole = "person" | "date" | "time" | "outTime" | "name";
+
+const NUMBER = "(id|code|no|num|number|pin)";
+const SURE_PERSON = [
+  new RegExp(
+    `${NUMBER}(in|on)(device|machine|terminal)$|^(device|machine)(user|emp[a-z]*)${NUMBER}$`,
+  ),
+  /^swimmer(code|id|no|number)?$/,
+  new RegExp(`^(en|ac|enroll?(ment)?|bio(metric)?|finger(print)?|punch(ing)?)${NUMBER}$`),
+  new RegExp(`^(user|badge)${NUMBER}$|^pin$`),
+  new RegExp(`^(e|emp(loyee)?|person(nel)?|staff|student|member|job|pay)${NUMBER}$`),
+];
+/** These name the person in some exports and count the rows in others. */
+const MAYBE_PERSON = /^(code|id|no|number|idnumber|uid|user|employee|person)$/;
+const NEVER_PERSON =
+  /^(s|sr|sl|tm|gm|mc)no$|serial|index|row|log|device|machine|terminal|location|card|mobile|phone|verify|mode|status|state|work|dept|department/;
+
+export const TERMINAL_VOCABULARY: Vocabulary<TerminalRole> = {
+  person: [...SURE_PERSON, MAYBE_PERSON],
+  date: [
+    /^(punch|log|att|attendance|check|event|transaction|swipe|record)?(timestamp|date(and)?time)(ist)?$/,
+    /^(punch|log|att|attendance|check|event|transaction|swipe|record|work)?date([dmy]{6,8})?$/,
+  ],
+  time: [
+    /^(punch|log|att|attendance|check|event|transaction|swipe|record)?time(ist|hhmm(ss)?)?$/,
+    /^(a|actual|first|clock|check|punch|time)?in(time|punch)?$|^first(punch|checkin)$|^arrival(time)?$/,
+  ],
+  outTime: [
+    /^(a|actual|last|clock|check|punch|time)?out(time|punch)?$|^last(punch|checkout)$|^departure(time)?$/,
+  ],
+  name: [/^(swimmer|emp(loyee)?|user|person|student|staff|member|first|full)?name$/],
+};
+
+const mostly = (values: string[], fits: (value: string) => boolean): boolean =>
+  values.length > 0 && values.filter(fits).length * 2 >= values.length;
+const onlyOne = (columns: number[]): number | undefined =>
+  columns.length === 1 ? columns[0] : undefined;
+
+function countsRows(values: string[]): boolean {
+  const first = Number(values[0]);
+  const step = Number(values[1]) - first;
+  if (values.length < (first === 1 ? 3 : 8) || Math.abs(step) !== 1) return false;
+  return values.every((value, row) => Number(value) === first + row * step);
+}
+
+/**
+ * Dates and times are known by their content, because headings mislead: "Time" often holds both.
+ * Headings only choose between several that fit.
+ */
+function findMoment(table: Table, all: number[]): Columns<TerminalRole> {
+  const named = (role: TerminalRole): number[] =>
+    columnsNamed(table.headings, TERMINAL_VOCABULARY[role]);
+  const readStamp = stampReader();
+  const headed = [...named("date"), ...named("time")];
+  const holding = (fits: (value: string) => boolean): number[] =>
+    all.filter((column) =>
+      // A bare number is a date or a time only under such a heading.
+      mostly(
+        sampleOf(table, column),
+        (value) =>
+          fits(value) && (headed.includes(column) || /[^\d.,]|\..*\.|^20\d{12}$/.test(value)),
+      ),
+    );
+  const best = (fitting: number[], preferred: number[]): number | undefined =>
+    preferred.find((column) => fitting.includes(column)) ?? onlyOne(fitting);
+
+  const dates = holding((value) => readStamp(value) !== null);
+  // A spreadsheet writes midnight after a bare date, which is not a time of punching.
+  const stamps = holding((value) => Boolean(readStamp(value)?.time));
+  const times = holding((value) => readTime(value) !== null).filter(
+    (at) => !dates.includes(at) || named("time").includes(at),
+  );
+  const outTime = named("outTime").find((at) => stamps.includes(at) || times.includes(at));
+
+  const headedStamp = headed.find((column) => stamps.includes(column));
+  if (headedStamp !== undefined) return { date: headedStamp, outTime };
+  const time = best(times, named("time"));
+  const date = best(
+    dates.filter((column) => !stamps.includes(column)),
+    named("date"),
+  );
+  if (time !== undefined && date !== undefined) {
+    return { date, time, outTime: outTime === time ? undefined : outTime };
+  }
+  return { date: onlyOne(stamps) ?? named("date")[0] ?? date };
+}
+
+function findPerson(table: Table, all: number[], date: number | undefined): number | undefined {
+  const isNumber = (value: string): boolean => readSwimmerNumber(value) !== null;
+  const sure = columnsNamed(table.headings, SURE_PERSON);
+  const surest = sure.find((column) => sampleOf(table, column).some(isNumber));
+  if (surest !== undefined) return surest;
+
+  const possible = all.filter((column) => {
+    const values = sampleOf(table, column);
+    const heading = foldHeading(table.headings[column] ?? "");
+    return mostly(values, isNumber) && !countsRows(values) && !NEVER_PERSON.test(heading);
+  });
+  const maybe = columnsNamed(table.headings, [MAYBE_PERSON]).filter((at) => possible.includes(at));
+  if (maybe.length > 0) return onlyOne(maybe);
+  if (sure.length > 0) return sure[0];
+  if (table.headings.some(Boolean)) return onlyOne(possible);
+  // Logs with no header put the person before the time and their flags after it.
+  return date === 0 ? onlyOne(possible) : onlyOne(possible.filter((at) => at < (date ?? 0)));
+}
+
+/** Leaves out whatever it cannot be sure of, so that the user is asked rather than misled. */
+export function findTerminalColumns(table: Table): Columns<TerminalRole> {
+  const all = table.headings.map((_, column) => column);
+  const moment = findMoment(table, all);
+  const rest = all.filter((column) => !Object.values(moment).includes(column));
+  const [name] = columnsNamed(table.headings, TERMINAL_VOCABULARY.name);
+  return { person: findPerson(table, rest, moment.date), ...moment, name };
+}
