@@ -27,6 +27,12 @@ export const LIMITS = {
 
   planSets: 200,
   planRoundDepth: 3,
+  planRows: 400,
+  planRowTextLength: 300,
+  planLineLength: 700,
+  planTextLength: 300_000,
+  planMetres: 50_000,
+  planAssignees: 500,
 
   codeMinutes: 10,
   triesPerCode: 5,
