@@ -1,0 +1,110 @@
+import { NavigationContext } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useCallback, useContext, useMemo, useSyncExternalStore } from "react";
+import type { Endpoint, RequestOf, ResponseOf } from "@shared/contract/endpoint";
+import { failureOf } from "@/lib/api/failure";
+import { type ItemOf, listOptions, readOptions } from "@/lib/queries/reads";
+import { useWorkspace } from "@/lib/session";
+
+const POLL_MS = 15_000;
+
+export interface ReadSettings {
+  enabled?: boolean;
+  /** Refetch every 15 seconds while the screen is in view. */
+  poll?: boolean;
+  /** Show the last answer while a changed search or filter loads. */
+  keepPrevious?: boolean;
+}
+
+export interface ApiQuery<T> {
+  /** The last answer. It stays when a later fetch fails, unless access was denied. */
+  data: T | undefined;
+  error: Error | null;
+  /** There is neither an answer nor an error yet. */
+  isPending: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+  /** When the read started, for `usePendingWrites` and `useOverlay`. */
+  readAt: number;
+}
+
+export interface ApiList<T> extends ApiQuery<T[]> {
+  /** `data`, or no rows. */
+  items: T[];
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** A sheet in a portal has no screen of its own, and counts as in view. */
+function useInView(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = [
+        navigation?.addListener("focus", changed),
+        navigation?.addListener("blur", changed),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+function useObserverOptions({ enabled = true, poll, keepPrevious }: ReadSettings): {
+  enabled: boolean;
+  subscribed: boolean;
+  refetchInterval: number | false;
+  placeholderData: typeof keepPreviousData | undefined;
+} {
+  return {
+    enabled,
+    subscribed: useInView(),
+    refetchInterval: poll ? POLL_MS : false,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+const unlessDenied = <T>(data: T, error: Error | null): T | undefined =>
+  failureOf(error).kind === "denied" ? undefined : data;
+
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  settings: ReadSettings = {},
+): ApiQuery<ResponseOf<E>> {
+  const { data, error, isPending, isFetching, refetch } = useQuery({
+    ...readOptions(useWorkspace(), endpoint, request),
+    ...useObserverOptions(settings),
+  });
+  const readAt = data?.startedAt ?? 0;
+  return { data: unlessDenied(data?.value, error), error, isPending, isFetching, refetch, readAt };
+}
+
+/** A list, one page at a time, or with `all` every page at once. */
+export function useApiList<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  { all = false, ...settings }: ReadSettings & { all?: boolean } = {},
+): ApiList<ItemOf<E>> {
+  const list = useInfiniteQuery({
+    ...listOptions(useWorkspace(), endpoint, request, all),
+    ...useObserverOptions(settings),
+  });
+  const { error, isPending, isFetching, refetch, hasNextPage } = list;
+  const pages = unlessDenied(list.data?.pages, error);
+  const items = useMemo(() => pages?.flatMap((page) => page.value.items) ?? [], [pages]);
+  return {
+    data: pages && items,
+    items,
+    error,
+    isPending,
+    isFetching,
+    refetch,
+    readAt: pages?.[0]?.startedAt ?? 0,
+    hasMore: hasNextPage,
+    isLoadingMore: list.isFetchingNextPage,
+    loadMore: () => void (hasNextPage && list.fetchNextPage({ cancelRefetch: false })),
+  };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from "react";
+import type { BodyOf, Endpoint, ResponseOf } from "@shared/contract/endpoint";
+import {
+  isUnseen,
+  isWriteTo,
+  type Overlaid,
+  overlay,
+  type OverlayRules,
+} from "@/lib/outbox/overlay";
+import type { Write } from "@/lib/outbox/write";
+import { useWorkspace } from "@/lib/session";
+
+export type WriteTo<E extends Endpoint> = Omit<Write, "body"> & { body: BodyOf<E> };
+
+/** Every unsent write, oldest first; with `readAt`, also those sent since that read started. */
+export function useWrites(readAt: number = Infinity): Write[] {
+  const { outbox } = useWorkspace();
+  const writes = useSyncExternalStore(outbox.subscribe, outbox.all);
+  return useMemo(() => writes.filter((write) => isUnseen(write, readAt)), [writes, readAt]);
+}
+
+/** The same for one endpoint. */
+export function usePendingWrites<E extends Endpoint>(endpoint: E, readAt?: number): WriteTo<E>[] {
+  const writes = useWrites(readAt);
+  return useMemo(
+    () => writes.filter((write) => isWriteTo(write, endpoint)) as WriteTo<E>[],
+    [writes, endpoint],
+  );
+}
+
+/** A list with this device's creates, edits and deletes laid over its `data` and `items`. */
+export function useOverlay<
+  L extends { data: { id: string }[] | undefined; readAt: number },
+  C extends Endpoint,
+  U extends Endpoint,
+  T extends { id: string } = NonNullable<L["data"]>[number],
+>(
+  list: L,
+  rules: OverlayRules<NoInfer<T>, C, U>,
+): Omit<L, "data" | "items"> & { data: Overlaid<T>[] | undefined; items: Overlaid<T>[] } {
+  const writes = useWrites(list.readAt);
+  const items = overlay((list.data ?? []) as T[], writes, rules);
+  return { ...list, items, data: list.data || items.length > 0 ? items : undefined };
+}
+
+/** Calls `listener` with the server's answer each time queued writes to an endpoint go through. */
+export function useWriteAnswers<E extends Endpoint>(
+  endpoint: E,
+  listener: (answer: ResponseOf<E>, writes: WriteTo<E>[]) => void,
+): void {
+  const { outbox } = useWorkspace();
+  const answered = useEffectEvent(listener);
+  useEffect(
+    () =>
+      outbox.onEvent((event) => {
+        if (event.type === "sent" && event.writes.every((write) => isWriteTo(write, endpoint))) {
+          answered(event.answer as ResponseOf<E>, event.writes as WriteTo<E>[]);
+        }
+      }),
+    [endpoint, outbox],
+  );
+}

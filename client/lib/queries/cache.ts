@@ -1,0 +1,113 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  removeOldestQuery,
+} from "@tanstack/react-query-persist-client";
+import { DAY_MS } from "@shared/rules/calendar";
+import { failureOf } from "../api/failure";
+import { serializeBounded } from "./bounded";
+
+const PREFIX = "reads/";
+/** Raise this when an answer changes shape, so that an updated app drops what it had cached. */
+const FORMAT = "1";
+const KEPT_MS = 21 * DAY_MS;
+const FRESH_MS = 5000;
+const SAVE_AFTER_MS = 500;
+const REFETCH_AFTER_MS = 100;
+
+export interface ReadCache {
+  client: QueryClient;
+  /** Marks every read stale, and refetches those in view. */
+  invalidate(): void;
+  close(): void;
+}
+
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      // A paused request would spin for ever; a failed one says "You're offline".
+      mutations: { networkMode: "always" },
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: true,
+        staleTime: FRESH_MS,
+        gcTime: KEPT_MS,
+        retry: (failures, error) => failures < 1 && failureOf(error).kind === "server",
+      },
+    },
+  });
+
+/** Removes the stored reads of every membership on this device. */
+export async function dropStoredReads(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await Promise.all(
+    keys.filter((key) => key.startsWith(PREFIX)).map((key) => AsyncStorage.removeItem(key)),
+  );
+}
+
+export async function openReadCache(uid: string): Promise<ReadCache> {
+  const client = createQueryClient();
+  let closed = false;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const persister = createAsyncStoragePersister({
+    key: PREFIX + uid,
+    storage: {
+      getItem: AsyncStorage.getItem,
+      removeItem: AsyncStorage.removeItem,
+      // A save that was under way at sign-out must not put the records back.
+      setItem: async (key, value) => closed || AsyncStorage.setItem(key, value),
+    },
+    serialize: serializeBounded,
+    retry: removeOldestQuery,
+    throttleTime: 0,
+  });
+  const stored = { queryClient: client, persister, buster: FORMAT };
+  await persistQueryClientRestore({ ...stored, maxAge: KEPT_MS }).catch(console.warn);
+
+  function save(): void {
+    saveTimer = undefined;
+    void persistQueryClientSave({
+      ...stored,
+      dehydrateOptions: {
+        shouldDehydrateMutation: () => false,
+        shouldDehydrateQuery: ({ state }) =>
+          state.data !== undefined &&
+          state.dataUpdatedAt > Date.now() - KEPT_MS &&
+          failureOf(state.error).kind !== "denied",
+      },
+    });
+  }
+
+  // Only an answer changes what is stored, so a render or a tap costs no serializing.
+  const unsubscribe = client.getQueryCache().subscribe((event) => {
+    const answered = event.type === "updated" && event.action.type === "success";
+    if (answered || event.type === "removed") saveTimer ??= setTimeout(save, SAVE_AFTER_MS);
+  });
+
+  async function refetchInView(): Promise<void> {
+    // A first fetch that is under way would otherwise be joined, and it may predate the write.
+    await client.cancelQueries({ type: "active" });
+    await client.invalidateQueries();
+  }
+
+  return {
+    client,
+    invalidate() {
+      void client.invalidateQueries({ refetchType: "none" });
+      clearTimeout(refetchTimer);
+      refetchTimer = setTimeout(refetchInView, REFETCH_AFTER_MS);
+    },
+    close() {
+      closed = true;
+      unsubscribe();
+      clearTimeout(saveTimer);
+      clearTimeout(refetchTimer);
+      client.clear();
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
+import type { Endpoint, RequestOf, ResponseOf } from "@shared/contract/endpoint";
+import type { Page } from "@shared/contract/fields";
+import { LIMITS } from "@shared/limits";
+import { auth } from "../api/client";
+import { type RequestParts, toHttpRequest } from "../api/request";
+import { currentWorkspace } from "../session";
+import type { Workspace } from "../workspace";
+
+/** An answer, with the outbox's tick from when it was asked for. */
+export interface Read<T> {
+  value: T;
+  startedAt: number;
+}
+export type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer T> ? T : never;
+
+type ReadOptions<T> = ReturnType<typeof queryOptions<Read<T>>>;
+type ListOptions<T> = ReturnType<
+  typeof infiniteQueryOptions<
+    Read<Page<T>>,
+    Error,
+    { pages: Read<Page<T>>[]; pageParams: unknown[] },
+    readonly unknown[],
+    string | null
+  >
+>;
+
+export function readOptions<E extends Endpoint>(
+  { uid, outbox }: Workspace,
+  endpoint: E,
+  request: RequestOf<E>,
+): ReadOptions<ResponseOf<E>> {
+  const { id, query = {} } = request as RequestParts;
+  return queryOptions<Read<ResponseOf<E>>>({
+    queryKey: [endpoint.path, { id, query }],
+    queryFn: async () => ({
+      startedAt: outbox.tick(),
+      value: (await auth.send(toHttpRequest(endpoint, request), uid)) as ResponseOf<E>,
+    }),
+  });
+}
+
+export function listOptions<E extends Endpoint>(
+  { uid, outbox }: Workspace,
+  endpoint: E,
+  request: RequestOf<E>,
+  all: boolean,
+): ListOptions<ItemOf<E>> {
+  const { id, query = {} } = request as RequestParts;
+  const size = all ? { limit: LIMITS.maxPageSize } : {};
+  const fetchPage = (cursor: string | null): Promise<Page<ItemOf<E>>> =>
+    auth.send(
+      toHttpRequest(endpoint, { id, query: { ...size, ...query, cursor } }),
+      uid,
+    ) as Promise<Page<ItemOf<E>>>;
+
+  return infiniteQueryOptions({
+    queryKey: [endpoint.path, { id, query }, all ? "all" : "paged"] as readonly unknown[],
+    initialPageParam: null as string | null,
+    getNextPageParam: (last: Read<Page<ItemOf<E>>>) => last.value.next,
+    async queryFn({ pageParam }) {
+      const startedAt = outbox.tick();
+      const value = await fetchPage(pageParam);
+      while (all && value.next) {
+        const { items, next } = await fetchPage(value.next);
+        value.items.push(...items);
+        value.next = next;
+      }
+      return { value, startedAt };
+    },
+  });
+}
+
+/** Fills the cache that `useApiQuery` reads, unless its copy is younger than `freshMs`. */
+export async function prefetch<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  freshMs: number = 0,
+): Promise<ResponseOf<E>> {
+  const workspace = currentWorkspace();
+  const options = readOptions(workspace, endpoint, request);
+  return (await workspace.reads.client.fetchQuery({ ...options, staleTime: freshMs })).value;
+}
+
+/** The same for `useApiList` with `all`. */
+export async function prefetchAll<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  freshMs: number = 0,
+): Promise<ItemOf<E>[]> {
+  const workspace = currentWorkspace();
+  const options = listOptions(workspace, endpoint, request, true);
+  const { pages } = await workspace.reads.client.fetchInfiniteQuery({
+    ...options,
+    staleTime: freshMs,
+  });
+  return pages.flatMap((page) => page.value.items);
+}

@@ -1,0 +1,63 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { auth } from "./api/client";
+import { newId } from "./device/ids";
+import { exclusively, onOtherTabStore } from "./device/tabs";
+import { openOutbox, type Outbox } from "./outbox/outbox";
+import { outboxPrefix } from "./outbox/store";
+import { sweepHeldPhotos, waitingPhotos } from "./photos";
+import { dropStoredReads, openReadCache, type ReadCache } from "./queries/cache";
+
+/** All that the app holds for one membership. Nothing in it is shared with another. */
+export interface Workspace {
+  uid: string;
+  reads: ReadCache;
+  outbox: Outbox;
+  close(): void;
+}
+
+export async function openWorkspace(uid: string): Promise<Workspace> {
+  const reads = await openReadCache(uid);
+  const outbox = await openOutbox({
+    uid,
+    storage: AsyncStorage,
+    send: (request) => auth.send(request, uid),
+    photos: waitingPhotos(uid),
+    exclusively,
+    isOnline: () => onlineManager.isOnline(),
+    makeRoom: dropStoredReads,
+    now: () => Date.now(),
+    after(delayMs, task) {
+      const timer = setTimeout(task, delayMs);
+      return () => clearTimeout(timer);
+    },
+    newId,
+  });
+
+  const syncWhen = (ready: boolean): void => void (ready && outbox.syncNow());
+  const subscriptions = [
+    // A refusal, too, means that the server knows something this device does not.
+    outbox.onEvent(reads.invalidate),
+    onlineManager.subscribe(syncWhen),
+    focusManager.subscribe(syncWhen),
+    onOtherTabStore((key) => {
+      if (key.startsWith(outboxPrefix(uid))) void outbox.reload().then(reads.invalidate);
+    }),
+  ];
+  sweepHeldPhotos(
+    uid,
+    outbox.all().flatMap((write) => write.photos),
+  ).catch(console.warn);
+  void outbox.flush();
+
+  return {
+    uid,
+    reads,
+    outbox,
+    close() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      outbox.close();
+      reads.close();
+    },
+  };
+}
