@@ -11,6 +11,8 @@ export const LIMITS = {
   fileLines: 1_100_000,
   fileLineLength: 10_000,
   swimmerListRows: 5000,
+  /** Sessions, disagreements or unclear punches in one preview. */
+  importListed: 300,
   photoBytes: 5 * MB,
   photoPixels: 40_000_000,
   photosPerTicket: 6,
