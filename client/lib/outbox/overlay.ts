@@ -52,7 +52,7 @@ export function overlay<T extends { id: string }, C extends Endpoint, U extends 
     } else if (row && isWriteTo(write, update)) {
       const body = write.body as BodyOf<U>;
       // The server kept the record as it was, so a refused edit only flags it.
-      set(id, failed ? row : edit ? edit(row, body) : { ...row, ...(body as object) }, write);
+      set(id, failed ? row : edit ? edit(row, body) : { ...row, ...(write.body as object) }, write);
     } else if (row && isWriteTo(write, remove)) {
       set(id, failed ? row : null, write);
     }

@@ -1,35 +1,33 @@
-import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import type { DehydratedState } from "@tanstack/react-query";
 
 /** Android keeps at most 2 MB in one entry, and the outbox shares the store. */
 const MOST_CHARACTERS = 1_200_000;
 /** What a coach needs beside the pool with no signal. */
 const KEPT_FIRST = /^\/(academy|batches|sessions|plans|attendance$)/;
+/** A read that failed later still has its last answer, which is what an offline start shows. */
+const AS_RESTORED = {
+  status: "success",
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+};
 
 /** The cache as JSON within a size: poolside reads first, then the most recent. */
 export function serializeBounded(
-  client: PersistedClient,
+  { queries }: DehydratedState,
   budget: number = MOST_CHARACTERS,
 ): string {
-  const ranked = client.clientState.queries
+  const ranked = queries
     .map((query) => ({ query, first: Number(KEPT_FIRST.test(String(query.queryKey[0]))) }))
     .sort((a, b) => b.first - a.first || b.query.state.dataUpdatedAt - a.query.state.dataUpdatedAt);
 
   const kept: string[] = [];
   let left = budget;
   for (const { query } of ranked) {
-    // A read that failed later still has its last answer, which is what an offline start shows.
-    const state = {
-      ...query.state,
-      status: "success",
-      error: null,
-      fetchFailureReason: null,
-      isInvalidated: true,
-    };
-    const text = JSON.stringify({ ...query, state });
+    const text = JSON.stringify({ ...query, state: { ...query.state, ...AS_RESTORED } });
     if (text.length >= left) continue;
     left -= text.length + 1;
     kept.push(text);
   }
-  const head = JSON.stringify({ timestamp: client.timestamp, buster: client.buster }).slice(0, -1);
-  return `${head},"clientState":{"mutations":[],"queries":[${kept.join()}]}}`;
+  return `{"mutations":[],"queries":[${kept.join()}]}`;
 }

@@ -1,11 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-  removeOldestQuery,
-} from "@tanstack/react-query-persist-client";
+import { dehydrate, hydrate, QueryClient } from "@tanstack/react-query";
 import { DAY_MS } from "@shared/rules/calendar";
 import { failureOf } from "../api/failure";
 import { serializeBounded } from "./bounded";
@@ -15,7 +9,7 @@ const PREFIX = "reads/";
 const FORMAT = "1";
 const KEPT_MS = 21 * DAY_MS;
 const FRESH_MS = 5000;
-const SAVE_AFTER_MS = 500;
+const SAVE_AFTER_MS = 300;
 const REFETCH_AFTER_MS = 100;
 
 export interface ReadCache {
@@ -50,37 +44,29 @@ export async function dropStoredReads(): Promise<void> {
 
 export async function openReadCache(uid: string): Promise<ReadCache> {
   const client = createQueryClient();
-  let closed = false;
+  const key = `${PREFIX}${FORMAT}/${uid}`;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const persister = createAsyncStoragePersister({
-    key: PREFIX + uid,
-    storage: {
-      getItem: AsyncStorage.getItem,
-      removeItem: AsyncStorage.removeItem,
-      // A save that was under way at sign-out must not put the records back.
-      setItem: async (key, value) => closed || AsyncStorage.setItem(key, value),
-    },
-    serialize: serializeBounded,
-    retry: removeOldestQuery,
-    throttleTime: 0,
-  });
-  const stored = { queryClient: client, persister, buster: FORMAT };
-  await persistQueryClientRestore({ ...stored, maxAge: KEPT_MS }).catch(console.warn);
+  // The cache only saves fetching, so a damaged or unsaved one must not stop the app.
+  await AsyncStorage.getItem(key)
+    .then((stored) => stored && hydrate(client, JSON.parse(stored)))
+    .catch(console.warn);
 
   function save(): void {
     saveTimer = undefined;
-    void persistQueryClientSave({
-      ...stored,
-      dehydrateOptions: {
-        shouldDehydrateMutation: () => false,
-        shouldDehydrateQuery: ({ state }) =>
-          state.data !== undefined &&
-          state.dataUpdatedAt > Date.now() - KEPT_MS &&
-          failureOf(state.error).kind !== "denied",
-      },
+    const reads = dehydrate(client, {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: ({ state }) =>
+        state.data !== undefined &&
+        state.dataUpdatedAt > Date.now() - KEPT_MS &&
+        failureOf(state.error).kind !== "denied",
     });
+    const text = serializeBounded(reads);
+    // When the store is full, other memberships' reads give way first.
+    AsyncStorage.setItem(key, text)
+      .catch(() => dropStoredReads().then(() => AsyncStorage.setItem(key, text)))
+      .catch(console.warn);
   }
 
   // Only an answer changes what is stored, so a render or a tap costs no serializing.
@@ -103,7 +89,6 @@ export async function openReadCache(uid: string): Promise<ReadCache> {
       refetchTimer = setTimeout(refetchInView, REFETCH_AFTER_MS);
     },
     close() {
-      closed = true;
       unsubscribe();
       clearTimeout(saveTimer);
       clearTimeout(refetchTimer);

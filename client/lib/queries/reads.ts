@@ -1,4 +1,4 @@
-import { infiniteQueryOptions, queryOptions } from "@tanstack/react-query";
+import type { QueryKey } from "@tanstack/react-query";
 import type { Endpoint, RequestOf, ResponseOf } from "@shared/contract/endpoint";
 import type { Page } from "@shared/contract/fields";
 import { LIMITS } from "@shared/limits";
@@ -14,16 +14,17 @@ export interface Read<T> {
 }
 export type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer T> ? T : never;
 
-type ReadOptions<T> = ReturnType<typeof queryOptions<Read<T>>>;
-type ListOptions<T> = ReturnType<
-  typeof infiniteQueryOptions<
-    Read<Page<T>>,
-    Error,
-    { pages: Read<Page<T>>[]; pageParams: unknown[] },
-    readonly unknown[],
-    string | null
-  >
->;
+interface ReadOptions<T> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Read<T>>;
+}
+
+interface ListOptions<T> {
+  queryKey: QueryKey;
+  queryFn: (context: { pageParam: unknown }) => Promise<Read<Page<T>>>;
+  initialPageParam: unknown;
+  getNextPageParam: (last: Read<Page<T>>) => unknown;
+}
 
 export function readOptions<E extends Endpoint>(
   { uid, outbox }: Workspace,
@@ -31,13 +32,13 @@ export function readOptions<E extends Endpoint>(
   request: RequestOf<E>,
 ): ReadOptions<ResponseOf<E>> {
   const { id, query = {} } = request as RequestParts;
-  return queryOptions<Read<ResponseOf<E>>>({
+  return {
     queryKey: [endpoint.path, { id, query }],
     queryFn: async () => ({
       startedAt: outbox.tick(),
       value: (await auth.send(toHttpRequest(endpoint, request), uid)) as ResponseOf<E>,
     }),
-  });
+  };
 }
 
 export function listOptions<E extends Endpoint>(
@@ -48,16 +49,16 @@ export function listOptions<E extends Endpoint>(
 ): ListOptions<ItemOf<E>> {
   const { id, query = {} } = request as RequestParts;
   const size = all ? { limit: LIMITS.maxPageSize } : {};
-  const fetchPage = (cursor: string | null): Promise<Page<ItemOf<E>>> =>
+  const fetchPage = (cursor: unknown): Promise<Page<ItemOf<E>>> =>
     auth.send(
       toHttpRequest(endpoint, { id, query: { ...size, ...query, cursor } }),
       uid,
     ) as Promise<Page<ItemOf<E>>>;
 
-  return infiniteQueryOptions({
-    queryKey: [endpoint.path, { id, query }, all ? "all" : "paged"] as readonly unknown[],
-    initialPageParam: null as string | null,
-    getNextPageParam: (last: Read<Page<ItemOf<E>>>) => last.value.next,
+  return {
+    queryKey: [endpoint.path, { id, query }, all ? "all" : "paged"],
+    initialPageParam: null,
+    getNextPageParam: (last) => last.value.next,
     async queryFn({ pageParam }) {
       const startedAt = outbox.tick();
       const value = await fetchPage(pageParam);
@@ -68,7 +69,7 @@ export function listOptions<E extends Endpoint>(
       }
       return { value, startedAt };
     },
-  });
+  };
 }
 
 /** Fills the cache that `useApiQuery` reads, unless its copy is younger than `freshMs`. */
