@@ -3,6 +3,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
 import { startSession } from "./account";
+import { prepareOfflineStart } from "./device/offlineStart";
 import { createQueryClient } from "./queries/cache";
 import { useSession } from "./session";
 
@@ -17,6 +18,7 @@ async function start(): Promise<void> {
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
   report(await getNetworkStateAsync());
   await startSession();
+  await prepareOfflineStart().catch(console.warn);
 }
 
 /** Starts the session, and mounts its children afresh for each membership. */

@@ -50,7 +50,9 @@ export async function startSession(): Promise<void> {
   );
   onlineManager.subscribe((online) => void (online && checkWithServer()));
   onOtherTabStore(async (key) => {
-    if (key === KEY) latestAccount.setState({ account: await remembered() });
+    if (key !== KEY) return;
+    auth.forget();
+    latestAccount.setState({ account: await remembered() });
   });
 
   await serverClock.restore();

@@ -1,9 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { academyApi } from "@shared/contract/academy";
+import { membersApi } from "@shared/contract/members";
 import { auth } from "./api/client";
 import { newId } from "./device/ids";
 import { exclusively, onOtherTabStore } from "./device/tabs";
 import { openOutbox, type Outbox } from "./outbox/outbox";
+import { isWriteTo } from "./outbox/overlay";
+import type { OutboxEvent } from "./outbox/replay";
 import { outboxPrefix } from "./outbox/store";
 import { sweepHeldPhotos, waitingPhotos } from "./photos";
 import { dropStoredReads, openReadCache, type ReadCache } from "./queries/cache";
@@ -14,6 +18,14 @@ export interface Workspace {
   reads: ReadCache;
   outbox: Outbox;
   close(): void;
+}
+
+/** The member's and the academy's names come with the tokens, so a change to either renews them. */
+function renewNames(event: OutboxEvent): void {
+  const renames = [membersApi.updateProfile, academyApi.update];
+  const write = event.type === "sent" && event.writes[0];
+  if (write && renames.some((endpoint) => isWriteTo(write, endpoint)))
+    auth.refresh().catch(console.warn);
 }
 
 export async function openWorkspace(uid: string): Promise<Workspace> {
@@ -38,6 +50,7 @@ export async function openWorkspace(uid: string): Promise<Workspace> {
   const subscriptions = [
     // A refusal, too, means that the server knows something this device does not.
     outbox.onEvent(reads.invalidate),
+    outbox.onEvent(renewNames),
     onlineManager.subscribe(syncWhen),
     focusManager.subscribe(syncWhen),
     onOtherTabStore((key) => {

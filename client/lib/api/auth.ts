@@ -37,6 +37,8 @@ export interface Auth {
   /** Takes effect at once; `settleSignOut` then tells the server. */
   signOut(): Promise<void>;
   settleSignOut(): Promise<void>;
+  /** Drops the token in memory, after another tab has changed who is signed in. */
+  forget(): void;
 }
 
 const signedOut = (): ApiError => new ApiError({ kind: "signedOut" });
@@ -124,6 +126,10 @@ export function createAuth({
       era++;
       // A browser's cookie outlives an offline sign-out; this note stops it from being used.
       await storage.setItem(SIGN_OUT_OWED_KEY, "1");
+      tokens = null;
+    },
+
+    forget() {
       tokens = null;
     },
 
