@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { RADIUS, SIZE, SPACE } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import { haptics } from "@/lib/haptics";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  hint?: string;
+  icon?: IconName;
+}
+
+/** One of several options. `label` names the group for screen readers. */
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  role?: "button" | "radio" | "checkbox";
+}
+
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, selected = false, icon, role = "button" } = props;
+  const colors = useColors();
+  const tone = selected ? "accent" : "text";
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === "button" ? undefined : selected}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      style={[
+        styles.chip,
+        selected
+          ? { backgroundColor: colors.tint.accent, borderColor: colors.accent }
+          : { backgroundColor: colors.card, borderColor: colors.hairline },
+      ]}
+    >
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text variant="label" tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A line of chips that scrolls sideways, out to the screen's edges. */
+export function FilterChips<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={props.label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {props.options.map(({ value, label, icon }) => (
+        <Chip
+          key={String(value)}
+          role="radio"
+          label={label}
+          icon={icon}
+          selected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs,
+    minHeight: SIZE.target,
+    minWidth: SIZE.target,
+    maxWidth: 280,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+  },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
+  stripContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+});

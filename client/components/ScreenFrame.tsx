@@ -1,0 +1,131 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useContext, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SIZE, SPACE } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import { AddButton } from "./AddButton";
+import { IconButton, type Action } from "./Button";
+import { Row, Stack } from "./Stack";
+import { Text } from "./Text";
+
+export interface FrameProps {
+  title: string;
+  /** The grey line under the title. */
+  subtitle?: string;
+  /** Before the title, such as an avatar. */
+  leading?: ReactNode;
+  /** Icon buttons at the top right. */
+  actions?: ReactNode;
+  /** Puts the title in the top bar, to leave more room for rows. */
+  compact?: boolean;
+  /** Stays in view above the content. */
+  pinned?: ReactNode;
+  /** Stays in view beneath the content, above the keyboard. */
+  footer?: ReactNode;
+  add?: Action[];
+  /** In place of going back a screen. */
+  onBack?: () => void;
+}
+
+function useBack({ onBack }: FrameProps): (() => void) | undefined {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const state = navigation.getState();
+  const pushed = state?.type === "stack" && state.routes[0]?.key !== key;
+  return onBack ?? (pushed ? navigation.goBack : undefined);
+}
+
+function Title({ title, subtitle, compact }: FrameProps): ReactElement {
+  const numberOfLines = compact ? 1 : undefined;
+  return (
+    <Stack gap={compact ? "none" : "xs"} grow>
+      <Text variant={compact ? "cardTitle" : "title"} role="heading" numberOfLines={numberOfLines}>
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant={compact ? "meta" : "body"} tone="neutral" numberOfLines={numberOfLines}>
+          {subtitle}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function Actions({ actions }: FrameProps): ReactElement {
+  return (
+    <Row gap="none" style={styles.actions}>
+      {actions}
+    </Row>
+  );
+}
+
+/** The large title that scrolls with the content. It holds the actions when there is no top bar. */
+export function ScreenHeading(props: FrameProps): ReactElement | null {
+  const back = useBack(props);
+  if (props.compact) return null;
+  return (
+    <Row gap="md" align={back ? "center" : "flex-start"} style={!back && styles.rootHeading}>
+      {props.leading}
+      <Title {...props} />
+      {!back && <Actions {...props} />}
+    </Row>
+  );
+}
+
+/** Pads scrolling content so that its end clears the add button. */
+export const contentPadding = ({ add }: FrameProps): ViewStyle => ({
+  paddingHorizontal: SPACE.lg,
+  paddingBottom: SPACE.xl + (add?.length ? SIZE.addButton + SPACE.sm : 0),
+});
+
+/** Everything around a screen's scrolling content: safe area, keyboard, bars and add button. */
+export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactElement {
+  const { compact, pinned, footer, add, children } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const back = useBack(props);
+  const safeArea = { paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="main"
+      style={[styles.fill, { backgroundColor: colors.canvas }]}
+    >
+      <View style={[styles.column, safeArea]}>
+        {(back || compact) && (
+          <Row gap="xs" style={[styles.bar, !back && styles.barWithoutBack]}>
+            {back && <IconButton icon="arrow-left" label={t("back")} onPress={back} />}
+            {compact ? <Title {...props} /> : <View style={styles.fill} />}
+            <Actions {...props} />
+          </Row>
+        )}
+        {!!pinned && <Stack style={styles.pinned}>{pinned}</Stack>}
+        <View style={styles.fill}>
+          {children}
+          {!!add?.length && <AddButton actions={add} />}
+        </View>
+        {!!footer && (
+          <Stack gap="sm" style={[styles.footer, { borderColor: colors.hairline }]}>
+            {footer}
+          </Stack>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: "100%", maxWidth: SIZE.content, alignSelf: "center" },
+  bar: { minHeight: SIZE.button, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
+  barWithoutBack: { paddingLeft: SPACE.lg },
+  actions: { marginRight: -SPACE.sm, marginVertical: -SPACE.xs },
+  rootHeading: { paddingTop: SPACE.xl },
+  pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,65 @@
+import { useRef, type ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { SIZE, SPACE } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import type { ChoiceProps } from "./Chips";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** How much of the earlier tabs stays in view beside the chosen one. */
+const LEAD_IN = 120;
+
+export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
+  const colors = useColors();
+  const strip = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value, number>());
+  const reveal = (value: Value, animated: boolean): void =>
+    strip.current?.scrollTo({ x: (offsets.current.get(value) ?? 0) - LEAD_IN, animated });
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      role="tablist"
+      aria-label={props.label}
+      showsHorizontalScrollIndicator={false}
+      style={[styles.strip, { borderColor: colors.hairline }]}
+      contentContainerStyle={styles.content}
+    >
+      {props.options.map(({ value, label }) => {
+        const selected = value === props.value;
+        return (
+          <Touchable
+            key={String(value)}
+            role="tab"
+            aria-selected={selected}
+            onLayout={({ nativeEvent }) => {
+              offsets.current.set(value, nativeEvent.layout.x);
+              if (selected) reveal(value, false);
+            }}
+            onPress={() => {
+              props.onChange(value);
+              reveal(value, true);
+            }}
+            style={[styles.tab, { borderColor: selected ? colors.accent : colors.canvas }]}
+          >
+            <Text variant="label" tone={selected ? "accent" : "neutral"}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg, borderBottomWidth: 1 },
+  content: { paddingHorizontal: SPACE.xs },
+  tab: {
+    minHeight: SIZE.target,
+    justifyContent: "center",
+    paddingHorizontal: SPACE.md,
+    borderBottomWidth: 2,
+  },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SIZE, SPACE } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import type { ChoiceProps } from "./Chips";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+/** Two to four views of the same thing. */
+export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
+  const colors = useColors();
+  const track = colors.tint.neutral;
+  return (
+    <View role="tablist" aria-label={props.label} style={[styles.track, { backgroundColor: track }]}>
+      {props.options.map(({ value, label }) => {
+        const selected = value === props.value;
+        return (
+          <Touchable
+            key={String(value)}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => props.onChange(value)}
+            style={[
+              styles.segment,
+              { borderColor: track, backgroundColor: selected ? colors.card : track },
+            ]}
+          >
+            <Text variant="label" tone={selected ? "accent" : "neutral"} align="center">
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", borderRadius: RADIUS.card },
+  segment: {
+    flex: 1,
+    minHeight: SIZE.target,
+    justifyContent: "center",
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 3,
+  },
+});

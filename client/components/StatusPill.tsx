@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { RADIUS, SPACE, type Tone } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./Stack";
+import { Text } from "./Text";
+
+interface Props {
+  icon: IconName;
+  label: string;
+  tone?: Tone;
+}
+
+export function StatusPill({ icon, label, tone = "neutral" }: Props): ReactElement {
+  const backgroundColor = useColors().tint[tone];
+  // The outer row keeps the pill as wide as its words inside a column.
+  return (
+    <Row>
+      <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
+        <Icon name={icon} size={13} tone={tone} />
+        <Text variant="caption" tone={tone}>
+          {label}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+/** Marks a record that is on this device and not yet on the server. */
+export function PendingPill(): ReactElement {
+  const { t } = useTranslation();
+  return <StatusPill icon="upload-cloud" label={t("pendingSync")} />;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+  },
+});

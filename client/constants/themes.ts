@@ -1,0 +1,57 @@
+import { DefaultTheme, type Theme } from "@react-navigation/native";
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DARK, type Colors } from "./colors";
+import { RADIUS } from "./layout";
+import { TYPE } from "./type";
+
+export function paperTheme(colors: Colors): MD3Theme {
+  const base = colors === DARK ? MD3DarkTheme : MD3LightTheme;
+  const { card } = colors;
+  return {
+    ...base,
+    roundness: RADIUS.control,
+    fonts: { ...base.fonts, labelLarge: { ...TYPE.button, fontWeight: "normal" } },
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      onPrimary: colors.onTone,
+      primaryContainer: colors.tint.accent,
+      onPrimaryContainer: colors.accent,
+      secondaryContainer: colors.tint.accent,
+      onSecondaryContainer: colors.accent,
+      tertiaryContainer: colors.tint.accent,
+      onTertiaryContainer: colors.accent,
+      background: colors.canvas,
+      onBackground: colors.text,
+      surface: card,
+      onSurface: colors.text,
+      surfaceVariant: colors.tint.neutral,
+      onSurfaceVariant: colors.neutral,
+      outline: colors.outline,
+      outlineVariant: colors.hairline,
+      error: colors.bad,
+      backdrop: colors.scrim,
+      elevation: {
+        ...base.colors.elevation,
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
+
+export const navigationTheme = (colors: Colors): Theme => ({
+  ...DefaultTheme,
+  dark: colors === DARK,
+  colors: {
+    primary: colors.accent,
+    background: colors.canvas,
+    card: colors.card,
+    text: colors.text,
+    border: colors.hairline,
+    notification: colors.bad,
+  },
+});
