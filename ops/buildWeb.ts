@@ -5,6 +5,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { writeServiceWorker } from "./serviceWorker";
 
 const ROOT = path.resolve(__dirname, "..");
 const DIST = path.join(ROOT, "dist");
@@ -18,6 +19,7 @@ const SOURCES = [
   "metro.config.js",
   "package.json",
   "ops/buildWeb.ts",
+  "ops/serviceWorker.ts",
 ];
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
 // Higher qualities take twenty times as long for a tenth less.
@@ -56,6 +58,7 @@ export async function buildWebIfStale(): Promise<void> {
     env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: ["ignore", "ignore", "inherit"],
   });
+  await writeServiceWorker(DIST);
   const compressible = filesUnder(DIST).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map(compress));
   writeFileSync(STAMP, sources);

@@ -5,19 +5,13 @@ import { RADIUS, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
-import { isDenied, Loading, QueryState, type QueryLike } from "./QueryState";
+import { isDenied, Loading, QueryState, type Paging, type QueryLike } from "./QueryState";
 import { contentPadding, ScreenFrame, ScreenHeading, type FrameProps } from "./ScreenFrame";
 import { Stack } from "./Stack";
 
-interface Paging {
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  fetchNextPage?: () => unknown;
-}
-
 interface Props<Item> extends FrameProps {
   /** Gives the loading and error states, and further pages if it has them. */
-  query?: QueryLike<unknown> & Paging;
+  query?: QueryLike<unknown> & Partial<Paging>;
   items: readonly Item[] | undefined;
   keyOf: (item: Item) => string;
   /** Rows are recycled, so they must keep no state of their own. */
@@ -66,9 +60,9 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
           </Stack>
         }
         ListEmptyComponent={query ? <QueryState query={query}>{() => nothing}</QueryState> : nothing}
-        ListFooterComponent={query?.isFetchingNextPage ? <Loading /> : null}
+        ListFooterComponent={query?.isLoadingMore ? <Loading /> : null}
         onEndReached={() => {
-          if (query?.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
+          if (query?.hasMore && !query.isLoadingMore) query.loadMore?.();
         }}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={KEEP_TOP}

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { RADIUS, SPACE, type Tone } from "@/constants";
 import { useColors } from "@/hooks/useColors";
@@ -26,12 +25,6 @@ export function StatusPill({ icon, label, tone = "neutral" }: Props): ReactEleme
       </Row>
     </Row>
   );
-}
-
-/** Marks a record that is on this device and not yet on the server. */
-export function PendingPill(): ReactElement {
-  const { t } = useTranslation();
-  return <StatusPill icon="upload-cloud" label={t("pendingSync")} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,6 +24,6 @@ export { Segmented } from "./Segmented";
 export { ActionSheet, Sheet } from "./Sheet";
 export { Row, Stack } from "./Stack";
 export { StatGrid, StatTile } from "./StatTile";
-export { PendingPill, StatusPill } from "./StatusPill";
+export { StatusPill } from "./StatusPill";
 export { Text } from "./Text";
 export { Touchable } from "./Touchable";

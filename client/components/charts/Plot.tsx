@@ -1,0 +1,122 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { BarChart, LineChart } from "react-native-gifted-charts";
+import { SPACE, TYPE } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import { addDays, daysBetween } from "@shared/rules/calendar";
+import { Row } from "../Stack";
+import { Text } from "../Text";
+import { alongDays, SECTIONS, valueAxis } from "./scale";
+import type { PlotProps } from "./TrendChart";
+
+const PLOT_HEIGHT = 140;
+const LETTER_WIDTH = 7;
+const INSET = SPACE.sm;
+const MOST_BAR_LABELS = 6;
+const MOST_DOTS = 40;
+
+export default function Plot(props: PlotProps): ReactElement {
+  const { series, kind, reference, formatValue, formatDay } = props;
+  const colors = useColors();
+  const bars = kind === "bar";
+  const points = series.flatMap((one) => one.points);
+  const days = [...new Set(points.map(({ day }) => day))].sort();
+  const first = days[0] ?? "";
+  const span = daysBetween(first, days.at(-1) ?? first);
+
+  const { floor, step } = valueAxis([
+    ...points.map(({ value }) => value),
+    ...(bars ? [0] : []),
+    ...(reference === undefined ? [] : [reference]),
+  ]);
+  const ticks = Array.from({ length: SECTIONS + 1 }, (_, n) => formatValue(floor + n * step));
+  const axisWidth = Math.max(...ticks.map(({ length }) => length)) * LETTER_WIDTH + SPACE.sm;
+  const width = props.width - axisWidth;
+  // The library draws from zero, so it is given each value's height on the axis.
+  const heightOf = (value: number): number => ((value - floor) / step / SECTIONS) * 100;
+
+  const frame = {
+    width,
+    height: PLOT_HEIGHT,
+    maxValue: 100,
+    noOfSections: SECTIONS,
+    yAxisLabelTexts: ticks,
+    yAxisLabelWidth: axisWidth,
+    yAxisTextStyle: { fontSize: TYPE.caption.fontSize, color: colors.neutral },
+    yAxisThickness: 0,
+    xAxisColor: colors.hairline,
+    rulesColor: colors.hairline,
+    rulesType: "solid",
+    endSpacing: 0,
+    disableScroll: true,
+    showReferenceLine1: reference !== undefined,
+    referenceLine1Position: heightOf(reference ?? floor),
+    referenceLine1Config: { color: colors.neutral, thickness: 1.5, dashWidth: 5, dashGap: 4 },
+  };
+
+  const slot = width / days.length;
+  const barWidth = Math.min(28, slot * 0.6);
+  const fewBars = bars && days.length <= MOST_BAR_LABELS;
+  const middle = span >= 4 ? [addDays(first, Math.round(span / 2))] : [];
+  const ends = span === 0 ? [first] : [first, ...middle, addDays(first, span)];
+  const gaps = days.map(
+    (day, index) => (daysBetween(day, days[index + 1] ?? day) / (span || 1)) * (width - 2 * INSET),
+  );
+
+  return (
+    <View style={styles.plot}>
+      {bars ? (
+        <BarChart
+          {...frame}
+          data={alongDays(series[0]?.points ?? [], days).map(({ value }) => ({
+            value: heightOf(value),
+          }))}
+          frontColor={colors[series[0]?.tone ?? "water"]}
+          barWidth={barWidth}
+          spacing={slot - barWidth}
+          initialSpacing={(slot - barWidth) / 2}
+          barBorderTopLeftRadius={4}
+          barBorderTopRightRadius={4}
+          disablePress
+        />
+      ) : (
+        <LineChart
+          {...frame}
+          initialSpacing={span === 0 ? width / 2 : INSET}
+          dataSet={series.map(({ points: own, tone }) => {
+            const line = alongDays(own, days);
+            return {
+              color: colors[tone],
+              dataPointsColor: colors[tone],
+              dataPointsRadius: 3.5,
+              thickness: 2.5,
+              startIndex: line.findIndex((point) => point.own),
+              endIndex: line.map((point) => point.own).lastIndexOf(true),
+              data: line.map((point, index) => ({
+                value: heightOf(point.value),
+                spacing: gaps[index],
+                hideDataPoint: !point.own || own.length > MOST_DOTS,
+              })),
+            };
+          })}
+        />
+      )}
+      <Row
+        gap="none"
+        justify={span === 0 ? "center" : "space-between"}
+        style={[styles.days, { left: axisWidth }]}
+      >
+        {(fewBars ? days : ends).map((day) => (
+          <Text key={day} variant="caption" tone="neutral" align="center" grow={fewBars}>
+            {formatDay(day)}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { flex: 1, pointerEvents: "none" },
+  days: { position: "absolute", right: 0, bottom: 0 },
+});

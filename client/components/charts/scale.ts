@@ -1,0 +1,37 @@
+import { daysBetween, type Day } from "@shared/rules/calendar";
+
+export const SECTIONS = 3;
+const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 20];
+
+/** The lowest tick and the step of a round axis that holds every value. */
+export function valueAxis(values: number[]): { floor: number; step: number } {
+  const low = Math.min(...values);
+  const high = Math.max(...values);
+  const span = high - low || Math.abs(high) / 10 || SECTIONS;
+  const unit = 10 ** Math.floor(Math.log10(span / SECTIONS));
+  const axes = ROUND_STEPS.map((round) => round * unit).map((step) => ({
+    step,
+    floor: Math.floor(low / step) * step,
+  }));
+  const fits = axes.find(
+    ({ floor, step }) => floor + step * SECTIONS >= Math.max(high, floor + span),
+  );
+  return fits ?? { floor: low, step: span };
+}
+
+/** A series on every day of the axis. Days between its own lie on the line, and are not `own`. */
+export function alongDays(
+  points: readonly { day: Day; value: number }[],
+  days: Day[],
+): { value: number; own: boolean }[] {
+  const sorted = [...points].sort((a, b) => a.day.localeCompare(b.day));
+  let passed = 0;
+  return days.map((day) => {
+    while ((sorted[passed + 1]?.day ?? "9") <= day) passed += 1;
+    const from = sorted[passed] ?? { day, value: 0 };
+    const to = sorted[passed + 1];
+    if (!to || day <= from.day) return { value: from.value, own: day === from.day };
+    const share = daysBetween(from.day, day) / daysBetween(from.day, to.day);
+    return { value: from.value + (to.value - from.value) * share, own: false };
+  });
+}

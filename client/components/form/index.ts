@@ -1,0 +1,12 @@
+export { CheckField } from "./CheckField";
+export { ChoiceField, toggled } from "./ChoiceField";
+export { DateField, TimeField } from "./DateField";
+export { Field, FieldError, type FieldProps } from "./Field";
+export { FieldPair } from "./FieldPair";
+export { FormScreen, FormSheet } from "./FormScreen";
+export { SelectBox } from "./SelectBox";
+export { OptionSheet, SelectField } from "./SelectField";
+export { NumberField, ParsedField, TextField } from "./TextField";
+export { useDiscardGuard } from "./useDiscardGuard";
+export { useSubmit } from "./useSubmit";
+export { useZodForm } from "./useZodForm";
