@@ -28,7 +28,12 @@ export function AddButton({ actions }: { actions: Action[] }): ReactElement {
       >
         <Icon name="plus" size={26} tone="onTone" />
       </Touchable>
-      <ActionSheet visible={open} title={t("add")} actions={actions} onClose={() => setOpen(false)} />
+      <ActionSheet
+        visible={open}
+        title={t("add")}
+        actions={actions}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 }

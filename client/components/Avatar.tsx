@@ -20,7 +20,15 @@ function initialsOf(name: string): string {
 function Photo({ url }: { url: string }): ReactElement | null {
   const source = usePhotoSource(url);
   if (!source) return null;
-  return <Image source={source} cachePolicy="memory" recyclingKey={url} accessibilityLabel="" style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      source={source}
+      cachePolicy="memory"
+      recyclingKey={url}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 export function Avatar({ name, photoUrl, size = 40 }: Props): ReactElement {

@@ -12,7 +12,9 @@ export interface LegendEntry {
 
 export function Dot({ tone, size }: { tone: Tone; size: number }): ReactElement {
   const backgroundColor = useColors()[tone];
-  return <View style={{ width: size, height: size, borderRadius: RADIUS.round, backgroundColor }} />;
+  return (
+    <View style={{ width: size, height: size, borderRadius: RADIUS.round, backgroundColor }} />
+  );
 }
 
 export function Legend({ entries }: { entries: readonly LegendEntry[] }): ReactElement {

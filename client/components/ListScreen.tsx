@@ -59,7 +59,9 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
             {header}
           </Stack>
         }
-        ListEmptyComponent={query ? <QueryState query={query}>{() => nothing}</QueryState> : nothing}
+        ListEmptyComponent={
+          query ? <QueryState query={query}>{() => nothing}</QueryState> : nothing
+        }
         ListFooterComponent={query?.isLoadingMore ? <Loading /> : null}
         onEndReached={() => {
           if (query?.hasMore && !query.isLoadingMore) query.loadMore?.();

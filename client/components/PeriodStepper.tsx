@@ -22,7 +22,12 @@ export function PeriodStepper(props: Props): ReactElement {
       <Text variant="cardTitle" align="center" aria-live="polite" grow>
         {label}
       </Text>
-      <IconButton icon="chevron-right" label={nextLabel} disabled={atEnd} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-right"
+        label={nextLabel}
+        disabled={atEnd}
+        onPress={() => onStep(1)}
+      />
     </Row>
   );
 }

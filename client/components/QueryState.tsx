@@ -41,7 +41,12 @@ export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
   const { data, error } = query;
   if (isDenied(error)) {
     return (
-      <EmptyState icon="lock" tone="bad" title={t("state.denied")} message={t("state.deniedHint")} />
+      <EmptyState
+        icon="lock"
+        tone="bad"
+        title={t("state.denied")}
+        message={t("state.deniedHint")}
+      />
     );
   }
   if (data !== undefined) return children(data);
@@ -64,6 +69,11 @@ export function ShowMore({ list }: { list: Paging }): ReactElement | null {
   const { t } = useTranslation();
   if (!list.hasMore) return null;
   return (
-    <Button variant="text" label={t("showMore")} busy={list.isLoadingMore} onPress={list.loadMore} />
+    <Button
+      variant="text"
+      label={t("showMore")}
+      busy={list.isLoadingMore}
+      onPress={list.loadMore}
+    />
   );
 }

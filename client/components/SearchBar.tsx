@@ -27,7 +27,12 @@ export function SearchBar({ label, value, onChange }: Props): ReactElement {
       outlineColor={useColors().hairline}
       trailing={
         !!value && (
-          <IconButton icon="x" tone="neutral" label={t("clearSearch")} onPress={() => onChange("")} />
+          <IconButton
+            icon="x"
+            tone="neutral"
+            label={t("clearSearch")}
+            onPress={() => onChange("")}
+          />
         )
       }
     />

@@ -25,7 +25,10 @@ export function SectionLabel({ title, action }: LabelProps): ReactElement {
   );
 }
 
-export function Section({ children, ...label }: LabelProps & { children: ReactNode }): ReactElement {
+export function Section({
+  children,
+  ...label
+}: LabelProps & { children: ReactNode }): ReactElement {
   return (
     <Stack>
       <SectionLabel {...label} />

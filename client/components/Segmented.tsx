@@ -11,7 +11,11 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
   const track = colors.tint.neutral;
   return (
-    <View role="tablist" aria-label={props.label} style={[styles.track, { backgroundColor: track }]}>
+    <View
+      role="tablist"
+      aria-label={props.label}
+      style={[styles.track, { backgroundColor: track }]}
+    >
       {props.options.map(({ value, label }) => {
         const selected = value === props.value;
         return (

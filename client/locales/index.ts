@@ -13,7 +13,20 @@ import schedule from "./en/schedule.json";
 import swimmers from "./en/swimmers.json";
 import upkeep from "./en/upkeep.json";
 
-const en = { common, home, swimmers, account, schedule, attendance, imports, plans, goals, fees, logs, upkeep };
+const en = {
+  common,
+  home,
+  swimmers,
+  account,
+  schedule,
+  attendance,
+  imports,
+  plans,
+  goals,
+  fees,
+  logs,
+  upkeep,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {

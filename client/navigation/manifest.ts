@@ -57,7 +57,9 @@ export interface Area<Params> {
       load: Loader<ScreenProps<Name>>;
     };
   };
-  tabs?: { [Name in TabName]: { name: Name; roles: readonly Role[]; load: Loader<TabProps<Name>> } }[TabName][];
+  tabs?: {
+    [Name in TabName]: { name: Name; roles: readonly Role[]; load: Loader<TabProps<Name>> };
+  }[TabName][];
   moreRows?: (Link & { group: (typeof MORE_GROUPS)[number] })[];
   addActions?: (Link & { tabs: readonly TabName[] })[];
   homeSections?: (Placed & { load: Loader<HomeSectionProps> })[];

@@ -14,19 +14,44 @@ import { upkeep } from "./areas/upkeep";
 import type { Area, Placed } from "./manifest";
 import type { RootParams } from "./routes";
 
-const AREAS: Area<RootParams>[] = [account, attendance, fees, goals, imports, logs, plans, schedule, swimmers, upkeep];
+const AREAS: Area<RootParams>[] = [
+  account,
+  attendance,
+  fees,
+  goals,
+  imports,
+  logs,
+  plans,
+  schedule,
+  swimmers,
+  upkeep,
+];
 
 // A navigator gives each screen the props of its own route, which the manifests have checked.
 const routed = (load: unknown): ComponentType<object> => deferred(load as Loader<object>);
 
 export const SCREENS = AREAS.flatMap((area) => Object.entries(area.screens)).map(
-  ([name, { path, roles, load }]) => ({ name: name as keyof RootParams, path, roles, Component: routed(load) }),
+  ([name, { path, roles, load }]) => ({
+    name: name as keyof RootParams,
+    path,
+    roles,
+    Component: routed(load),
+  }),
 );
-export const TAB_ROOTS = AREAS.flatMap((area) => area.tabs ?? []).map((tab) => ({ ...tab, Component: routed(tab.load) }));
+export const TAB_ROOTS = AREAS.flatMap((area) => area.tabs ?? []).map((tab) => ({
+  ...tab,
+  Component: routed(tab.load),
+}));
 export const MORE_ROWS = AREAS.flatMap((area) => area.moreRows ?? []);
 export const ADD_ACTIONS = AREAS.flatMap((area) => area.addActions ?? []);
-export const HOME_SECTIONS = AREAS.flatMap((area) => area.homeSections ?? []).map((section, key) => ({ ...section, key, Component: deferred(section.load, null) }));
-export const PANELS = AREAS.flatMap((area) => area.panels ?? []).map((panel, key) => ({ ...panel, key, Component: deferred(panel.load) }));
+export const HOME_SECTIONS = AREAS.flatMap((area) => area.homeSections ?? []).map(
+  (section, key) => ({ ...section, key, Component: deferred(section.load, null) }),
+);
+export const PANELS = AREAS.flatMap((area) => area.panels ?? []).map((panel, key) => ({
+  ...panel,
+  key,
+  Component: deferred(panel.load),
+}));
 
 /** The entries that a role sees, in their order. */
 export const placedFor = <Entry extends Placed>(role: Role, entries: Entry[]): Entry[] =>

@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
-import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
 import type { AccountParams } from "./areas/account";
 import type { AttendanceParams } from "./areas/attendance";
 import type { FeesParams } from "./areas/fees";
@@ -24,7 +27,16 @@ export type TabParams = {
 export type TabName = keyof TabParams;
 
 /** Params travel in links, so each is a string. */
-export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams & AttendanceParams & FeesParams & GoalsParams & ImportsParams & LogsParams & PlansParams & ScheduleParams & SwimmersParams & UpkeepParams ;
+export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AccountParams &
+  AttendanceParams &
+  FeesParams &
+  GoalsParams &
+  ImportsParams &
+  LogsParams &
+  PlansParams &
+  ScheduleParams &
+  SwimmersParams &
+  UpkeepParams;
 
 export type Navigation = Pick<NativeStackNavigationProp<RootParams>, "navigate">;
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

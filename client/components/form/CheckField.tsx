@@ -23,7 +23,11 @@ export function CheckField<Values extends FieldValues, Output>(
         onPress={() => field.onChange(!checked)}
         style={styles.row}
       >
-        <Icon name={checked ? "check-square" : "square"} size={24} tone={checked ? "accent" : "neutral"} />
+        <Icon
+          name={checked ? "check-square" : "square"}
+          size={24}
+          tone={checked ? "accent" : "neutral"}
+        />
         <Stack gap="none" grow>
           <Text>{label}</Text>
           {!!hint && <Text variant="meta">{hint}</Text>}

@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { DatePickerModal, enGB, registerTranslation, TimePickerModal } from "react-native-paper-dates";
+import {
+  DatePickerModal,
+  enGB,
+  registerTranslation,
+  TimePickerModal,
+} from "react-native-paper-dates";
 import { today } from "@/lib/clock";
 import { fromLocalDate, minutesOf, toLocalDate, type Day } from "@shared/rules/calendar";
 import { clockTimeFrom } from "./typedDates";

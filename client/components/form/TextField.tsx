@@ -69,7 +69,9 @@ export function NumberField<Values extends FieldValues, Output>(
       maxLength={14}
       {...field}
       // Fifteen digits drop the error of binary fractions: 19.99 × 100 is 1999.
-      parse={(typed) => (typed.trim() ? Number((parseNumber(typed) * scale).toPrecision(15)) : null)}
+      parse={(typed) =>
+        typed.trim() ? Number((parseNumber(typed) * scale).toPrecision(15)) : null
+      }
       format={(value: number) => String(value / scale)}
     />
   );

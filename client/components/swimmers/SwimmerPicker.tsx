@@ -11,11 +11,18 @@ interface Choosing {
   exclude?: readonly string[];
 }
 
-function useChoices(exclude: readonly string[] = []): { options: Option<string>[]; emptyMessage: string } {
+function useChoices(exclude: readonly string[] = []): {
+  options: Option<string>[];
+  emptyMessage: string;
+} {
   const { t } = useTranslation("swimmers");
   const options = useAllSwimmers()
     .filter(({ id }) => !exclude.includes(id))
-    .map(({ id, name, batchName, code }) => ({ value: id, label: name, hint: `${batchName} · ${code}` }));
+    .map(({ id, name, batchName, code }) => ({
+      value: id,
+      label: name,
+      hint: `${batchName} · ${code}`,
+    }));
   return { options, emptyMessage: t("picker.empty") };
 }
 
@@ -28,9 +35,16 @@ interface PickerProps extends Choosing {
 }
 
 /** A searchable sheet of active swimmers. It shows for as long as it is rendered. */
-export function SwimmerPicker({ exclude, chosen = [], onChoose, ...sheet }: PickerProps): ReactElement {
+export function SwimmerPicker({
+  exclude,
+  chosen = [],
+  onChoose,
+  ...sheet
+}: PickerProps): ReactElement {
   const choices = useChoices(exclude);
-  return <OptionSheet {...sheet} {...choices} chosen={chosen} onChoose={(id) => onChoose(String(id))} />;
+  return (
+    <OptionSheet {...sheet} {...choices} chosen={chosen} onChoose={(id) => onChoose(String(id))} />
+  );
 }
 
 /** Holds a swimmer's id, or with `multiple` an array of them. */

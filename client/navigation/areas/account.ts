@@ -1,7 +1,11 @@
 import type { Area } from "../manifest";
 
 export type AccountParams = {
-SignIn: undefined; FirstRun: undefined; Settings: undefined; Sync: undefined; Notifications: undefined;
+  SignIn: undefined;
+  FirstRun: undefined;
+  Settings: undefined;
+  Sync: undefined;
+  Notifications: undefined;
 };
 
 export const account: Area<AccountParams> = {

@@ -1,7 +1,7 @@
 import type { Area } from "../manifest";
 
 export type GoalsParams = {
-GoalsBoard: { batchId?: string } | undefined;
+  GoalsBoard: { batchId?: string } | undefined;
 };
 
 export const goals: Area<GoalsParams> = {

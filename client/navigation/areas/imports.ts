@@ -1,7 +1,8 @@
 import type { Area } from "../manifest";
 
 export type ImportsParams = {
-TerminalImport: undefined; SwimmerImport: undefined;
+  TerminalImport: undefined;
+  SwimmerImport: undefined;
 };
 
 export const imports: Area<ImportsParams> = {

@@ -1,7 +1,7 @@
 import type { Area } from "../manifest";
 
 export type LogsParams = {
-ActivityForm: { swimmerId?: string } | undefined;
+  ActivityForm: { swimmerId?: string } | undefined;
 };
 
 export const logs: Area<LogsParams> = {

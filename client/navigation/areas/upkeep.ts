@@ -1,7 +1,7 @@
 import type { Area } from "../manifest";
 
 export type UpkeepParams = {
-Tickets: { batchId?: string } | undefined;
+  Tickets: { batchId?: string } | undefined;
 };
 
 export const upkeep: Area<UpkeepParams> = {

@@ -14,7 +14,14 @@ function MoreGroup({ group }: { group: (typeof MORE_GROUPS)[number] }): ReactEle
     <Section title={t(`more.${group}`)}>
       <RowGroup>
         {links.map(({ label, hint, icon, tone, onPress }) => (
-          <ListRow key={label} title={label} meta={hint} icon={icon} tone={tone} onPress={onPress} />
+          <ListRow
+            key={label}
+            title={label}
+            meta={hint}
+            icon={icon}
+            tone={tone}
+            onPress={onPress}
+          />
         ))}
       </RowGroup>
     </Section>

@@ -39,6 +39,9 @@ test("a formatted number reads back the same", () => {
   );
 });
 
-test.each(["", ".", "-", "48,5", "1e3", "0x10", "12 kg", "1.2.3"])("%j is not a number", (typed) => {
-  expect(parseNumber(typed)).toBeNaN();
-});
+test.each(["", ".", "-", "48,5", "1e3", "0x10", "12 kg", "1.2.3"])(
+  "%j is not a number",
+  (typed) => {
+    expect(parseNumber(typed)).toBeNaN();
+  },
+);
