@@ -1,14 +1,15 @@
 import { DefaultTheme, type Theme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DefaultTheme as base, type MD3Theme } from "react-native-paper";
 import { DARK, type Colors } from "./colors";
 import { RADIUS } from "./layout";
 import { TYPE } from "./type";
 
+/** Dark is built on the default theme too: importing Paper's dark one bundles all of Paper. */
 export function paperTheme(colors: Colors): MD3Theme {
-  const base = colors === DARK ? MD3DarkTheme : MD3LightTheme;
   const { card } = colors;
   return {
     ...base,
+    dark: colors === DARK,
     roundness: RADIUS.control,
     fonts: { ...base.fonts, labelLarge: { ...TYPE.button, fontWeight: "normal" } },
     colors: {
@@ -27,6 +28,8 @@ export function paperTheme(colors: Colors): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.tint.neutral,
       onSurfaceVariant: colors.neutral,
+      surfaceDisabled: colors.tint.neutral,
+      onSurfaceDisabled: colors.neutral,
       outline: colors.outline,
       outlineVariant: colors.hairline,
       error: colors.bad,

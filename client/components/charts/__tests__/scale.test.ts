@@ -1,0 +1,30 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { alongDays, SECTIONS, valueAxis } from "../scale";
+
+test("the axis holds every value and stays at or above zero", () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(10_000_000), { minLength: 1 }), (values) => {
+      const { floor, step } = valueAxis(values);
+      expect(floor).toBeGreaterThanOrEqual(0);
+      expect(floor).toBeLessThanOrEqual(Math.min(...values) + 1e-6);
+      expect(floor + step * SECTIONS).toBeGreaterThanOrEqual(Math.max(...values));
+    }),
+  );
+});
+
+test("ticks are round", () => {
+  expect(valueAxis([0, 11_400])).toEqual({ floor: 0, step: 4000 });
+});
+
+test("another series' day lies on the line between a series' own points", () => {
+  const points = [
+    { day: "2026-06-05", value: 50 },
+    { day: "2026-06-01", value: 10 },
+  ];
+  expect(alongDays(points, ["2026-06-01", "2026-06-02", "2026-06-05"])).toEqual([
+    { value: 10, own: true },
+    { value: 20, own: false },
+    { value: 50, own: true },
+  ]);
+});
