@@ -112,7 +112,7 @@ export function MonthCalendar({ month, onMonthChange, ...rest }: Props): ReactEl
 const styles = StyleSheet.create({
   card: { padding: SPACE.xs, paddingBottom: SPACE.md, gap: SPACE.xs },
   weekday: { width: "14.28%", paddingBottom: SPACE.xs },
-  cell: { width: "14.28%", minHeight: SIZE.target, alignItems: "center", gap: 2 },
+  cell: { width: "14.28%", minHeight: SIZE.input, alignItems: "center", gap: 1 },
   date: {
     width: 34,
     height: 34,

@@ -24,7 +24,7 @@ export function StatTile({ label, value, icon, tone, hint, onPress }: Props): Re
           {label}
         </Text>
       </Row>
-      <Text variant={value.length > 8 ? "heading" : "figure"} tone={icon ? "text" : tone}>
+      <Text variant={value.length > 9 ? "heading" : "figure"} tone={icon ? "text" : tone}>
         {value}
       </Text>
       {!!hint && <Text variant="meta">{hint}</Text>}
@@ -42,5 +42,11 @@ export function StatGrid({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: "40%", gap: SPACE.sm, padding: SPACE.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    justifyContent: "space-between",
+    gap: SPACE.sm,
+    padding: SPACE.md,
+  },
 });

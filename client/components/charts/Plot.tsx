@@ -6,7 +6,7 @@ import { useColors } from "@/hooks/useColors";
 import { addDays, daysBetween } from "@shared/rules/calendar";
 import { Row } from "../Stack";
 import { Text } from "../Text";
-import { alongDays, SECTIONS, valueAxis } from "./scale";
+import { alongDays, SECTIONS, valueAxis, withMargin } from "./scale";
 import type { PlotProps } from "./TrendChart";
 
 const PLOT_HEIGHT = 140;
@@ -24,11 +24,11 @@ export default function Plot(props: PlotProps): ReactElement {
   const first = days[0] ?? "";
   const span = daysBetween(first, days.at(-1) ?? first);
 
-  const { floor, step } = valueAxis([
+  const values = [
     ...points.map(({ value }) => value),
-    ...(bars ? [0] : []),
     ...(reference === undefined ? [] : [reference]),
-  ]);
+  ];
+  const { floor, step } = valueAxis(bars ? [0, ...values] : withMargin(values));
   const ticks = Array.from({ length: SECTIONS + 1 }, (_, n) => formatValue(floor + n * step));
   const axisWidth = Math.max(...ticks.map(({ length }) => length)) * LETTER_WIDTH + SPACE.sm;
   const width = props.width - axisWidth;
@@ -51,12 +51,19 @@ export default function Plot(props: PlotProps): ReactElement {
     disableScroll: true,
     showReferenceLine1: reference !== undefined,
     referenceLine1Position: heightOf(reference ?? floor),
-    referenceLine1Config: { color: colors.neutral, thickness: 1.5, dashWidth: 5, dashGap: 4 },
+    referenceLine1Config: {
+      type: "dashed",
+      color: colors.neutral,
+      thickness: 1.5,
+      dashWidth: 5,
+      dashGap: 4,
+    },
   };
 
   const slot = width / days.length;
   const barWidth = Math.min(28, slot * 0.6);
   const fewBars = bars && days.length <= MOST_BAR_LABELS;
+  const shift = fewBars ? (slot - barWidth) / 2 : 0;
   const middle = span >= 4 ? [addDays(first, Math.round(span / 2))] : [];
   const ends = span === 0 ? [first] : [first, ...middle, addDays(first, span)];
   const gaps = days.map(
@@ -74,7 +81,7 @@ export default function Plot(props: PlotProps): ReactElement {
           frontColor={colors[series[0]?.tone ?? "water"]}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          initialSpacing={0}
           barBorderTopLeftRadius={4}
           barBorderTopRightRadius={4}
           disablePress
@@ -94,7 +101,7 @@ export default function Plot(props: PlotProps): ReactElement {
               endIndex: line.map((point) => point.own).lastIndexOf(true),
               data: line.map((point, index) => ({
                 value: heightOf(point.value),
-                spacing: gaps[index],
+                spacing: gaps[index] || INSET,
                 hideDataPoint: !point.own || own.length > MOST_DOTS,
               })),
             };
@@ -104,7 +111,7 @@ export default function Plot(props: PlotProps): ReactElement {
       <Row
         gap="none"
         justify={span === 0 ? "center" : "space-between"}
-        style={[styles.days, { left: axisWidth }]}
+        style={[styles.days, { left: axisWidth - shift, right: shift }]}
       >
         {(fewBars ? days : ends).map((day) => (
           <Text key={day} variant="caption" tone="neutral" align="center" grow={fewBars}>
@@ -118,5 +125,5 @@ export default function Plot(props: PlotProps): ReactElement {
 
 const styles = StyleSheet.create({
   plot: { flex: 1, pointerEvents: "none" },
-  days: { position: "absolute", right: 0, bottom: 0 },
+  days: { position: "absolute", bottom: 0 },
 });

@@ -19,6 +19,14 @@ export function valueAxis(values: number[]): { floor: number; step: number } {
   return fits ?? { floor: low, step: span };
 }
 
+/** A little beyond the values, but not under zero, so that a line touches neither edge. */
+export function withMargin(values: number[]): number[] {
+  const low = Math.min(...values);
+  const high = Math.max(...values);
+  const margin = (high - low || low) / 20;
+  return [Math.max(0, low - margin), high + margin];
+}
+
 /** A series on every day of the axis. Days between its own lie on the line, and are not `own`. */
 export function alongDays(
   points: readonly { day: Day; value: number }[],

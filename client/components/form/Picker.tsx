@@ -1,13 +1,11 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  DatePickerModal,
-  enGB,
-  registerTranslation,
-  TimePickerModal,
-} from "react-native-paper-dates";
+import { Calendar, enGB, registerTranslation, TimePicker } from "react-native-paper-dates";
 import { today } from "@/lib/clock";
 import { fromLocalDate, minutesOf, toLocalDate, type Day } from "@shared/rules/calendar";
+import { Button } from "../Button";
+import { Sheet } from "../Sheet";
+import { Stack } from "../Stack";
 import { clockTimeFrom } from "./typedDates";
 
 // British English has India's day-first dates.
@@ -24,44 +22,66 @@ export interface PickerProps {
   onClose: () => void;
 }
 
-export default function Picker(props: PickerProps): ReactElement {
-  const { kind, label, value, min, max, onPick, onClose } = props;
-  const { t } = useTranslation();
-  if (kind === "time") {
-    const minutes = minutesOf(value ?? "06:00");
-    return (
-      <TimePickerModal
-        visible
-        label={label}
-        locale={LOCALE}
-        use24HourClock={false}
-        hours={Math.floor(minutes / 60)}
-        minutes={minutes % 60}
-        confirmLabel={t("done")}
-        cancelLabel={t("cancel")}
-        onDismiss={onClose}
-        onConfirm={(time) => onPick(clockTimeFrom(time.hours % 24, time.minutes))}
-      />
-    );
-  }
-  const pick = ({ date }: { date?: Date }): void => date && onPick(fromLocalDate(date));
+const CALENDAR_HEIGHT = 440;
+
+function DayChoice({ value, min, max, onPick }: PickerProps): ReactElement {
   return (
-    <DatePickerModal
+    <Stack style={{ height: CALENDAR_HEIGHT }}>
+      <Calendar
+        mode="single"
+        locale={LOCALE}
+        startWeekOnMonday
+        date={toLocalDate(value ?? today())}
+        validRange={{
+          startDate: min ? toLocalDate(min) : undefined,
+          endDate: max ? toLocalDate(max) : undefined,
+        }}
+        onChange={({ date }) => date && onPick(fromLocalDate(date))}
+      />
+    </Stack>
+  );
+}
+
+function TimeChoice({ value, onPick }: PickerProps): ReactElement {
+  const { t } = useTranslation();
+  const start = minutesOf(value ?? "06:00");
+  const [time, setTime] = useState({ hours: Math.floor(start / 60), minutes: start % 60 });
+  const [focused, setFocused] = useState<"hours" | "minutes">("hours");
+  return (
+    <>
+      <Stack align="center">
+        <TimePicker
+          {...time}
+          locale={LOCALE}
+          inputType="picker"
+          use24HourClock={false}
+          focused={focused}
+          onFocusInput={setFocused}
+          onChange={({ focused: next, ...changed }) => {
+            setTime(changed);
+            if (next) setFocused(next);
+          }}
+        />
+      </Stack>
+      <Button
+        label={t("done")}
+        onPress={() => onPick(clockTimeFrom(time.hours % 24, time.minutes))}
+      />
+    </>
+  );
+}
+
+export default function Picker(props: PickerProps): ReactElement {
+  const { kind, label, onClose } = props;
+  // The calendar scrolls its own years, so it sits outside the sheet's scrolling part.
+  return (
+    <Sheet
       visible
-      mode="single"
-      label={label}
-      locale={LOCALE}
-      startWeekOnMonday
-      inputEnabled={false}
-      date={toLocalDate(value ?? today())}
-      validRange={{
-        startDate: min ? toLocalDate(min) : undefined,
-        endDate: max ? toLocalDate(max) : undefined,
-      }}
-      saveLabel={t("done")}
-      onDismiss={onClose}
-      onChange={pick}
-      onConfirm={pick}
-    />
+      title={label}
+      onClose={onClose}
+      header={kind === "date" && <DayChoice {...props} />}
+    >
+      {kind === "time" && <TimeChoice {...props} />}
+    </Sheet>
   );
 }
