@@ -6,12 +6,12 @@ import { clockTime, day, flag, id, instant, pageOf, pageQuery } from "./fields";
 const dateOrder = z.enum(["dmy", "mdy"], "Use dmy or mdy.");
 
 /** Values with commas between them in a query string. */
-const listOf = <T>(item: z.ZodType<T, string>): z.ZodType<T[], string | undefined> =>
+const listOf = <T>(item: z.ZodType<T, string>): z.ZodOptional<z.ZodType<T[], string>> =>
   z
     .string()
-    .optional()
     .transform((text) => (text ? text.split(",") : []))
-    .pipe(z.array(item).max(LIMITS.importListed));
+    .pipe(z.array(item).max(LIMITS.importListed))
+    .optional();
 
 const readingQuery = z.object({
   dryRun: flag.default(false),
@@ -137,8 +137,8 @@ const swimmerListReport = fileReading.extend({
   ),
   /** `ofLine` is null for a swimmer who is already registered. */
   repeats: z.array(listedSwimmer.extend({ ofLine: z.int().nullable() })),
-  /** Rows that name no batch, and so take `batchId`. */
-  withoutBatch: z.int(),
+  /** What `batchId` may be; empty when every row names its batch. */
+  batchChoices: z.array(z.object({ id, name: z.string() })),
   /** Batches that the list would take over their capacity. */
   overCapacity: z.array(z.string()),
 });

@@ -1,3 +1,5 @@
+import { LIMITS } from "../limits";
+
 export type FileProblemCode =
   "unreadable_file" | "file_too_large" | "columns_needed" | "mixed_dates";
 
@@ -9,6 +11,14 @@ export class FileProblem extends Error {
   ) {
     super(message);
   }
+}
+
+export function checkFileSize(bytes: number): void {
+  if (bytes <= LIMITS.fileBytes) return;
+  throw new FileProblem(
+    "file_too_large",
+    `The file is larger than ${LIMITS.fileBytes / 2 ** 20} MB. Export a shorter period, or split the file.`,
+  );
 }
 
 /** One row that was left out. `line` counts from 1, as a text editor does. */
@@ -24,7 +34,7 @@ export interface RejectGroup {
   lines: number[];
 }
 
-const LINES_SHOWN = 20;
+export const LINES_SHOWN = 20;
 
 /** The commonest reason comes first. */
 export function groupRejects(rows: RejectedRow[]): RejectGroup[] {

@@ -1,7 +1,7 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import Papa from "papaparse";
 import { LIMITS } from "../limits";
-import { FileProblem } from "./problems";
+import { checkFileSize, FileProblem } from "./problems";
 
 export interface Row {
   /** Where the row starts in the file, from 1. */
@@ -33,14 +33,6 @@ export const tooManyRows = (): FileProblem =>
     "file_too_large",
     `The file has more than ${LIMITS.fileRows.toLocaleString("en-IN")} rows. Export a shorter period, or split the file.`,
   );
-
-export function checkFileSize(bytes: number): void {
-  if (bytes <= LIMITS.fileBytes) return;
-  throw new FileProblem(
-    "file_too_large",
-    `The file is larger than ${LIMITS.fileBytes / 2 ** 20} MB. Export a shorter period, or split the file.`,
-  );
-}
 
 export function linesOf(bytes: Uint8Array): string[] {
   checkFileSize(bytes.length);

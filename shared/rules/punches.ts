@@ -45,14 +45,19 @@ export function markFromPunch(at: number, session: SessionSpan, graceMinutes: nu
   return { status: late ? "late" : "present", markedAt: at };
 }
 
+const byStart = (a: SessionSpan, b: SessionSpan): number =>
+  a.start - b.start || (a.id < b.id ? -1 : 1);
+
 /** Halfway between two starts, the earlier session wins. */
 export function nearestStart<S extends SessionSpan>(at: number, sessions: S[]): S | undefined {
   if (sessions.length < 2) return sessions[0];
   const distance = (session: S): number => Math.abs(wholeMinute(at) - session.start);
-  return [...sessions].sort(
-    (a, b) => distance(a) - distance(b) || a.start - b.start || (a.id < b.id ? -1 : 1),
-  )[0];
+  return [...sessions].sort((a, b) => distance(a) - distance(b) || byStart(a, b))[0];
 }
+
+/** Where an unclear punch goes when a coach says that it was not for the earliest session. */
+export const laterSession = <S extends SessionSpan>(at: number, fitting: S[]): S | undefined =>
+  nearestStart(at, [...fitting].sort(byStart).slice(1));
 
 /** Oldest first, and once each however many files hold them. */
 function inOrder(punches: Punch[]): Punch[] {
@@ -77,14 +82,11 @@ export function matchPunches<S extends SessionSpan>(
     const assigned = fitting.find((session) => session.id === punch.assignedTo);
     const nearest = assigned ?? nearestStart(punch.at, fitting);
     if (!nearest) continue;
-    const open = fitting.filter((session) => !punched.has(session));
     // Someone who came for the earlier session may be leaving it or staying for the later.
-    const later = open.filter((next) =>
-      fitting.some((session) => punched.has(session) && session.start <= next.start),
-    );
-    const doubted = assigned ? undefined : nearestStart(punch.at, later);
-    if (doubted) {
-      matches.push({ punch, kind: "unclear", session: doubted });
+    const later = assigned ? undefined : laterSession(punch.at, fitting);
+    const stayed = later && !punched.has(later) && fitting.some((session) => punched.has(session));
+    if (stayed) {
+      matches.push({ punch, kind: "unclear", session: later });
     } else {
       matches.push({ punch, kind: punched.has(nearest) ? "repeat" : "first", session: nearest });
       punched.add(nearest);

@@ -36,19 +36,17 @@ const record = (required, optional = {}) =>
   );
 
 const set = (kind, required, optional) =>
-  fc
-    .constantFrom("restS", "sendOffS")
-    .chain((timing) =>
-      record(
-        { kind: fc.constant(kind), reps: fc.oneof(fc.constant(1), upTo(1, 200)), ...required },
-        {
-          ...optional,
-          intensity: fc.constantFrom(...INTENSITIES),
-          [timing]: upTo(1, 3600),
-          note: text,
-        },
-      ),
-    );
+  fc.constantFrom("restS", "sendOffS").chain((timing) =>
+    record(
+      { kind: fc.constant(kind), reps: fc.oneof(fc.constant(1), upTo(1, 200)), ...required },
+      {
+        ...optional,
+        intensity: fc.constantFrom(...INTENSITIES),
+        [timing]: upTo(1, 3600),
+        note: text,
+      },
+    ),
+  );
 const plainRow = fc.oneof(
   set(
     "swim",

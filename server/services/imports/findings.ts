@@ -1,0 +1,155 @@
+import type {
+  Disagreement,
+  ImportedSession,
+  SessionLabel,
+  TerminalReport,
+  UnclearPunch,
+} from "@shared/contract/imports";
+import { LIMITS } from "@shared/limits";
+import { toIso, type Day } from "@shared/rules/calendar";
+import { markFromPunch, type PunchMatch } from "@shared/rules/punches";
+import type { FilePunch } from "./placement";
+import type { DecidingPunch, Rematch } from "./rematch";
+import type { TimedSession, Timetable } from "./timetable";
+
+/** What a new deciding punch does to the register. */
+export interface PunchEffect {
+  punch: DecidingPunch;
+  changesMark: boolean;
+  /** The coach's own latest mark for that swimmer, if any. */
+  tap: { status: Disagreement["tapStatus"]; markedAt: number } | undefined;
+  punchWins: boolean;
+}
+
+export type Findings = Pick<
+  TerminalReport,
+  | "matched"
+  | "repeats"
+  | "sessionCount"
+  | "sessions"
+  | "disagreementCount"
+  | "disagreements"
+  | "unclearCount"
+  | "unclear"
+>;
+
+export interface FindingsInput {
+  timetable: Timetable;
+  swimmerNames: Map<string, string>;
+  graceMinutes: number;
+}
+
+export interface FindingsBook {
+  add(days: Map<Day, FilePunch[]>, rematched: Rematch, effects: PunchEffect[]): void;
+  close(): Findings;
+}
+
+const STRAY = { mostPunches: 5, shareOfRoster: 1 / 3 };
+
+const labelOf = (session: TimedSession): SessionLabel => ({
+  sessionId: session.id,
+  date: session.date,
+  start: session.startTime,
+  batchName: session.batchName,
+});
+
+const newestFirst = (a: SessionLabel, b: SessionLabel): number =>
+  a.date + a.start > b.date + b.start ? -1 : a.date + a.start < b.date + b.start ? 1 : 0;
+
+/** Gathers, a few days at a time and oldest first, what the preview tells the coach. */
+export function findingsBook({
+  timetable,
+  swimmerNames,
+  graceMinutes,
+}: FindingsInput): FindingsBook {
+  const counts = { matched: 0, repeats: 0, disagreementCount: 0, unclearCount: 0 };
+  const sessions = new Map<string, ImportedSession>();
+  let disagreements: Disagreement[] = [];
+  let unclear: UnclearPunch[] = [];
+  const statusOf = ({ punch, session }: PunchMatch<TimedSession>): "present" | "late" =>
+    markFromPunch(punch.at, session, graceMinutes).status;
+
+  function tally(session: TimedSession): ImportedSession {
+    const entry = sessions.get(session.id) ?? {
+      ...labelOf(session),
+      present: 0,
+      late: 0,
+      changed: 0,
+      roster: timetable.rosterSize(session),
+      stray: false,
+    };
+    sessions.set(session.id, entry);
+    return entry;
+  }
+
+  function addPunch(punch: FilePunch, matches: PunchMatch<TimedSession>[]): void {
+    const match = matches.find((candidate) => candidate.punch.at === punch.at);
+    if (!match) return;
+    const first = matches.find(
+      ({ kind, session }) => kind === "first" && session === match.session,
+    );
+    if (match === first) {
+      counts.matched++;
+      tally(match.session)[statusOf(match)]++;
+    } else if (match.kind === "repeat" || (first && statusOf(first) === statusOf(match))) {
+      // An unclear punch is not worth a question when the mark is the same either way.
+      counts.repeats++;
+    } else {
+      counts.unclearCount++;
+      const { key, line, swimmerId, at } = punch;
+      const swimmerName = swimmerNames.get(swimmerId) ?? "";
+      unclear.push({ ...labelOf(match.session), key, line, swimmerName, punchedAt: toIso(at) });
+    }
+  }
+
+  function addEffect({ punch, changesMark, tap, punchWins }: PunchEffect): void {
+    const session = timetable.session(punch.sessionId);
+    if (changesMark) tally(session).changed++;
+    if (!tap || tap.status === punch.status) return;
+    counts.disagreementCount++;
+    disagreements.push({
+      ...labelOf(session),
+      swimmerId: punch.swimmerId,
+      swimmerName: swimmerNames.get(punch.swimmerId) ?? "",
+      punchedAt: toIso(punch.punchedAt),
+      punchStatus: punch.status,
+      tappedAt: toIso(tap.markedAt),
+      tapStatus: tap.status,
+      punchWins,
+    });
+  }
+
+  return {
+    add(days, rematched, effects) {
+      for (const [day, punches] of days) {
+        const seen = new Set<string>();
+        for (const punch of punches) {
+          const identity = `${punch.swimmerId} ${punch.at}`;
+          if (seen.has(identity)) counts.repeats++;
+          else addPunch(punch, rematched.matches.get(day)?.get(punch.swimmerId) ?? []);
+          seen.add(identity);
+        }
+      }
+      effects.forEach(addEffect);
+      disagreements = disagreements.slice(-LIMITS.importListed);
+      unclear = unclear.slice(-LIMITS.importListed);
+    },
+    close() {
+      const all = [...sessions.values()].map((entry) => {
+        const few = Math.min(STRAY.mostPunches, entry.roster * STRAY.shareOfRoster);
+        const makesHeld = entry.changed > 0 && !timetable.session(entry.sessionId).held;
+        return { ...entry, stray: makesHeld && entry.present + entry.late <= few };
+      });
+      const weight = (entry: ImportedSession): number =>
+        Number(entry.stray) + Number(entry.changed > 0);
+      all.sort((a, b) => weight(b) - weight(a) || newestFirst(a, b));
+      return {
+        ...counts,
+        sessionCount: all.length,
+        sessions: all.slice(0, LIMITS.importListed),
+        disagreements: disagreements.sort(newestFirst),
+        unclear: unclear.sort(newestFirst),
+      };
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { createHash } from "node:crypto";
+import type { Day } from "@shared/rules/calendar";
+import type { Punch } from "@shared/rules/punches";
+
+export interface SheetPunch extends Punch {
+  swimmerId: string;
+}
+
+/**
+ * One file's punches of one day. A terminal exports its whole memory each time, so sheets are
+ * named by their content and a day that every export repeats is stored once.
+ */
+export interface Sheet {
+  id: string;
+  day: Day;
+  punches: string;
+}
+
+type Stored = [swimmerId: string, at: number, assignedTo?: string];
+
+export const digestOf = (text: string): string =>
+  createHash("sha256").update(text).digest("base64url");
+
+export function sheetOf(day: Day, punches: SheetPunch[]): Sheet {
+  const stored = [...punches]
+    .sort((a, b) => a.at - b.at || (a.swimmerId < b.swimmerId ? -1 : 1))
+    .map(({ swimmerId, at, assignedTo }): Stored =>
+      assignedTo ? [swimmerId, at, assignedTo] : [swimmerId, at],
+    );
+  const text = JSON.stringify(stored);
+  return { id: digestOf(day + text), day, punches: text };
+}
+
+export function punchesByDay(sheets: Sheet[]): Map<Day, SheetPunch[]> {
+  const days = new Map<Day, SheetPunch[]>();
+  for (const { day, punches } of sheets) {
+    const stored: Stored[] = JSON.parse(punches);
+    const read = stored.map(([swimmerId, at, assignedTo]) => ({ swimmerId, at, assignedTo }));
+    days.set(day, days.get(day)?.concat(read) ?? read);
+  }
+  return days;
+}
