@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
+import type { SignedIn } from "@shared/contract/auth";
 import type { Account } from "./api/auth";
 import { auth, latestAccount } from "./api/client";
 import { serverClock } from "./clock";
-import { onOtherTabStore } from "./device/tabs";
+import { onOtherTabStore, resetAddress } from "./device/tabs";
 import { forgetAllSent } from "./outbox/store";
 import { dropSeenPhotos } from "./photos";
 import { createLocks } from "./ports";
@@ -62,9 +63,17 @@ export async function startSession(): Promise<void> {
   if (!latestAccount.getState().account) latestAccount.setState({ account: null });
 }
 
+/** Opens the app as whoever a sign-in, a new academy, an invite or a switch answered with. */
+export async function enter(answer: SignedIn): Promise<void> {
+  resetAddress();
+  await auth.adopt(answer);
+  await inTurn(KEY, async () => undefined);
+}
+
 /** Clears cached records and parks this member's unsent writes. It works offline. */
 export async function signOut(): Promise<void> {
   await auth.signOut();
+  resetAddress();
   latestAccount.setState({ account: null });
   void Promise.allSettled([auth.settleSignOut()]);
 }

@@ -1,16 +1,21 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { t } from "i18next";
 import { academyApi } from "@shared/contract/academy";
 import { membersApi } from "@shared/contract/members";
 import { auth } from "./api/client";
 import { newId } from "./device/ids";
 import { exclusively, onOtherTabStore } from "./device/tabs";
+import { toastFailure } from "./feedback";
 import { openOutbox, type Outbox } from "./outbox/outbox";
 import { isWriteTo } from "./outbox/overlay";
 import type { OutboxEvent } from "./outbox/replay";
 import { outboxPrefix } from "./outbox/store";
 import { sweepHeldPhotos, waitingPhotos } from "./photos";
 import { dropStoredReads, openReadCache, type ReadCache } from "./queries/cache";
+
+/** Long enough for the form's own "Saved" to show first. */
+const PHOTO_HINT_AFTER_MS = 1500;
 
 /** All that the app holds for one membership. Nothing in it is shared with another. */
 export interface Workspace {
@@ -26,6 +31,14 @@ function renewNames(event: OutboxEvent): void {
   const write = event.type === "sent" && event.writes[0];
   if (write && renames.some((endpoint) => isWriteTo(write, endpoint)))
     auth.refresh().catch(console.warn);
+}
+
+function hintAtDroppedPhoto(event: OutboxEvent): void {
+  if (event.type !== "photoDropped") return;
+  setTimeout(
+    () => toastFailure(t("account:photo.dropped", { label: event.write.label })),
+    PHOTO_HINT_AFTER_MS,
+  );
 }
 
 export async function openWorkspace(uid: string): Promise<Workspace> {
@@ -51,6 +64,7 @@ export async function openWorkspace(uid: string): Promise<Workspace> {
     // A refusal, too, means that the server knows something this device does not.
     outbox.onEvent(reads.invalidate),
     outbox.onEvent(renewNames),
+    outbox.onEvent(hintAtDroppedPhoto),
     onlineManager.subscribe(syncWhen),
     focusManager.subscribe(syncWhen),
     onOtherTabStore((key) => {

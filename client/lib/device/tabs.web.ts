@@ -7,3 +7,6 @@ export function onOtherTabStore(listener: (key: string) => void): () => void {
   window.addEventListener("storage", changed);
   return () => window.removeEventListener("storage", changed);
 }
+
+/** The next navigator opens whatever the address names, which should be Home for a new member. */
+export const resetAddress = (): void => window.history.replaceState(null, "", "/app/");
