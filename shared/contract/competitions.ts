@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { endpoint } from "./endpoint";
 import { clientId, done, flag, id, note, pageOf, requiredText } from "./fields";
+import { resultNews } from "./goals";
 import { result, resultDetails, resultFilter } from "./results";
 
 export const meetLevel = z.enum(
@@ -57,7 +58,7 @@ export const competitionsApi = {
     path: "/competitions",
     summary: "Record a competition result; a swimmer's own waits for staff to confirm it",
     body: newCompetition,
-    response: competition,
+    response: competition.extend(resultNews.shape),
   }),
   get: endpoint({
     method: "GET",

@@ -61,6 +61,14 @@ export const goal = z.object({
 });
 export type Goal = z.infer<typeof goal>;
 
+/** What a newly saved result brought about, for the record dialog. */
+export const resultNews = z.object({
+  /** The fastest of the swimmer's other counted swims of that event and course. */
+  previousBestMs: z.int().nullable(),
+  achievedGoals: z.array(goal),
+});
+export type ResultNews = z.infer<typeof resultNews>;
+
 const goalPoint = z.object({
   date: day,
   value: z.number(),

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { endpoint } from "./endpoint";
 import { clientId, done, id, pageOf } from "./fields";
+import { resultNews } from "./goals";
 import { result, resultDetails, resultFilter } from "./results";
 
 export const trial = result.extend({ coachUid: id });
@@ -31,14 +32,14 @@ export const trialsApi = {
     path: "/trials",
     summary: "Record a time trial",
     body: newTrial,
-    response: trial,
+    response: trial.extend(resultNews.shape),
   }),
   createMany: endpoint({
     method: "POST",
     path: "/trials/batch",
     summary: "Record one event's trial for many swimmers, all or none",
     body: batchTrial,
-    response: pageOf(trial),
+    response: pageOf(trial.extend(resultNews.shape)),
   }),
   get: endpoint({ method: "GET", path: "/trials/:id", summary: "One time trial", response: trial }),
   update: endpoint({

@@ -40,7 +40,9 @@ function wrongDirection(metric: GoalMetric, baseline: number, target: number): s
 }
 
 /** Each field's problem; empty when the goal may be set. */
-export function goalProblems(terms: Omit<GoalTerms, "course" | "selfSet">): GoalProblems {
+export function goalProblems(
+  terms: Omit<GoalTerms, "event" | "course" | "selfSet"> & { event?: string | null },
+): GoalProblems {
   const { metric, baseline, target } = terms;
   const { min, max, outside } = SCALES[metric];
   const problems: GoalProblems = {};

@@ -1,0 +1,62 @@
+import { t } from "i18next";
+import type { Course } from "@shared/contract/fields";
+import type { Goal, GoalMetric } from "@shared/contract/goals";
+import type { Result } from "@shared/contract/results";
+import { type Day, daysBetween, formatDay } from "@shared/rules/calendar";
+import { isAchievedForGood } from "@shared/rules/goalStanding";
+import { formatNumber, formatPercent } from "@shared/rules/numbers";
+import { formatEvent, formatSwimTime, formatTimeGap } from "@shared/rules/swimTimes";
+
+/** Metres stay exact, since a goal can be missed by one length. */
+export function formatFigure(metric: GoalMetric, value: number): string {
+  if (metric === "eventTime") return formatSwimTime(value);
+  if (metric === "attendancePct") return formatPercent(value);
+  return metric === "weight" ? `${formatNumber(value, 2)} kg` : `${formatNumber(value)} m`;
+}
+
+/** 50 free · 25 m pool */
+export const raceName = ({ event, course }: { event: string; course: Course }): string =>
+  `${formatEvent(event)} · ${t(`goals:course.${course}`)}`;
+
+/** Names a result in the list of changes that wait to sync. */
+export const resultLabel = (
+  source: Result["source"],
+  { event, timeMs }: Pick<Result, "event" | "timeMs">,
+): string =>
+  t(`goals:${source}.label`, { event: formatEvent(event), time: formatSwimTime(timeMs) });
+
+/** 50 free in 30.00 */
+export const goalTitle = ({ metric, event, target }: Goal): string =>
+  t(`goals:title.${metric}`, {
+    event: formatEvent(event ?? ""),
+    target: formatFigure(metric, target),
+  });
+
+function attendanceCount({ current, resultCount }: Goal): string {
+  const attended = Math.round((current * resultCount) / 100);
+  return t("goals:left.sessions", { attended, count: resultCount });
+}
+
+/** 0.42 s to go, 19 days */
+export function whatIsLeft(goal: Goal, today: Day): string {
+  const { metric, achievedOn, startsOn, deadline } = goal;
+  const distance = Math.abs(goal.target - goal.current);
+  const gap = metric === "eventTime" ? formatTimeGap(distance) : formatFigure(metric, distance);
+  const byCount = metric === "attendancePct" && goal.resultCount > 0;
+
+  if (today < startsOn) return t("goals:left.starts", { date: formatDay(startsOn) });
+  if (today > deadline && byCount) {
+    return t("goals:left.ended", { left: attendanceCount(goal), date: formatDay(deadline) });
+  }
+  if (achievedOn && isAchievedForGood(goal, today)) {
+    return t("goals:left.achieved", { date: formatDay(achievedOn) });
+  }
+  const noResult = goal.resultCount === 0 && t("goals:left.noResult");
+  if (today > deadline) {
+    const left = noResult || t("goals:left.short", { gap });
+    return t("goals:left.ended", { left, date: formatDay(deadline) });
+  }
+  const left = noResult || (byCount ? attendanceCount(goal) : t("goals:left.toGo", { gap }));
+  const count = daysBetween(today, deadline);
+  return count === 0 ? t("goals:left.lastDay", { left }) : t("goals:left.days", { left, count });
+}

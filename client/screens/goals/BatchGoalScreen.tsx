@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from "react";
+import { FormProvider, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { id } from "@shared/contract/fields";
+import { batchGoal } from "@shared/contract/goals";
+import { goalProblems } from "@shared/rules/goalTerms";
+import { ChoiceField, FormScreen, NumberField, useZodForm } from "@/components/form";
+import { useBatchOptions } from "@/components/goals/BatchChips";
+import { type BatchAim, BatchGoalReview } from "@/components/goals/BatchGoalReview";
+import { GoalDatesFields, MetricField, usualDates } from "@/components/goals/GoalTermsFields";
+import { RaceField, USUAL_EVENT } from "@/components/goals/RacePicker";
+import { useToday } from "@/lib/clock";
+import type { ScreenProps } from "@/navigation/routes";
+
+const aimForm = batchGoal
+  .omit({ swimmers: true })
+  .required({ startsOn: true })
+  .extend({ batchId: id, percent: z.number().positive().max(100) })
+  .superRefine((aim, context) => {
+    const { deadline } = goalProblems({ baseline: 0, target: 0, ...aim });
+    if (deadline) context.addIssue({ code: "custom", path: ["deadline"], message: deadline });
+  });
+
+const USUAL_PERCENT = { eventTime: "2", weeklyDistance: "10", attendancePct: "90" };
+type BatchMetric = keyof typeof USUAL_PERCENT;
+
+export default function BatchGoalScreen({
+  route,
+  navigation,
+}: ScreenProps<"BatchGoal">): ReactElement {
+  const { t } = useTranslation("goals");
+  const form = useZodForm(aimForm, {
+    batchId: route.params?.batchId,
+    metric: "eventTime",
+    event: USUAL_EVENT,
+    ...usualDates(useToday()),
+  });
+  const { control } = form;
+  const metric = useWatch({ control, name: "metric" }) as BatchMetric;
+  const batches = useBatchOptions();
+  const [aim, setAim] = useState<BatchAim>();
+  if (aim)
+    return (
+      <BatchGoalReview aim={aim} onBack={() => setAim(undefined)} onSaved={navigation.goBack} />
+    );
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t("batchGoal.title")}
+        subtitle={t("batchGoal.hint")}
+        form={form}
+        submitLabel={t("batchGoal.review")}
+        onSubmit={(values) =>
+          setAim(metric === "eventTime" ? values : { ...values, event: null, course: null })
+        }
+      >
+        <ChoiceField
+          control={control}
+          name="batchId"
+          label={t("field.batch")}
+          options={batches}
+          hint={batches.length === 0 ? t("noSwimmers") : undefined}
+        />
+        <MetricField metrics={Object.keys(USUAL_PERCENT) as BatchMetric[]} />
+        {metric === "eventTime" && <RaceField />}
+        <NumberField
+          control={control}
+          name="percent"
+          label={t(`batchGoal.percent.${metric}`)}
+          placeholder={USUAL_PERCENT[metric]}
+          unit="%"
+          decimal
+        />
+        <GoalDatesFields />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,214 @@
+import { type ReactElement, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { trialsApi } from "@shared/contract/trials";
+import { formatDay } from "@shared/rules/calendar";
+import { fillSwimTime, formatEvent, formatSwimTime, parseSwimTime } from "@shared/rules/swimTimes";
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  ProgressBar,
+  Row,
+  RowGroup,
+  Screen,
+  StatusPill,
+  Text,
+} from "@/components";
+import { BatchChips, useBatchOptions } from "@/components/goals/BatchChips";
+import { useCelebration } from "@/components/goals/Celebration";
+import { NumberPad } from "@/components/goals/NumberPad";
+import { USUAL_EVENT } from "@/components/goals/RacePicker";
+import { TrialSetupSheet } from "@/components/goals/TrialSetupSheet";
+import { SPACE } from "@/constants";
+import { useAcademyCourse, useBestTimes } from "@/hooks/results";
+import { useAllSwimmers } from "@/hooks/swimmers";
+import { useColors } from "@/hooks/useColors";
+import { useSave } from "@/hooks/useWrite";
+import { useToday } from "@/lib/clock";
+import { newId } from "@/lib/device/ids";
+import { toast, toastFailure } from "@/lib/feedback";
+import { goalMilestone } from "@/lib/goals/milestones";
+import { type TrialDraft, useTrialDrafts } from "@/lib/goals/trialDraft";
+import { raceName } from "@/lib/goals/wording";
+import { useMember } from "@/lib/session";
+import type { ScreenProps } from "@/navigation/routes";
+
+export default function BatchTrialScreen({
+  route,
+  navigation,
+}: ScreenProps<"BatchTrial">): ReactElement {
+  const { t } = useTranslation(["goals", "common"]);
+  const colors = useColors();
+  const today = useToday();
+  const { uid } = useMember();
+  const draft = useTrialDrafts((drafts) => drafts[uid]);
+  const academyCourse = useAcademyCourse();
+  const firstBatchId = useBatchOptions()[0]?.value;
+  const { event = USUAL_EVENT, course = academyCourse, date = today, digits = {} } = draft ?? {};
+  const batchId = draft?.batchId ?? route.params?.batchId ?? firstBatchId;
+  const change = (part: TrialDraft): void =>
+    useTrialDrafts.setState({ [uid]: { ...draft, ...part } });
+
+  // A swimmer who has a time stays listed when the coach turns to another batch.
+  const roster = useAllSwimmers().filter(
+    (swimmer) => swimmer.batchId === batchId || digits[swimmer.id],
+  );
+  const bests = useBestTimes({ batchId, event, course }).items;
+  const [activeId, setActiveId] = useState<string>();
+  const [settingUp, setSettingUp] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const active = roster.find(({ id }) => id === activeId);
+  const entered = roster.filter(({ id }) => digits[id]);
+  const timeOf = (swimmerId: string): number | null => parseSwimTime(digits[swimmerId] ?? "");
+
+  const list = useRef<ScrollView>(null);
+  const listHeight = useRef(0);
+  function turnTo(swimmerId: string | undefined): void {
+    setActiveId(swimmerId);
+    const index = roster.findIndex(({ id }) => id === swimmerId);
+    if (index >= 0)
+      list.current?.scrollTo({ y: ((index - 1) * listHeight.current) / roster.length });
+  }
+
+  const create = useSave(trialsApi.createMany);
+  const { celebrate, dialog } = useCelebration();
+  async function save(): Promise<void> {
+    if (!course) return setSettingUp(true);
+    const unreadable = entered.find(({ id }) => timeOf(id) === null);
+    if (unreadable) {
+      turnTo(unreadable.id);
+      return toastFailure(t("batchTrial.checkTime", { name: unreadable.name }));
+    }
+    setBusy(true);
+    const times = entered.map(({ id }) => ({
+      id: newId(),
+      swimmerId: id,
+      timeMs: timeOf(id) ?? 0,
+    }));
+    const label = t("batchTrial.label", { event: formatEvent(event), count: times.length });
+    const { record } = await create({ body: { event, course, date, times }, label });
+    useTrialDrafts.setState({ [uid]: {} });
+    toast(record ? t("batchTrial.saved", { count: times.length }) : t("queued"));
+    const achieved = record?.items.flatMap(({ achievedGoals }) => achievedGoals) ?? [];
+    await celebrate(achieved.map((goal) => goalMilestone(goal, today)));
+    navigation.goBack();
+  }
+
+  const footer = active ? (
+    <>
+      <Row>
+        <Text variant="cardTitle" numberOfLines={1} grow>
+          {active.name}
+        </Text>
+        <Text variant="figure" tone="water" aria-live="polite">
+          {fillSwimTime(digits[active.id] ?? "")}
+        </Text>
+        <IconButton
+          icon="chevron-down"
+          label={t("batchTrial.hidePad")}
+          onPress={() => setActiveId(undefined)}
+        />
+      </Row>
+      <NumberPad
+        digits={digits[active.id] ?? ""}
+        onChange={(typed) => change({ batchId, date, digits: { ...digits, [active.id]: typed } })}
+        onNext={() => turnTo(roster[roster.indexOf(active) + 1]?.id)}
+      />
+    </>
+  ) : (
+    <Button
+      label={t("batchTrial.save", { count: entered.length })}
+      disabled={entered.length === 0}
+      busy={busy}
+      onPress={() =>
+        void save()
+          .catch(toastFailure)
+          .finally(() => setBusy(false))
+      }
+    />
+  );
+
+  return (
+    <Screen
+      compact
+      scroll={false}
+      title={course ? raceName({ event, course }) : formatEvent(event)}
+      subtitle={t("batchTrial.timed", {
+        date: formatDay(date),
+        done: entered.length,
+        all: roster.length,
+      })}
+      actions={
+        <Button variant="text" label={t("batchTrial.change")} onPress={() => setSettingUp(true)} />
+      }
+      pinned={
+        <>
+          <ProgressBar
+            label={t("batchTrial.title")}
+            percent={(entered.length * 100) / roster.length}
+          />
+          {!active && <BatchChips value={batchId} onChange={(next) => change({ batchId: next })} />}
+        </>
+      }
+      footer={footer}
+    >
+      {roster.length === 0 ? (
+        <EmptyState icon="users" message={t("noSwimmers")} />
+      ) : (
+        <ScrollView
+          ref={list}
+          style={styles.list}
+          onContentSizeChange={(_, height) => (listHeight.current = height)}
+        >
+          <RowGroup>
+            {roster.map(({ id, name, photoUrl }) => {
+              const best = bests.find(({ swimmerId }) => swimmerId === id)?.timeMs;
+              const time = timeOf(id);
+              const settled = id !== activeId && !!digits[id];
+              return (
+                <View key={id} style={id === activeId && { backgroundColor: colors.tint.water }}>
+                  <ListRow
+                    leading={<Avatar name={name} photoUrl={photoUrl} />}
+                    title={name}
+                    meta={best ? t("batchTrial.best", { time: formatSwimTime(best) }) : undefined}
+                    onPress={() => turnTo(id)}
+                    trailing={
+                      <Row>
+                        {settled && !time && (
+                          <StatusPill
+                            icon="alert-circle"
+                            tone="bad"
+                            label={t("batchTrial.check")}
+                          />
+                        )}
+                        {settled && !!time && !!best && time < best && (
+                          <StatusPill icon="zap" tone="water" label={t("batchTrial.newBest")} />
+                        )}
+                        <Text variant="strong" tone={digits[id] ? "text" : "neutral"}>
+                          {time ? formatSwimTime(time) : fillSwimTime(digits[id] ?? "")}
+                        </Text>
+                      </Row>
+                    }
+                  />
+                </View>
+              );
+            })}
+          </RowGroup>
+        </ScrollView>
+      )}
+      {settingUp && (
+        <TrialSetupSheet
+          setup={{ event, course, date }}
+          onChange={change}
+          onClose={() => setSettingUp(false)}
+        />
+      )}
+      {dialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { marginBottom: -SPACE.lg } });

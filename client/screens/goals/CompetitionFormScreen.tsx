@@ -1,0 +1,100 @@
+import type { ReactElement } from "react";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import {
+  type Competition,
+  competitionsApi,
+  medal,
+  meetLevel,
+  newCompetition,
+} from "@shared/contract/competitions";
+import { Banner } from "@/components";
+import { ChoiceField, FormScreen, NumberField, TextField, useZodForm } from "@/components/form";
+import { useCelebration } from "@/components/goals/Celebration";
+import { USUAL_EVENT } from "@/components/goals/RacePicker";
+import { DeleteButton, ResultFields } from "@/components/goals/ResultFields";
+import { WhenLoaded } from "@/components/goals/WhenLoaded";
+import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
+import { useCompetition } from "@/hooks/results";
+import { useSave } from "@/hooks/useWrite";
+import { useToday } from "@/lib/clock";
+import { toast } from "@/lib/feedback";
+import { milestonesOf } from "@/lib/goals/milestones";
+import { resultLabel } from "@/lib/goals/wording";
+import { useMember } from "@/lib/session";
+import type { ScreenProps } from "@/navigation/routes";
+
+type Props = ScreenProps<"CompetitionForm">;
+const competitionForm = newCompetition.required({ course: true });
+
+function CompetitionForm({
+  route,
+  navigation,
+  race,
+}: Props & { race?: Competition }): ReactElement {
+  const { t } = useTranslation("goals");
+  const today = useToday();
+  const ownId = useMember().swimmerId;
+  const swimmerId = ownId ?? route.params?.swimmerId;
+  const form = useZodForm(
+    competitionForm,
+    race ?? { swimmerId, event: USUAL_EVENT, date: today, medal: "none" },
+  );
+  const { control } = form;
+  const create = useSave(competitionsApi.create);
+  const update = useSave(competitionsApi.update);
+  const remove = useSave(competitionsApi.remove);
+  const { celebrate, dialog } = useCelebration();
+  const levels = meetLevel.options.map((value) => ({ value, label: t(`level.${value}`) }));
+  const medals = medal.options.map((value) => ({ value, label: t(`medal.${value}`) }));
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(race ? "competition.edit" : "competition.new")}
+        subtitle={race?.swimmerName}
+        form={form}
+        actions={
+          race && <DeleteButton what="result" remove={(label) => remove({ id: race.id, label })} />
+        }
+        onSubmit={async (body) => {
+          const label = resultLabel("competition", body);
+          const added = race ? undefined : await create({ body, label });
+          const saved = race ? await update({ id: race.id, body, label }) : added;
+          toast(t(saved?.record ? "competition.saved" : "queued"));
+          if (added?.record) await celebrate(milestonesOf(added.record, today));
+          navigation.goBack();
+        }}
+      >
+        {!!ownId && <Banner message={t("competition.ownHint")} />}
+        {!race && !swimmerId && (
+          <SwimmerField control={control} name="swimmerId" label={t("field.swimmer")} />
+        )}
+        <TextField control={control} name="meet" label={t("field.meet")} />
+        <ChoiceField control={control} name="level" label={t("field.level")} options={levels} />
+        <ResultFields />
+        <NumberField control={control} name="rank" label={t("field.rank")} optional />
+        <ChoiceField control={control} name="medal" label={t("field.medal")} options={medals} />
+        <TextField
+          control={control}
+          name="feedback"
+          label={t("field.feedback")}
+          optional
+          multiline
+        />
+        {dialog}
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+export default function CompetitionFormScreen(props: Props): ReactElement {
+  const { t } = useTranslation("goals");
+  const competitionId = props.route.params?.competitionId;
+  const query = useCompetition(competitionId);
+  if (!competitionId) return <CompetitionForm {...props} />;
+  return (
+    <WhenLoaded title={t("competition.edit")} query={query}>
+      {(race) => <CompetitionForm key={JSON.stringify(race)} {...props} race={race} />}
+    </WhenLoaded>
+  );
+}

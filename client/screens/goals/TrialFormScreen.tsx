@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { newTrial, type Trial, trialsApi } from "@shared/contract/trials";
+import { FormScreen, useZodForm } from "@/components/form";
+import { useCelebration } from "@/components/goals/Celebration";
+import { USUAL_EVENT } from "@/components/goals/RacePicker";
+import { DeleteButton, ResultFields } from "@/components/goals/ResultFields";
+import { WhenLoaded } from "@/components/goals/WhenLoaded";
+import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
+import { useTrial } from "@/hooks/results";
+import { useSave } from "@/hooks/useWrite";
+import { useToday } from "@/lib/clock";
+import { toast } from "@/lib/feedback";
+import { milestonesOf } from "@/lib/goals/milestones";
+import { resultLabel } from "@/lib/goals/wording";
+import type { ScreenProps } from "@/navigation/routes";
+
+type Props = ScreenProps<"TrialForm">;
+const trialForm = newTrial.required({ course: true });
+
+function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): ReactElement {
+  const { t } = useTranslation("goals");
+  const today = useToday();
+  const { swimmerId, event = USUAL_EVENT, course } = route.params ?? {};
+  const form = useZodForm(trialForm, trial ?? { swimmerId, event, course, date: today });
+  const create = useSave(trialsApi.create);
+  const update = useSave(trialsApi.update);
+  const remove = useSave(trialsApi.remove);
+  const { celebrate, dialog } = useCelebration();
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(trial ? "trial.edit" : "trial.new")}
+        subtitle={trial?.swimmerName}
+        form={form}
+        actions={
+          trial && (
+            <DeleteButton what="result" remove={(label) => remove({ id: trial.id, label })} />
+          )
+        }
+        onSubmit={async (body) => {
+          const label = resultLabel("trial", body);
+          const added = trial ? undefined : await create({ body, label });
+          const saved = trial ? await update({ id: trial.id, body, label }) : added;
+          toast(t(saved?.record ? "trial.saved" : "queued"));
+          if (added?.record) await celebrate(milestonesOf(added.record, today));
+          navigation.goBack();
+        }}
+      >
+        {!trial && !swimmerId && (
+          <SwimmerField control={form.control} name="swimmerId" label={t("field.swimmer")} />
+        )}
+        <ResultFields />
+        {dialog}
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+export default function TrialFormScreen(props: Props): ReactElement {
+  const { t } = useTranslation("goals");
+  const trialId = props.route.params?.trialId;
+  const query = useTrial(trialId);
+  if (!trialId) return <TrialForm {...props} />;
+  return (
+    <WhenLoaded title={t("trial.edit")} query={query}>
+      {(trial) => <TrialForm key={JSON.stringify(trial)} {...props} trial={trial} />}
+    </WhenLoaded>
+  );
+}
