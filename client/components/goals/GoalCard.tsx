@@ -3,8 +3,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Goal, GoalStanding } from "@shared/contract/goals";
 import { isAchievedForGood } from "@shared/rules/goalStanding";
-import { Card, type IconName, ProgressBar, Row, Stack, StatusPill, Text } from "@/components";
-import { SyncPill } from "@/components/sync/SyncPill";
+import {
+  Card,
+  type IconName,
+  PendingPill,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusPill,
+  Text,
+} from "@/components";
 import type { Tone } from "@/constants";
 import { useToday } from "@/lib/clock";
 import { formatFigure, goalTitle, whatIsLeft } from "@/lib/goals/wording";
@@ -53,7 +61,7 @@ export function GoalProgress({ goal }: { goal: Overlaid<Goal> }): ReactElement {
         {thisWeekM !== null && (
           <Text variant="meta">{t("thisWeek", { distance: formatFigure(metric, thisWeekM) })}</Text>
         )}
-        <SyncPill sync={goal.sync} />
+        {goal.sync && <PendingPill />}
       </Row>
     </Stack>
   );

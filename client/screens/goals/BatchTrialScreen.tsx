@@ -50,7 +50,7 @@ export default function BatchTrialScreen({
   const { event = USUAL_EVENT, course = academyCourse, date = today, digits = {} } = draft ?? {};
   const batchId = draft?.batchId ?? route.params?.batchId ?? firstBatchId;
   const change = (part: TrialDraft): void =>
-    useTrialDrafts.setState({ [uid]: { ...draft, ...part } });
+    void useTrialDrafts.setState({ [uid]: { ...draft, ...part } });
 
   // A swimmer who has a time stays listed when the coach turns to another batch.
   const roster = useAllSwimmers().filter(
