@@ -32,3 +32,9 @@ export function formatSeconds(seconds: number): string {
   if (seconds <= 60 || (seconds >= 6000 && seconds % 60 > 0)) return `${seconds}s`;
   return seconds % 60 === 0 ? `${seconds / 60} min` : formatClock(seconds);
 }
+
+const TYPED_TIME = new RegExp(`^(?:${ANY_TIME}|\\d{1,4})$`, "i");
+
+/** A time in a field of its own, where any bare number is seconds; NaN when it is not one. */
+export const readTypedSeconds = (typed: string): number =>
+  TYPED_TIME.test(typed.trim()) ? readSeconds(typed.trim()) : NaN;

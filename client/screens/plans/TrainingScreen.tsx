@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, EmptyState, ProgressBar, QueryState, Screen } from "@/components";
+import { PlansByDay } from "@/components/plans/PlansByDay";
+import { WeekStepper } from "@/components/plans/WeekStepper";
+import { type ShownPlan, usePlansOfWeek } from "@/hooks/plans";
+import { useToday } from "@/lib/clock";
+
+function WeekProgress({ plans }: { plans: ShownPlan[] }): ReactElement | null {
+  const { t } = useTranslation("plans");
+  const done = plans.filter(({ mine }) => mine?.completion).length;
+  const count = plans.filter(({ mine, session }) => mine?.completion || !session?.cancelled).length;
+  const title = t("training.progress", { done, count });
+  if (count === 0) return null;
+  return (
+    <Card title={title}>
+      <ProgressBar label={title} percent={(100 * done) / count} />
+    </Card>
+  );
+}
+
+function OwnPlans(): ReactElement {
+  const { t } = useTranslation("plans");
+  const today = useToday();
+  const [chosen, setChosen] = useState<string>();
+  const week = usePlansOfWeek(chosen ?? today);
+  return (
+    <>
+      <WeekStepper day={chosen ?? today} onChange={setChosen} />
+      <QueryState query={week}>
+        {(plans) =>
+          plans.length === 0 ? (
+            <EmptyState icon="clipboard" message={t("training.empty")} />
+          ) : (
+            <>
+              <WeekProgress plans={plans} />
+              <PlansByDay plans={plans} />
+            </>
+          )
+        }
+      </QueryState>
+    </>
+  );
+}
+
+export default function TrainingScreen(): ReactElement {
+  const { t } = useTranslation("plans");
+  return (
+    <Screen title={t("training.title")} subtitle={t("training.subtitle")}>
+      <OwnPlans />
+    </Screen>
+  );
+}
