@@ -18,11 +18,13 @@ export type GoalsParams = {
   CompetitionForm: { swimmerId?: string; competitionId?: string } | undefined;
 };
 
-const loadBoard = () => import("@/screens/goals/GoalsBoardScreen");
-
 export const goals: Area<GoalsParams> = {
   screens: {
-    GoalsBoard: { path: "goals", roles: STAFF, load: loadBoard },
+    GoalsBoard: {
+      path: "goals",
+      roles: STAFF,
+      load: () => import("@/screens/goals/GoalsBoardScreen"),
+    },
     Goal: {
       path: "goals/:goalId",
       roles: EVERYONE,
@@ -66,7 +68,7 @@ export const goals: Area<GoalsParams> = {
     },
   },
   tabs: [
-    { name: "Progress", roles: STAFF, load: loadBoard },
+    { name: "Progress", roles: STAFF, load: () => import("@/screens/goals/GoalsBoardScreen") },
     { name: "Progress", roles: SWIMMER, load: () => import("@/screens/goals/OwnProgressScreen") },
   ],
   addActions: [

@@ -9,6 +9,7 @@ import { DeleteButton, ResultFields } from "@/components/goals/ResultFields";
 import { WhenLoaded } from "@/components/goals/WhenLoaded";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useTrial } from "@/hooks/results";
+import { useAllSwimmers } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { toast } from "@/lib/feedback";
@@ -24,6 +25,7 @@ function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): Rea
   const today = useToday();
   const { swimmerId, event = USUAL_EVENT, course } = route.params ?? {};
   const form = useZodForm(trialForm, trial ?? { swimmerId, event, course, date: today });
+  const swimmer = useAllSwimmers().find(({ id }) => id === swimmerId);
   const create = useSave(trialsApi.create);
   const update = useSave(trialsApi.update);
   const remove = useSave(trialsApi.remove);
@@ -32,7 +34,7 @@ function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): Rea
     <FormProvider {...form}>
       <FormScreen
         title={t(trial ? "trial.edit" : "trial.new")}
-        subtitle={trial?.swimmerName}
+        subtitle={trial?.swimmerName ?? swimmer?.name}
         form={form}
         actions={
           trial && (
