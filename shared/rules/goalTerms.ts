@@ -2,7 +2,8 @@
 import type { GoalMetric, GoalTerms } from "../contract/goals";
 import { LIMITS } from "../limits";
 import { daysBetween } from "./calendar";
-import { SWIM_TIME_LIMIT_MS } from "./swimTimes";
+import { formatNumber, formatPercent } from "./numbers";
+import { formatSwimTime, SWIM_TIME_LIMIT_MS } from "./swimTimes";
 
 export type GoalProblems = Partial<Record<"event" | "baseline" | "target" | "deadline", string>>;
 
@@ -69,3 +70,10 @@ export function roundFigure(metric: GoalMetric, value: number): number {
 /** The target that is so many percent faster, or further, than the baseline. */
 export const improvedBy = (metric: GoalMetric, baseline: number, percent: number): number =>
   roundFigure(metric, (baseline * (100 + (metric === "eventTime" ? -percent : percent))) / 100);
+
+/** Metres stay exact, since a goal can be missed by one length. */
+export function formatFigure(metric: GoalMetric, value: number): string {
+  if (metric === "eventTime") return formatSwimTime(value);
+  if (metric === "attendancePct") return formatPercent(value);
+  return metric === "weight" ? `${formatNumber(value, 2)} kg` : `${formatNumber(value)} m`;
+}

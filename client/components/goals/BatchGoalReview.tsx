@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type BaselineSuggestion, type BatchGoal, goalsApi, newGoal } from "@shared/contract/goals";
 import { type Day, formatDay } from "@shared/rules/calendar";
-import { goalProblems, improvedBy } from "@shared/rules/goalTerms";
+import { formatFigure, goalProblems, improvedBy } from "@shared/rules/goalTerms";
 import { formatEvent } from "@shared/rules/swimTimes";
 import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from "@/components";
 import { FieldPair, FormSheet, useZodForm } from "@/components/form";
@@ -11,7 +11,6 @@ import { useSave } from "@/hooks/useWrite";
 import { newId } from "@/lib/device/ids";
 import { toast, toastFailure } from "@/lib/feedback";
 import { reportProblems } from "@/lib/goals/reportProblems";
-import { formatFigure } from "@/lib/goals/wording";
 import { FigureField } from "./FigureField";
 
 /** `percent` is the gain on each baseline, or for attendance the target itself. */

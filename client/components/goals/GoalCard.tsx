@@ -3,19 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Goal, GoalStanding } from "@shared/contract/goals";
 import { isAchievedForGood } from "@shared/rules/goalStanding";
-import {
-  Card,
-  type IconName,
-  PendingPill,
-  ProgressBar,
-  Row,
-  Stack,
-  StatusPill,
-  Text,
-} from "@/components";
+import { formatFigure } from "@shared/rules/goalTerms";
+import { Card, type IconName, ProgressBar, Row, Stack, StatusPill, Text } from "@/components";
+import { SyncPill } from "@/components/sync/SyncPill";
 import type { Tone } from "@/constants";
 import { useToday } from "@/lib/clock";
-import { formatFigure, goalTitle, whatIsLeft } from "@/lib/goals/wording";
+import { goalTitle, whatIsLeft } from "@/lib/goals/wording";
 import type { Overlaid } from "@/lib/outbox/overlay";
 
 export const STANDING_LOOK: Record<GoalStanding, { icon: IconName; tone: Tone }> = {
@@ -61,7 +54,7 @@ export function GoalProgress({ goal }: { goal: Overlaid<Goal> }): ReactElement {
         {thisWeekM !== null && (
           <Text variant="meta">{t("thisWeek", { distance: formatFigure(metric, thisWeekM) })}</Text>
         )}
-        {goal.sync && <PendingPill />}
+        <SyncPill sync={goal.sync} />
       </Row>
     </Stack>
   );

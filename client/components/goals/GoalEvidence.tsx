@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { GoalPage, GoalPoint } from "@shared/contract/goals";
 import { formatDay, formatMonth, mondayOf, monthOf } from "@shared/rules/calendar";
+import { formatFigure } from "@shared/rules/goalTerms";
 import { Card, ListRow, RowGroup, Section, StatusPill, Text, TrendChart } from "@/components";
-import { formatFigure } from "@/lib/goals/wording";
 import { fastestEachDay } from "./ResultsTrend";
 
 const RECENT_POINTS = 12;

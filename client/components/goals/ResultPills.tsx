@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Result } from "@shared/contract/results";
-import { PendingPill, Row, StatusPill } from "@/components";
+import { Row, StatusPill } from "@/components";
+import { SyncPill } from "@/components/sync/SyncPill";
 import type { Overlaid } from "@/lib/outbox/overlay";
 
 export const hasPills = (result: Overlaid<Result>): boolean =>
@@ -14,7 +15,7 @@ export function ResultPills({ result }: { result: Overlaid<Result> }): ReactElem
       {result.personalBest && <StatusPill icon="zap" tone="water" label={t("milestone.best")} />}
       {result.disqualified && <StatusPill icon="slash" tone="bad" label={t("disqualified")} />}
       {!result.confirmed && <StatusPill icon="help-circle" label={t("competition.unconfirmed")} />}
-      {result.sync && <PendingPill />}
+      <SyncPill sync={result.sync} />
     </Row>
   );
 }

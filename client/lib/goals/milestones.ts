@@ -4,8 +4,9 @@ import type { Goal, ResultNews } from "@shared/contract/goals";
 import type { Result } from "@shared/contract/results";
 import { type Day, formatDay } from "@shared/rules/calendar";
 import { isShareable } from "@shared/rules/goalStanding";
+import { formatFigure } from "@shared/rules/goalTerms";
 import { formatSwimTime, formatTimeGap } from "@shared/rules/swimTimes";
-import { formatFigure, goalTitle, raceName } from "./wording";
+import { goalTitle, raceName } from "./wording";
 
 interface Figure {
   label: string;

@@ -1,18 +1,11 @@
 import { t } from "i18next";
 import type { Course } from "@shared/contract/fields";
-import type { Goal, GoalMetric } from "@shared/contract/goals";
+import type { Goal } from "@shared/contract/goals";
 import type { Result } from "@shared/contract/results";
 import { type Day, daysBetween, formatDay } from "@shared/rules/calendar";
 import { isAchievedForGood } from "@shared/rules/goalStanding";
-import { formatNumber, formatPercent } from "@shared/rules/numbers";
+import { formatFigure } from "@shared/rules/goalTerms";
 import { formatEvent, formatSwimTime, formatTimeGap } from "@shared/rules/swimTimes";
-
-/** Metres stay exact, since a goal can be missed by one length. */
-export function formatFigure(metric: GoalMetric, value: number): string {
-  if (metric === "eventTime") return formatSwimTime(value);
-  if (metric === "attendancePct") return formatPercent(value);
-  return metric === "weight" ? `${formatNumber(value, 2)} kg` : `${formatNumber(value)} m`;
-}
 
 /** 50 free · 25 m pool */
 export const raceName = ({ event, course }: { event: string; course: Course }): string =>
