@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row, StatusPill, Text } from "@/components";
-import { SyncMark } from "./SyncMark";
+import { SyncPill } from "@/components/sync/SyncPill";
 import { useBatchNames } from "@/hooks/planAudience";
 import type { ShownPlan } from "@/hooks/plans";
 import { audience, dotted, workoutPreview, workoutSize } from "./wording";
@@ -35,7 +35,7 @@ export function PlanCard({ plan }: { plan: ShownPlan }): ReactElement {
           {session?.cancelled && (
             <StatusPill icon="x-circle" tone="bad" label={t("card.cancelled")} />
           )}
-          <SyncMark sync={sync} />
+          <SyncPill sync={sync} />
         </Row>
       )}
     </Card>

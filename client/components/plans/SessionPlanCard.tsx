@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, EmptyState, QueryState, Section } from "@/components";
+import { Button, Card, QueryState, Section } from "@/components";
 import { type ShownPlan, useSessionPlans, useSquad } from "@/hooks/plans";
 import { InjuryBanner } from "./InjuryBanner";
+import { NoPlanYet } from "./NoPlanYet";
 import { PlanCard } from "./PlanCard";
 
 function Injuries({ plan }: { plan: ShownPlan }): ReactElement {
@@ -36,11 +37,7 @@ export function SessionPlanCard({ sessionId }: { sessionId: string }): ReactElem
             </>
           ) : (
             <Card>
-              <EmptyState
-                icon="clipboard"
-                message={t("deck.empty")}
-                action={{ icon: "plus", label: t("editor.new"), onPress: write }}
-              />
+              <NoPlanYet sessionId={sessionId} />
             </Card>
           )
         }

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, QueryState, Screen, Text } from "@/components";
+import { Button, QueryState, Screen, Text } from "@/components";
 import { InjuryBanner } from "@/components/plans/InjuryBanner";
+import { NoPlanYet } from "@/components/plans/NoPlanYet";
 import { SquadTargets } from "@/components/plans/SquadTargets";
 import { audience, workoutSize } from "@/components/plans/wording";
 import { WorkoutView } from "@/components/plans/WorkoutView";
@@ -29,7 +30,6 @@ export default function DeckScreen({ route, navigation }: ScreenProps<"Deck">): 
   const { sessionId } = route.params;
   const plans = useSessionPlans(sessionId);
   const first = plans.data?.[0];
-  const write = (): void => navigation.navigate("PlanEditor", { sessionId });
   const openRegister = (): void => navigation.navigate("Register", { sessionId }, { pop: true });
   return (
     <Screen
@@ -50,11 +50,7 @@ export default function DeckScreen({ route, navigation }: ScreenProps<"Deck">): 
           first ? (
             items.map((plan) => <DeckPlan key={plan.id} plan={plan} first={plan === first} />)
           ) : (
-            <EmptyState
-              icon="clipboard"
-              message={t("deck.empty")}
-              action={{ icon: "plus", label: t("editor.new"), onPress: write }}
-            />
+            <NoPlanYet sessionId={sessionId} />
           )
         }
       </QueryState>

@@ -10,7 +10,7 @@ import { SquadTargets } from "@/components/plans/SquadTargets";
 import { TotalsCard } from "@/components/plans/TotalsCard";
 import { audience, dotted, workoutSize } from "@/components/plans/wording";
 import { WorkoutView } from "@/components/plans/WorkoutView";
-import { SyncMark } from "@/components/plans/SyncMark";
+import { SyncPill } from "@/components/sync/SyncPill";
 import { useBatchNames } from "@/hooks/planAudience";
 import { type ShownPlan, usePlan, useSquad } from "@/hooks/plans";
 import { useMember } from "@/lib/session";
@@ -66,7 +66,7 @@ export default function PlanScreen({ route, navigation }: ScreenProps<"Plan">): 
       actions={<PlanActions plan={plan} />}
       footer={swimmerId ? <CompletionBar plan={plan} swimmerId={swimmerId} /> : deckButton}
     >
-      <SyncMark sync={plan.sync} />
+      <SyncPill sync={plan.sync} />
       {plan.session?.cancelled && <Banner tone="bad" message={t("card.cancelled")} />}
       {plan.mine ? (
         <WorkoutView rows={plan.sets} targets={plan.mine.targets} />

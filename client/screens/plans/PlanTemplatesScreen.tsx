@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow, ListScreen } from "@/components";
 import { PLAN_ICONS, workoutSize } from "@/components/plans/wording";
-import { SyncMark } from "@/components/plans/SyncMark";
+import { SyncPill } from "@/components/sync/SyncPill";
 import { usePlanTemplates } from "@/hooks/planTemplates";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -38,7 +38,7 @@ export default function PlanTemplatesScreen({
             onPress: () => navigation.navigate("PlanTemplateEditor", { templateId: template.id }),
           }}
         >
-          <SyncMark sync={template.sync} />
+          <SyncPill sync={template.sync} />
         </ListRow>
       )}
     />
