@@ -4,6 +4,7 @@ import type { GoalOutcome, GoalPoint, GoalTerms, NearMiss } from "../contract/go
 import {
   addDays,
   type Day,
+  type DayRange,
   daysBetween,
   laterDay,
   mondayOf,
@@ -141,13 +142,17 @@ export function decideGoal(terms: GoalTerms, records: GoalRecords): GoalOutcome 
   };
 }
 
+export const nearMissRange = (terms: GoalTerms): DayRange => ({
+  from: addDays(terms.startsOn, -NEAR_MISS_DAYS),
+  to: addDays(terms.deadline, NEAR_MISS_DAYS),
+});
+
 /** Swims close to the goal's dates that beat its current time but do not count, fastest first. */
 export function nearMisses(
   goal: GoalTerms & Pick<GoalOutcome, "current">,
   records: GoalRecords,
 ): NearMiss[] {
-  const from = addDays(goal.startsOn, -NEAR_MISS_DAYS);
-  const to = addDays(goal.deadline, NEAR_MISS_DAYS);
+  const { from, to } = nearMissRange(goal);
   return (records.swims ?? [])
     .filter(({ event, timeMs }) => event === goal.event && timeMs < goal.current)
     .filter(({ date }) => date >= from && date <= to)

@@ -47,6 +47,13 @@ export function compareEvents(a: SwimEvent, b: SwimEvent): number {
 export const SWIM_TIME_LIMIT_MS = 60 * 60_000;
 export const SWIM_TIME_DIGITS = 6;
 
+/** Quicker than the world's best over any distance. */
+const UNSWUM_MS_PER_METRE = 340;
+
+/** A time that nobody has swum, most likely typed with digits missing: `33` is 0.33 s. */
+export const isTooFast = (event: SwimEvent, timeMs: number): boolean =>
+  timeMs < (parseEvent(event)?.distanceM ?? 0) * UNSWUM_MS_PER_METRE;
+
 /** Digits fill `mm:ss.hh` from the right: `10520` is `01:05.20`. */
 export function fillSwimTime(digits: string): string {
   const full = digits.padStart(SWIM_TIME_DIGITS, "0");

@@ -1,35 +1,33 @@
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { trialsApi } from "@shared/contract/trials";
 import { formatDay } from "@shared/rules/calendar";
-import { fillSwimTime, formatEvent, formatSwimTime, parseSwimTime } from "@shared/rules/swimTimes";
+import { fillSwimTime, formatEvent, parseSwimTime } from "@shared/rules/swimTimes";
 import {
-  Avatar,
   Button,
   EmptyState,
   IconButton,
-  ListRow,
   ProgressBar,
   Row,
   RowGroup,
   Screen,
-  StatusPill,
   Text,
 } from "@/components";
 import { BatchChips, useBatchOptions } from "@/components/goals/BatchChips";
 import { useCelebration } from "@/components/goals/Celebration";
 import { NumberPad } from "@/components/goals/NumberPad";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";
+import { TrialRow } from "@/components/goals/TrialRow";
 import { TrialSetupSheet } from "@/components/goals/TrialSetupSheet";
 import { SPACE } from "@/constants";
 import { useAcademyCourse, useBestTimes } from "@/hooks/results";
 import { useAllSwimmers } from "@/hooks/swimmers";
-import { useColors } from "@/hooks/useColors";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
 import { toast, toastFailure } from "@/lib/feedback";
+import { confirmTime } from "@/lib/goals/confirmTime";
 import { goalMilestone } from "@/lib/goals/milestones";
 import { type TrialDraft, useTrialDrafts } from "@/lib/goals/trialDraft";
 import { raceName } from "@/lib/goals/wording";
@@ -41,7 +39,6 @@ export default function BatchTrialScreen({
   navigation,
 }: ScreenProps<"BatchTrial">): ReactElement {
   const { t } = useTranslation(["goals", "common"]);
-  const colors = useColors();
   const today = useToday();
   const { uid } = useMember();
   const draft = useTrialDrafts((drafts) => drafts[uid]);
@@ -82,12 +79,15 @@ export default function BatchTrialScreen({
       turnTo(unreadable.id);
       return toastFailure(t("batchTrial.checkTime", { name: unreadable.name }));
     }
-    setBusy(true);
     const times = entered.map(({ id }) => ({
       id: newId(),
       swimmerId: id,
       timeMs: timeOf(id) ?? 0,
     }));
+    for (const { swimmerId, timeMs } of times) {
+      if (!(await confirmTime({ event, timeMs }))) return turnTo(swimmerId);
+    }
+    setBusy(true);
     const label = t("batchTrial.label", { event: formatEvent(event), count: times.length });
     const { record } = await create({ body: { event, course, date, times }, label });
     useTrialDrafts.setState({ [uid]: {} });
@@ -164,38 +164,17 @@ export default function BatchTrialScreen({
           onContentSizeChange={(_, height) => (listHeight.current = height)}
         >
           <RowGroup>
-            {roster.map(({ id, name, photoUrl }) => {
-              const best = bests.find(({ swimmerId }) => swimmerId === id)?.timeMs;
-              const time = timeOf(id);
-              const settled = id !== activeId && !!digits[id];
-              return (
-                <View key={id} style={id === activeId && { backgroundColor: colors.tint.water }}>
-                  <ListRow
-                    leading={<Avatar name={name} photoUrl={photoUrl} />}
-                    title={name}
-                    meta={best ? t("batchTrial.best", { time: formatSwimTime(best) }) : undefined}
-                    onPress={() => turnTo(id)}
-                    trailing={
-                      <Row>
-                        {settled && !time && (
-                          <StatusPill
-                            icon="alert-circle"
-                            tone="bad"
-                            label={t("batchTrial.check")}
-                          />
-                        )}
-                        {settled && !!time && !!best && time < best && (
-                          <StatusPill icon="zap" tone="water" label={t("batchTrial.newBest")} />
-                        )}
-                        <Text variant="strong" tone={digits[id] ? "text" : "neutral"}>
-                          {time ? formatSwimTime(time) : fillSwimTime(digits[id] ?? "")}
-                        </Text>
-                      </Row>
-                    }
-                  />
-                </View>
-              );
-            })}
+            {roster.map((swimmer) => (
+              <TrialRow
+                key={swimmer.id}
+                swimmer={swimmer}
+                event={event}
+                digits={digits[swimmer.id] ?? ""}
+                bestMs={bests.find(({ swimmerId }) => swimmerId === swimmer.id)?.timeMs}
+                active={swimmer === active}
+                onPress={() => turnTo(swimmer.id)}
+              />
+            ))}
           </RowGroup>
         </ScrollView>
       )}

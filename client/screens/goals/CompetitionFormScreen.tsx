@@ -19,6 +19,7 @@ import { useCompetition } from "@/hooks/results";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { toast } from "@/lib/feedback";
+import { confirmTime } from "@/lib/goals/confirmTime";
 import { milestonesOf } from "@/lib/goals/milestones";
 import { resultLabel } from "@/lib/goals/wording";
 import { useMember } from "@/lib/session";
@@ -57,6 +58,7 @@ function CompetitionForm({
           race && <DeleteButton what="result" remove={(label) => remove({ id: race.id, label })} />
         }
         onSubmit={async (body) => {
+          if (!(await confirmTime(body))) return;
           const label = resultLabel("competition", body);
           const added = race ? undefined : await create({ body, label });
           const saved = race ? await update({ id: race.id, body, label }) : added;

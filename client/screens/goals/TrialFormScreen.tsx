@@ -13,6 +13,7 @@ import { useAllSwimmers } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { toast } from "@/lib/feedback";
+import { confirmTime } from "@/lib/goals/confirmTime";
 import { milestonesOf } from "@/lib/goals/milestones";
 import { resultLabel } from "@/lib/goals/wording";
 import type { ScreenProps } from "@/navigation/routes";
@@ -42,6 +43,7 @@ function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): Rea
           )
         }
         onSubmit={async (body) => {
+          if (!(await confirmTime(body))) return;
           const label = resultLabel("trial", body);
           const added = trial ? undefined : await create({ body, label });
           const saved = trial ? await update({ id: trial.id, body, label }) : added;

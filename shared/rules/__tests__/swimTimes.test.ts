@@ -4,6 +4,7 @@ import {
   compareEvents,
   formatSwimTime,
   formatTimeGap,
+  isTooFast,
   parseEvent,
   parseSwimTime,
 } from "../swimTimes";
@@ -56,4 +57,9 @@ test("events sort by stroke, then distance", () => {
     "1500 free",
     "50 back",
   ]);
+});
+
+test("a time with digits missing is too fast to be true, and a champion's is not", () => {
+  expect([330, 3300, 19900].map((ms) => isTooFast("50 free", ms))).toEqual([true, true, false]);
+  expect(isTooFast("100 free", 29800)).toBe(true);
 });
