@@ -39,7 +39,7 @@ export function TerminalReviewPanel({
   const { leaveOut, assign } = decisions;
   const { example } = report;
   const turnout = (session: ImportedSession): string =>
-    `${session.batchName} · ${t("sessions.turnout", session)}`;
+    `${session.batchName}\n${t("sessions.turnout", session)}`;
   return (
     <>
       <ReviewCounts
