@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Row, Screen } from "@/components";
+import { IdCardExport } from "@/components/swimmers/IdCardExport";
+import { InviteCard } from "@/components/swimmers/InviteCard";
+import { SwimmerForm, type SwimmerValues } from "@/components/swimmers/SwimmerForm";
+import { SwimmerGate } from "@/components/swimmers/SwimmerGate";
+import { useSave } from "@/hooks/useWrite";
+import { toast } from "@/lib/feedback";
+import type { ScreenProps } from "@/navigation/routes";
+import { swimmersApi, type Swimmer } from "@shared/contract/swimmers";
+
+function Registration(props: { batchId?: string }): ReactElement {
+  const { t } = useTranslation(["swimmers", "common"]);
+  const navigation = useNavigation();
+  const register = useSave(swimmersApi.register);
+  const [batchId, setBatchId] = useState(props.batchId);
+  const [registered, setRegistered] = useState<Swimmer & { inviteCode: string }>();
+
+  async function submit({ effectiveOn: _, ...body }: SwimmerValues): Promise<void> {
+    const { record } = await register({ body, label: t("form.registering", { name: body.name }) });
+    if (record) {
+      setBatchId(record.batchId);
+      setRegistered(record);
+    } else {
+      toast(t("form.queued"));
+      navigation.goBack();
+    }
+  }
+
+  if (!registered) return <SwimmerForm batchId={batchId} onSubmit={submit} />;
+  return (
+    <Screen
+      title={t("form.registered")}
+      footer={
+        <Row>
+          <Button variant="secondary" label={t("form.another")} onPress={() => setRegistered(undefined)} />
+          <Button grow label={t("common:done")} onPress={navigation.goBack} />
+        </Row>
+      }
+    >
+      <InviteCard name={registered.name} code={registered.inviteCode} />
+      <IdCardExport swimmer={registered} />
+    </Screen>
+  );
+}
+
+function Editing(props: { swimmer: Swimmer }): ReactElement {
+  const { t } = useTranslation(["swimmers", "common"]);
+  const navigation = useNavigation();
+  const update = useSave(swimmersApi.update);
+  const [swimmer] = useState(props.swimmer);
+
+  // Only what was changed here is sent, so that a colleague's edit to another field stands.
+  async function submit({ guardianConsent: _, effectiveOn, ...values }: SwimmerValues): Promise<void> {
+    const changed = Object.fromEntries(
+      Object.entries(values).filter(([key, value]) => value !== swimmer[key as keyof Swimmer]),
+    );
+    const body = "batchId" in changed ? { ...changed, effectiveOn } : changed;
+    await update({ id: swimmer.id, body, label: t("form.editing", { name: swimmer.name }) });
+    toast(t("common:saved"));
+    navigation.goBack();
+  }
+
+  return <SwimmerForm swimmer={swimmer} onSubmit={submit} />;
+}
+
+export default function SwimmerFormScreen({ route }: ScreenProps<"SwimmerForm">): ReactElement {
+  const { t } = useTranslation("swimmers");
+  const { swimmerId, batchId } = route.params ?? {};
+  if (!swimmerId) return <Registration batchId={batchId} />;
+  return (
+    <SwimmerGate swimmerId={swimmerId} title={t("form.editTitle")}>
+      {(swimmer) => <Editing swimmer={swimmer} />}
+    </SwimmerGate>
+  );
+}
