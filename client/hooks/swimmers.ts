@@ -42,7 +42,8 @@ export function useSwimmerList(active: boolean, batchId?: string): ApiList<Overl
   const request = active && !batchId ? {} : { query: { active, batchId } };
   const list = useApiList(swimmersApi.list, request, { all: true });
   const everyone = useApiList(swimmersApi.list, {}, { all: true, enabled: false });
-  const inBatch = (swimmer: { batchId: string }): boolean => !batchId || swimmer.batchId === batchId;
+  const inBatch = (swimmer: { batchId: string }): boolean =>
+    !batchId || swimmer.batchId === batchId;
   const data = list.data ?? (active ? everyone.data?.filter(inBatch) : undefined);
   return useOverlay(
     { ...list, data },

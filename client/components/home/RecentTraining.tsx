@@ -15,12 +15,19 @@ export function RecentTraining({ training }: Pick<Dashboard, "training">): React
           <>
             <Stack gap="none">
               <Row wrap align="baseline">
-                <Text variant="figure" tone="water">{weeksAgo(0)}</Text>
+                <Text variant="figure" tone="water">
+                  {weeksAgo(0)}
+                </Text>
                 <Text variant="meta">{t("training.thisWeek")}</Text>
               </Row>
               <Text variant="meta">{t("training.lastWeek", { distance: weeksAgo(1) })}</Text>
             </Stack>
-            <TrendChart kind="bar" label={t("training.chart")} series={[{ label: t("training.title"), points }]} formatValue={formatMetres} />
+            <TrendChart
+              kind="bar"
+              label={t("training.chart")}
+              series={[{ label: t("training.title"), points }]}
+              formatValue={formatMetres}
+            />
           </>
         ) : (
           <EmptyState icon="activity" tone="water" message={t("training.empty")} />

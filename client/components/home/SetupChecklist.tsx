@@ -19,11 +19,28 @@ export function SetupChecklist(): ReactElement {
     <Section title={t("setup.title")}>
       <RowGroup>
         {admin && (
-          <ListRow icon="layers" title={t("setup.batch")} meta={t("setup.batchHint")} trailing={hasBatch && done} onPress={() => navigation.navigate("BatchForm")} />
+          <ListRow
+            icon="layers"
+            title={t("setup.batch")}
+            meta={t("setup.batchHint")}
+            trailing={hasBatch && done}
+            onPress={() => navigation.navigate("BatchForm")}
+          />
         )}
-        <ListRow icon="user-plus" title={t("setup.swimmers")} meta={t("setup.swimmersHint")} onPress={() => navigation.navigate("SwimmerForm")} />
+        <ListRow
+          icon="user-plus"
+          title={t("setup.swimmers")}
+          meta={t("setup.swimmersHint")}
+          onPress={() => navigation.navigate("SwimmerForm")}
+        />
         {admin && (
-          <ListRow icon="mail" title={t("setup.coach")} meta={t("setup.coachHint")} trailing={hasCoach && done} onPress={() => navigation.navigate("Settings")} />
+          <ListRow
+            icon="mail"
+            title={t("setup.coach")}
+            meta={t("setup.coachHint")}
+            trailing={hasCoach && done}
+            onPress={() => navigation.navigate("Settings")}
+          />
         )}
       </RowGroup>
     </Section>

@@ -39,7 +39,12 @@ function StaffActions({ swimmer }: { swimmer: Swimmer }): ReactElement {
           meta={formatMobile(guardianContact)}
           onPress={() => void ring(guardianContact).catch(toastFailure)}
         />
-        <ListRow icon="key" title={t("login.title")} meta={t("login.hint")} onPress={() => navigation.navigate("SwimmerLogin", { swimmerId: id })} />
+        <ListRow
+          icon="key"
+          title={t("login.title")}
+          meta={t("login.hint")}
+          onPress={() => navigation.navigate("SwimmerLogin", { swimmerId: id })}
+        />
       </RowGroup>
       <Button
         variant="secondary"
@@ -61,14 +66,24 @@ export default function DetailsPanel({ swimmerId }: { swimmerId: string }): Reac
     <Section title={t("profile.details")}>
       <Card>
         <DetailRow label={t("field.code")} value={swimmer.code} />
-        {!!swimmer.terminalId && <DetailRow label={t("field.terminalId")} value={swimmer.terminalId} />}
+        {!!swimmer.terminalId && (
+          <DetailRow label={t("field.terminalId")} value={swimmer.terminalId} />
+        )}
         <DetailRow label={t("field.dob")} value={formatDay(swimmer.dob)} />
         <DetailRow label={t("field.gender")} value={t(`gender.${swimmer.gender}`)} />
         <DetailRow label={t("field.joinedOn")} value={formatDay(swimmer.joinedOn)} />
-        {!!swimmer.leftOn && <DetailRow label={t("field.leftOn")} value={formatDay(swimmer.leftOn)} />}
+        {!!swimmer.leftOn && (
+          <DetailRow label={t("field.leftOn")} value={formatDay(swimmer.leftOn)} />
+        )}
         <DetailRow label={t("field.guardianName")} value={swimmer.guardianName} />
-        <DetailRow label={t("field.guardianContact")} value={formatMobile(swimmer.guardianContact)} />
-        <DetailRow label={t("field.consentAt")} value={formatDay(dayOf(Date.parse(swimmer.consentAt)))} />
+        <DetailRow
+          label={t("field.guardianContact")}
+          value={formatMobile(swimmer.guardianContact)}
+        />
+        <DetailRow
+          label={t("field.consentAt")}
+          value={formatDay(dayOf(Date.parse(swimmer.consentAt)))}
+        />
       </Card>
       {role !== "swimmer" && <StaffActions swimmer={swimmer} />}
     </Section>

@@ -25,7 +25,13 @@ export function IdCardExport({ swimmer }: { swimmer: Swimmer }): ReactElement {
       <View ref={card} collapsable={false}>
         <IdCard swimmer={swimmer} />
       </View>
-      <Button variant="secondary" icon="download" label={t("card.export")} busy={busy} onPress={exportImage} />
+      <Button
+        variant="secondary"
+        icon="download"
+        label={t("card.export")}
+        busy={busy}
+        onPress={exportImage}
+      />
     </Stack>
   );
 }

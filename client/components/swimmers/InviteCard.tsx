@@ -25,7 +25,12 @@ export function InviteCard({ name, code }: { name: string; code: string }): Reac
           </Text>
           <Text variant="meta">{t("login.shownOnce", { count: LIMITS.inviteDays })}</Text>
         </Stack>
-        <IconButton icon="share-2" tone="accent" label={t("login.share")} onPress={() => void share().catch(toastFailure)} />
+        <IconButton
+          icon="share-2"
+          tone="accent"
+          label={t("login.share")}
+          onPress={() => void share().catch(toastFailure)}
+        />
       </Row>
     </Card>
   );

@@ -12,8 +12,22 @@ export default function NoticesPanel({ swimmerId }: { swimmerId: string }): Reac
   return (
     <>
       {swimmer.sync && <SyncPill sync={swimmer.sync} />}
-      {!swimmer.active && <Banner tone="neutral" icon="archive" title={t("inactive")} message={t("profile.inactiveNotice")} />}
-      {!!swimmer.medicalNotes && <Banner tone="accent" icon="heart" title={t("field.medicalNotes")} message={swimmer.medicalNotes} />}
+      {!swimmer.active && (
+        <Banner
+          tone="neutral"
+          icon="archive"
+          title={t("inactive")}
+          message={t("profile.inactiveNotice")}
+        />
+      )}
+      {!!swimmer.medicalNotes && (
+        <Banner
+          tone="accent"
+          icon="heart"
+          title={t("field.medicalNotes")}
+          message={swimmer.medicalNotes}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,14 @@ import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { SectionLabel } from "@/components";
-import { CheckField, ChoiceField, DateField, FormScreen, TextField, useZodForm } from "@/components/form";
+import {
+  CheckField,
+  ChoiceField,
+  DateField,
+  FormScreen,
+  TextField,
+  useZodForm,
+} from "@/components/form";
 import { PhotoField } from "@/components/PhotoField";
 import { BatchField } from "@/components/schedule/BatchField";
 import { useToday } from "@/lib/clock";
@@ -41,7 +48,11 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
         control={control}
         name="photoUrl"
         render={({ field }) => (
-          <PhotoField label={t("field.photo")} value={field.value ?? null} onChange={field.onChange} />
+          <PhotoField
+            label={t("field.photo")}
+            value={field.value ?? null}
+            onChange={field.onChange}
+          />
         )}
       />
       <TextField control={control} name="name" label={t("field.name")} autoCapitalize="words" />
@@ -59,13 +70,39 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
         <DateField control={control} name="effectiveOn" label={t("field.effectiveOn")} />
       )}
       <DateField control={control} name="joinedOn" label={t("field.joinedOn")} />
-      <TextField control={control} name="terminalId" label={t("field.terminalId")} hint={t("field.terminalHint")} inputMode="numeric" optional />
+      <TextField
+        control={control}
+        name="terminalId"
+        label={t("field.terminalId")}
+        hint={t("field.terminalHint")}
+        inputMode="numeric"
+        optional
+      />
 
       <SectionLabel title={t("form.guardian")} />
-      <TextField control={control} name="guardianName" label={t("field.guardianName")} autoCapitalize="words" />
-      <TextField control={control} name="guardianContact" label={t("field.guardianContact")} inputMode="tel" />
-      <TextField control={control} name="medicalNotes" label={t("field.medicalNotes")} hint={t("field.medicalHint")} multiline optional />
-      {!swimmer && <CheckField control={control} name="guardianConsent" label={t("field.consent")} />}
+      <TextField
+        control={control}
+        name="guardianName"
+        label={t("field.guardianName")}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="guardianContact"
+        label={t("field.guardianContact")}
+        inputMode="tel"
+      />
+      <TextField
+        control={control}
+        name="medicalNotes"
+        label={t("field.medicalNotes")}
+        hint={t("field.medicalHint")}
+        multiline
+        optional
+      />
+      {!swimmer && (
+        <CheckField control={control} name="guardianConsent" label={t("field.consent")} />
+      )}
     </FormScreen>
   );
 }

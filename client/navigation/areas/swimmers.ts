@@ -10,12 +10,30 @@ export type SwimmersParams = {
 
 export const swimmers: Area<SwimmersParams> = {
   screens: {
-    Swimmer: { path: "swimmers/:swimmerId", roles: EVERYONE, load: () => import("@/screens/swimmers/SwimmerScreen") },
-    SwimmerForm: { path: "swimmer-form", roles: STAFF, load: () => import("@/screens/swimmers/SwimmerFormScreen") },
-    IdCard: { path: "swimmers/:swimmerId/card", roles: EVERYONE, load: () => import("@/screens/swimmers/IdCardScreen") },
-    SwimmerLogin: { path: "swimmers/:swimmerId/login", roles: STAFF, load: () => import("@/screens/swimmers/SwimmerLoginScreen") },
+    Swimmer: {
+      path: "swimmers/:swimmerId",
+      roles: EVERYONE,
+      load: () => import("@/screens/swimmers/SwimmerScreen"),
+    },
+    SwimmerForm: {
+      path: "swimmer-form",
+      roles: STAFF,
+      load: () => import("@/screens/swimmers/SwimmerFormScreen"),
+    },
+    IdCard: {
+      path: "swimmers/:swimmerId/card",
+      roles: EVERYONE,
+      load: () => import("@/screens/swimmers/IdCardScreen"),
+    },
+    SwimmerLogin: {
+      path: "swimmers/:swimmerId/login",
+      roles: STAFF,
+      load: () => import("@/screens/swimmers/SwimmerLoginScreen"),
+    },
   },
-  tabs: [{ name: "Swimmers", roles: STAFF, load: () => import("@/screens/swimmers/SwimmersScreen") }],
+  tabs: [
+    { name: "Swimmers", roles: STAFF, load: () => import("@/screens/swimmers/SwimmersScreen") },
+  ],
   addActions: [
     {
       tabs: ["Home", "Swimmers"],
@@ -48,7 +66,17 @@ export const swimmers: Area<SwimmersParams> = {
     },
   ],
   panels: [
-    { tab: "overview", order: 0, roles: EVERYONE, load: () => import("@/components/swimmers/NoticesPanel") },
-    { tab: "overview", order: 1000, roles: EVERYONE, load: () => import("@/components/swimmers/DetailsPanel") },
+    {
+      tab: "overview",
+      order: 0,
+      roles: EVERYONE,
+      load: () => import("@/components/swimmers/NoticesPanel"),
+    },
+    {
+      tab: "overview",
+      order: 1000,
+      roles: EVERYONE,
+      load: () => import("@/components/swimmers/DetailsPanel"),
+    },
   ],
 };

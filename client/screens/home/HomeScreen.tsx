@@ -30,14 +30,20 @@ function StaffHome(): ReactElement {
     <>
       <BatchFilter value={batchId} onChange={setBatchId} />
       {!batchId && dashboard.data?.activeSwimmers === 0 && <SetupChecklist />}
-      {drawn(sections.filter(({ order }) => order < CARDS_ORDER), batchId)}
+      {drawn(
+        sections.filter(({ order }) => order < CARDS_ORDER),
+        batchId,
+      )}
       <Section title={t("figures.title")}>
         <QueryState query={dashboard}>
           {(figures) => <FigureCards figures={figures} batchId={batchId} />}
         </QueryState>
       </Section>
       {dashboard.data && <RecentTraining training={dashboard.data.training} />}
-      {drawn(sections.filter(({ order }) => order >= CARDS_ORDER), batchId)}
+      {drawn(
+        sections.filter(({ order }) => order >= CARDS_ORDER),
+        batchId,
+      )}
     </>
   );
 }
@@ -49,8 +55,18 @@ function SwimmerHome({ swimmerId }: { swimmerId: string }): ReactElement {
     <>
       {drawn(placedFor("swimmer", HOME_SECTIONS))}
       <RowGroup>
-        <ListRow icon="user" title={t("profile.own")} meta={t("profile.ownHint")} onPress={() => navigation.navigate("Swimmer", { swimmerId })} />
-        <ListRow icon="credit-card" title={t("card.title")} meta={t("card.hint")} onPress={() => navigation.navigate("IdCard", { swimmerId })} />
+        <ListRow
+          icon="user"
+          title={t("profile.own")}
+          meta={t("profile.ownHint")}
+          onPress={() => navigation.navigate("Swimmer", { swimmerId })}
+        />
+        <ListRow
+          icon="credit-card"
+          title={t("card.title")}
+          meta={t("card.hint")}
+          onPress={() => navigation.navigate("IdCard", { swimmerId })}
+        />
       </RowGroup>
     </>
   );

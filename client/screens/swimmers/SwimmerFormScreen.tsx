@@ -35,7 +35,11 @@ function Registration(props: { batchId?: string }): ReactElement {
       title={t("form.registered")}
       footer={
         <Row>
-          <Button variant="secondary" label={t("form.another")} onPress={() => setRegistered(undefined)} />
+          <Button
+            variant="secondary"
+            label={t("form.another")}
+            onPress={() => setRegistered(undefined)}
+          />
           <Button grow label={t("common:done")} onPress={navigation.goBack} />
         </Row>
       }
@@ -53,7 +57,11 @@ function Editing(props: { swimmer: Swimmer }): ReactElement {
   const [swimmer] = useState(props.swimmer);
 
   // Only what was changed here is sent, so that a colleague's edit to another field stands.
-  async function submit({ guardianConsent: _, effectiveOn, ...values }: SwimmerValues): Promise<void> {
+  async function submit({
+    guardianConsent: _,
+    effectiveOn,
+    ...values
+  }: SwimmerValues): Promise<void> {
     const changed = Object.fromEntries(
       Object.entries(values).filter(([key, value]) => value !== swimmer[key as keyof Swimmer]),
     );

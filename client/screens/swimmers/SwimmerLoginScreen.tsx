@@ -1,6 +1,15 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen, Section, Text } from "@/components";
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  QueryState,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from "@/components";
 import { InviteCard } from "@/components/swimmers/InviteCard";
 import { SwimmerGate } from "@/components/swimmers/SwimmerGate";
 import { useApiList } from "@/hooks/useApi";
@@ -25,18 +34,37 @@ function LinkedEmails({ swimmer }: { swimmer: Swimmer }): ReactElement {
       destructive: true,
     });
     if (!sure) return;
-    remove.mutate({ id: uid }, { onSuccess: () => toast(t("login.unlinked")), onError: toastFailure });
+    remove.mutate(
+      { id: uid },
+      { onSuccess: () => toast(t("login.unlinked")), onError: toastFailure },
+    );
   }
 
   const row = (login: Member): ReactElement => {
     const label = t("login.unlinkEmail", { email: login.email });
-    const action = { icon: "user-x", tone: "bad", label, onPress: () => void unlink(login) } as const;
-    return <ListRow key={login.uid} icon="mail" title={login.email} action={mayUnlink ? action : undefined} />;
+    const action = {
+      icon: "user-x",
+      tone: "bad",
+      label,
+      onPress: () => void unlink(login),
+    } as const;
+    return (
+      <ListRow
+        key={login.uid}
+        icon="mail"
+        title={login.email}
+        action={mayUnlink ? action : undefined}
+      />
+    );
   };
   return (
     <QueryState query={logins}>
       {(members) =>
-        members.length > 0 ? <RowGroup>{members.map(row)}</RowGroup> : <EmptyState icon="mail" message={t("login.none")} />
+        members.length > 0 ? (
+          <RowGroup>{members.map(row)}</RowGroup>
+        ) : (
+          <EmptyState icon="mail" message={t("login.none")} />
+        )
       }
     </QueryState>
   );

@@ -26,9 +26,17 @@ export default function SwimmerScreen({ route, navigation }: ScreenProps<"Swimme
           leading={<Avatar name={name} photoUrl={photoUrl} size={64} />}
           actions={
             <>
-              <IconButton icon="credit-card" label={t("card.title")} onPress={() => navigation.navigate("IdCard", { swimmerId })} />
+              <IconButton
+                icon="credit-card"
+                label={t("card.title")}
+                onPress={() => navigation.navigate("IdCard", { swimmerId })}
+              />
               {role !== "swimmer" && (
-                <IconButton icon="edit-2" label={t("form.editTitle")} onPress={() => navigation.navigate("SwimmerForm", { swimmerId })} />
+                <IconButton
+                  icon="edit-2"
+                  label={t("form.editTitle")}
+                  onPress={() => navigation.navigate("SwimmerForm", { swimmerId })}
+                />
               )}
             </>
           }

@@ -29,7 +29,9 @@ export default function SwimmersScreen({ route, navigation }: TabProps<"Swimmers
   return (
     <ListScreen
       title={t("list.title")}
-      subtitle={list.data && t(active ? "list.active" : "list.inactive", { count: list.items.length })}
+      subtitle={
+        list.data && t(active ? "list.active" : "list.inactive", { count: list.items.length })
+      }
       actions={
         <IconButton
           icon="archive"
