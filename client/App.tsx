@@ -18,8 +18,8 @@ import { ColorsContext } from "@/hooks/useColors";
 import { DataProvider } from "@/lib/DataProvider";
 import { RootNavigator } from "@/navigation/RootNavigator";
 
-// In a browser too, this takes the tabs that are not in view out of the keyboard's reach.
-enableScreens();
+// On by default on a phone. It takes the tabs that are not in view out of the keyboard's reach.
+if (Platform.OS === "web") enableScreens();
 
 const FONTS = { Montserrat_600SemiBold, Montserrat_700Bold, ...Feather.font };
 const PAPER_SETTINGS = { icon: PaperIcon };

@@ -6,9 +6,11 @@ import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SIZE, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
+import { useSession } from "@/lib/session";
 import { AddButton } from "./AddButton";
 import { IconButton, type Action } from "./Button";
 import { Row, Stack } from "./Stack";
+import { SyncBadge } from "./sync/SyncBadge";
 import { Text } from "./Text";
 
 export interface FrameProps {
@@ -55,8 +57,10 @@ function Title({ title, subtitle, compact }: FrameProps): ReactElement {
 }
 
 function Actions({ actions }: FrameProps): ReactElement {
+  const signedIn = useSession(({ status }) => status === "ready");
   return (
     <Row gap="none" style={styles.actions}>
+      {signedIn && <SyncBadge />}
       {actions}
     </Row>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow, RowGroup, Section, StatusPill } from "@/components";
-import { useBatches } from "@/hooks/batches";
+import { useBatchNames } from "@/hooks/planAudience";
 import { useApiList } from "@/hooks/useApi";
 import { useMember } from "@/lib/session";
 import { membersApi } from "@shared/contract/members";
@@ -12,7 +12,7 @@ export function SetupChecklist(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
   const admin = useMember().role === "admin";
-  const hasBatch = useBatches().items.length > 0;
+  const hasBatch = useBatchNames().size > 0;
   const hasCoach = useApiList(membersApi.list, {}, { all: true }).items.length > 1;
   const done = <StatusPill icon="check" tone="good" label={t("setup.done")} />;
   return (
@@ -39,7 +39,7 @@ export function SetupChecklist(): ReactElement {
             title={t("setup.coach")}
             meta={t("setup.coachHint")}
             trailing={hasCoach && done}
-            onPress={() => navigation.navigate("Settings")}
+            onPress={() => navigation.navigate("Coaches")}
           />
         )}
       </RowGroup>

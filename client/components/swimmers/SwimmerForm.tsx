@@ -8,11 +8,12 @@ import {
   ChoiceField,
   DateField,
   FormScreen,
+  SelectField,
   TextField,
   useZodForm,
 } from "@/components/form";
 import { PhotoField } from "@/components/PhotoField";
-import { BatchField } from "@/components/schedule/BatchField";
+import { useBatchNames } from "@/hooks/planAudience";
 import { useToday } from "@/lib/clock";
 import { day } from "@shared/contract/fields";
 import { gender, registrationForm, type Swimmer } from "@shared/contract/swimmers";
@@ -35,6 +36,7 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
     { batchId, joinedOn: today, effectiveOn: today, ...swimmer, guardianConsent: swimmer && true },
   );
   const { control } = form;
+  const batches = [...useBatchNames()].map(([value, label]) => ({ value, label }));
   const chosenBatch = useWatch({ control, name: "batchId" });
 
   return (
@@ -65,7 +67,13 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
       />
 
       <SectionLabel title={t("form.academy")} />
-      <BatchField control={control} name="batchId" label={t("field.batch")} />
+      <SelectField
+        control={control}
+        name="batchId"
+        label={t("field.batch")}
+        options={batches}
+        emptyMessage={t("form.noBatches")}
+      />
       {swimmer && chosenBatch !== swimmer.batchId && (
         <DateField control={control} name="effectiveOn" label={t("field.effectiveOn")} />
       )}
