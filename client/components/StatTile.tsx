@@ -19,13 +19,17 @@ export function StatTile({ label, value, icon, tone, hint, onPress }: Props): Re
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Row>
-        {icon && <IconTile name={icon} tone={tone} size={28} />}
-        <Text variant="meta" grow>
-          {label}
+        <Text
+          variant={value.length > (icon ? 7 : 9) ? "heading" : "figure"}
+          tone={icon ? "text" : tone}
+          grow
+        >
+          {value}
         </Text>
+        {icon && <IconTile name={icon} tone={tone} size={32} />}
       </Row>
-      <Text variant={value.length > 9 ? "heading" : "figure"} tone={icon ? "text" : tone}>
-        {value}
+      <Text variant="label" tone="neutral">
+        {label}
       </Text>
       {!!hint && <Text variant="meta">{hint}</Text>}
     </Card>
@@ -45,8 +49,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
-    justifyContent: "space-between",
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     padding: SPACE.md,
   },
 });

@@ -6,10 +6,15 @@ import { signedInAs, writes } from "./cannedApi";
 
 configure({ asyncUtilTimeout: 60_000 });
 
-const press = async (name, role = "button") =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+async function press(name, role = "button") {
+  const target = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => fireEvent.press(target));
+}
+async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
 const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function openAs(role) {
   render(<App />);

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { BarChart, LineChart } from "react-native-gifted-charts";
+import { BarChart } from "react-native-gifted-charts/dist/BarChart";
+import { LineChart } from "react-native-gifted-charts/dist/LineChart";
 import { SPACE, TYPE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import { addDays, daysBetween } from "@shared/rules/calendar";
@@ -63,6 +64,7 @@ export default function Plot(props: PlotProps): ReactElement {
   const slot = width / days.length;
   const barWidth = Math.min(28, slot * 0.6);
   const fewBars = bars && days.length <= MOST_BAR_LABELS;
+  const crowded = fewBars && slot < 6 * LETTER_WIDTH + SPACE.xs;
   const shift = fewBars ? (slot - barWidth) / 2 : 0;
   const middle = span >= 4 ? [addDays(first, Math.round(span / 2))] : [];
   const ends = span === 0 ? [first] : [first, ...middle, addDays(first, span)];
@@ -113,9 +115,15 @@ export default function Plot(props: PlotProps): ReactElement {
         justify={span === 0 ? "center" : "space-between"}
         style={[styles.days, { left: axisWidth - shift, right: shift }]}
       >
-        {(fewBars ? days : ends).map((day) => (
-          <Text key={day} variant="caption" tone="neutral" align="center" grow={fewBars}>
-            {formatDay(day)}
+        {(fewBars ? days : ends).map((day, index) => (
+          <Text
+            key={day}
+            variant="caption"
+            tone="neutral"
+            align="center"
+            style={fewBars && { width: slot + 2 * INSET, marginHorizontal: -INSET }}
+          >
+            {crowded && (days.length - index) % 2 === 0 ? "" : formatDay(day)}
           </Text>
         ))}
       </Row>
