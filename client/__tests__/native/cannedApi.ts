@@ -1,4 +1,5 @@
 // Fixed answers, enough to draw each screen. The browser tests use the real server.
+import { ApiError } from "@/lib/api/failure";
 import { addDays, dayOf, mondayOf } from "@shared/rules/calendar";
 
 const id = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, "0")}`;
@@ -63,7 +64,6 @@ export const writes = [];
 export async function answer({ method, url, body }) {
   if (method === "GET") return READS[url] ?? page();
   if (url === "/auth/refresh") {
-    const { ApiError } = require("@/lib/api/failure");
     throw new ApiError({ kind: "offline" });
   }
   writes.push({ method, url, body });
