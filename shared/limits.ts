@@ -27,6 +27,12 @@ export const LIMITS = {
   swimmersCompared: 4,
   goalYears: 5,
 
+  batchSlots: 14,
+  batchCapacity: 5000,
+  batchesPerClosure: 500,
+  closureDays: 366,
+  scheduleDaysBack: 731,
+
   planSets: 200,
   planRoundDepth: 3,
   planRows: 400,

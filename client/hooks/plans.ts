@@ -9,7 +9,7 @@ import type { Overlaid } from "@/lib/outbox/overlay";
 import { completionAfter } from "@/lib/plans/pendingCompletions";
 import { prefetch, prefetchAll } from "@/lib/queries/reads";
 import { useMember } from "@/lib/session";
-import { usePlannableSession } from "./planAudience";
+import { useScheduledSession } from "./sessions";
 import { type ApiList, type ApiQuery, useApiList, useApiQuery } from "./useApi";
 import { useOnline } from "./useOnline";
 import { useOverlay, useWrites } from "./usePending";
@@ -83,7 +83,7 @@ const KEPT_WEEKS = [0, 7, -7, 14];
 
 /** Without a signal the session's date is found through its plan, in the weeks that are stored. */
 export function useSessionPlans(sessionId: string): ApiQuery<ShownPlan[]> {
-  const session = usePlannableSession(sessionId);
+  const session = useScheduledSession(sessionId);
   const today = useToday();
   const [current, next, last, afterNext] = session.data
     ? []

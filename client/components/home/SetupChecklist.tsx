@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow, RowGroup, Section, StatusPill } from "@/components";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { useApiList } from "@/hooks/useApi";
 import { useMember } from "@/lib/session";
 import { membersApi } from "@shared/contract/members";

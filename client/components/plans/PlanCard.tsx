@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row, StatusPill, Text } from "@/components";
 import { SyncPill } from "@/components/sync/SyncPill";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import type { ShownPlan } from "@/hooks/plans";
 import { audience, dotted, workoutPreview, workoutSize } from "./wording";
 

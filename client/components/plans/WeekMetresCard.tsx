@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Plan } from "@shared/contract/plans";
 import { plannedMetresByBatch } from "@shared/rules/planWeek";
 import { Card } from "@/components";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { MetreBars } from "./MetreBars";
 
 export function WeekMetresCard({

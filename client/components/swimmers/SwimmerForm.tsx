@@ -13,7 +13,7 @@ import {
   useZodForm,
 } from "@/components/form";
 import { PhotoField } from "@/components/PhotoField";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { useToday } from "@/lib/clock";
 import { day } from "@shared/contract/fields";
 import { gender, registrationForm, type Swimmer } from "@shared/contract/swimmers";

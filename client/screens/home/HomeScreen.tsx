@@ -5,7 +5,7 @@ import { IconButton, ListRow, QueryState, RowGroup, Screen, Section } from "@/co
 import { FigureCards } from "@/components/home/FigureCards";
 import { RecentTraining } from "@/components/home/RecentTraining";
 import { SetupChecklist } from "@/components/home/SetupChecklist";
-import { BatchFilter } from "@/components/home/BatchFilter";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { useUnreadCount } from "@/hooks/notifications";
 import { useApiQuery } from "@/hooks/useApi";
 import { useToday } from "@/lib/clock";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { day } from "@shared/contract/fields";
 import { QueryState, Screen } from "@/components";
 import { PlanForm } from "@/components/plans/editor/PlanForm";
-import { usePlannableSession } from "@/hooks/planAudience";
+import { useScheduledSession } from "@/hooks/sessions";
 import { usePlan } from "@/hooks/plans";
 import { usePlanTemplates } from "@/hooks/planTemplates";
 import { useToday } from "@/lib/clock";
@@ -18,7 +18,7 @@ export default function PlanEditorScreen({
   const { planId, copyOf, sessionId, templateId, date } = route.params ?? {};
   const today = useToday();
   const plan = usePlan(planId ?? copyOf, date);
-  const session = usePlannableSession(sessionId);
+  const session = useScheduledSession(sessionId);
   const templates = usePlanTemplates();
   const title = t(planId ? "editor.edit" : copyOf ? "editor.copy" : "editor.new");
   const awaited = (planId ?? copyOf) ? plan : sessionId ? session : templateId ? templates : null;

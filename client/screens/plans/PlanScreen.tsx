@@ -11,7 +11,7 @@ import { TotalsCard } from "@/components/plans/TotalsCard";
 import { audience, dotted, workoutSize } from "@/components/plans/wording";
 import { WorkoutView } from "@/components/plans/WorkoutView";
 import { SyncPill } from "@/components/sync/SyncPill";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { type ShownPlan, usePlan, useSquad } from "@/hooks/plans";
 import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";

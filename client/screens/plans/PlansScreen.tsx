@@ -6,7 +6,7 @@ import { PlansByDay } from "@/components/plans/PlansByDay";
 import { useCopyLastWeek } from "@/components/plans/useCopyLastWeek";
 import { WeekMetresCard } from "@/components/plans/WeekMetresCard";
 import { WeekStepper } from "@/components/plans/WeekStepper";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { usePlansOfWeek } from "@/hooks/plans";
 import { useToday } from "@/lib/clock";
 import type { ScreenProps } from "@/navigation/routes";

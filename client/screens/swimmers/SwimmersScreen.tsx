@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, IconButton, ListRow, ListScreen, SearchBar } from "@/components";
-import { BatchFilter } from "@/components/home/BatchFilter";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useSwimmerList } from "@/hooks/swimmers";
 import { useToday } from "@/lib/clock";

@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { formatClockTime } from "@shared/rules/calendar";
 import { ChoiceField, DateField, SelectField } from "@/components/form";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
-import { type PlannableSession, useBatchNames } from "@/hooks/planAudience";
+import type { Session } from "@shared/contract/sessions";
+import { useBatchNames } from "@/hooks/batches";
 import type { PlanValues } from "@/lib/plans/forms";
 import { dotted } from "../wording";
 
 /** When a plan is swum and by whom. `sessions` are those of the chosen date. */
-export function AudienceFields({ sessions }: { sessions: PlannableSession[] }): ReactElement {
+export function AudienceFields({ sessions }: { sessions: Session[] }): ReactElement {
   const { t } = useTranslation("plans");
   const { control } = useFormContext<PlanValues>();
   const audience = useWatch({ control, name: "audience" });

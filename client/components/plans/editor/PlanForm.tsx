@@ -5,7 +5,7 @@ import { day } from "@shared/contract/fields";
 import { plansApi } from "@shared/contract/plans";
 import type { Day } from "@shared/rules/calendar";
 import { FormScreen, useZodForm } from "@/components/form";
-import { useSessionsOfWeek } from "@/hooks/planAudience";
+import { useSessionsOfWeek } from "@/hooks/sessions";
 import { useSave } from "@/hooks/useWrite";
 import { toast } from "@/lib/feedback";
 import { readDraft } from "@/lib/plans/draft";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FilterChips } from "@/components";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 
 interface Props {
   value: string | undefined;
