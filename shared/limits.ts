@@ -42,6 +42,20 @@ export const LIMITS = {
   planMetres: 50_000,
   planAssignees: 500,
 
+  /** Ten lakh rupees. */
+  feePaise: 100_000_000,
+  feeYearsBack: 5,
+  feeYearsAhead: 2,
+  gatewayTimeoutMs: 8000,
+  paymentLinkDays: 30,
+  /** For each academy, in one run of the recurring job. */
+  paymentLinksPolled: 50,
+
+  ownFoods: 2000,
+  mealItems: 40,
+  itemGrams: 5000,
+  dietTrendDays: 366,
+
   codeMinutes: 10,
   triesPerCode: 5,
   codeSendsPerHour: 5,
