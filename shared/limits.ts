@@ -16,6 +16,7 @@ export const LIMITS = {
   photoBytes: 5 * MB,
   photoPixels: 40_000_000,
   photosPerTicket: 6,
+  ticketCostPaise: 1_000_000_000,
   uploadsPerMinute: 120,
 
   pageSize: 100,
