@@ -24,6 +24,9 @@ export const LIMITS = {
   nameLength: 120,
   noteLength: 2000,
 
+  marksPerSave: 2000,
+  reportDays: 3700,
+
   swimmersPerSave: 500,
   swimmersCompared: 4,
   goalYears: 5,
