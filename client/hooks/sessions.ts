@@ -1,7 +1,14 @@
 import { type Session, type SessionEdit, sessionsApi } from "@shared/contract/sessions";
 import { LIMITS } from "@shared/limits";
-import { addDays, type Day, type DayRange, mondayOf, weekRange } from "@shared/rules/calendar";
-import { useToday } from "@/lib/clock";
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  instantOf,
+  mondayOf,
+  weekRange,
+} from "@shared/rules/calendar";
+import { serverNow, useToday } from "@/lib/clock";
 import type { Overlaid } from "@/lib/outbox/overlay";
 import { useBatches } from "./batches";
 import { type ApiList, type ApiQuery, useApiList, useApiQuery } from "./useApi";
@@ -83,4 +90,13 @@ export function useScheduledSession(id: string | undefined): ApiQuery<Overlaid<S
   const query = useApiQuery(sessionsApi.get, { id: id ?? "" }, { enabled: !!id && !listed });
   const [fetched] = useOverlay({ ...query, data: query.data && [query.data] }, CHANGES).items;
   return listed ? { ...nearby, data: listed } : { ...query, data: fetched };
+}
+
+/** A swimmer's sessions that have not ended, next first. */
+export function useUpcomingSessions(swimmerId: string): ApiList<Session> {
+  const today = useToday();
+  const query = { swimmerId, from: mondayOf(today), to: nearbyRange(today).to };
+  const list = useApiList(sessionsApi.list, { query }, { all: true });
+  const items = list.items.filter(({ date, end }) => instantOf(date, end) > serverNow());
+  return { ...list, items, data: list.data && items };
 }

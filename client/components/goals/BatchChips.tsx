@@ -1,15 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FilterChips, type Option } from "@/components";
-import { useAllSwimmers } from "@/hooks/swimmers";
-
-/** The batches that have swimmers, read from the swimmer list that the phone keeps for offline use. */
-export function useBatchOptions(): Option<string>[] {
-  const names = new Map(useAllSwimmers().map(({ batchId, batchName }) => [batchId, batchName]));
-  return [...names]
-    .map(([value, label]) => ({ value, label }))
-    .sort((a, b) => a.label.localeCompare(b.label));
-}
+import { FilterChips } from "@/components";
+import { useBatchOptions } from "@/hooks/batches";
 
 interface Props {
   value: string | undefined;

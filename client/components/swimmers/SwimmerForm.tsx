@@ -2,18 +2,18 @@ import type { ReactElement } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
-import { SectionLabel } from "@/components";
+import { Banner, SectionLabel } from "@/components";
 import {
   CheckField,
   ChoiceField,
   DateField,
   FormScreen,
-  SelectField,
   TextField,
   useZodForm,
 } from "@/components/form";
 import { PhotoField } from "@/components/PhotoField";
-import { useBatchNames } from "@/hooks/batches";
+import { BatchField } from "@/components/schedule/fields";
+import { useBatches } from "@/hooks/batches";
 import { useToday } from "@/lib/clock";
 import { day } from "@shared/contract/fields";
 import { gender, registrationForm, type Swimmer } from "@shared/contract/swimmers";
@@ -36,8 +36,10 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
     { batchId, joinedOn: today, effectiveOn: today, ...swimmer, guardianConsent: swimmer && true },
   );
   const { control } = form;
-  const batches = [...useBatchNames()].map(([value, label]) => ({ value, label }));
   const chosenBatch = useWatch({ control, name: "batchId" });
+  const joining = useBatches().items.find(
+    ({ id }) => id === chosenBatch && id !== swimmer?.batchId,
+  );
 
   return (
     <FormScreen
@@ -67,13 +69,13 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
       />
 
       <SectionLabel title={t("form.academy")} />
-      <SelectField
-        control={control}
-        name="batchId"
-        label={t("field.batch")}
-        options={batches}
-        emptyMessage={t("form.noBatches")}
-      />
+      <BatchField control={control} name="batchId" label={t("field.batch")} />
+      {joining && joining.placesTaken >= joining.capacity && (
+        <Banner
+          tone="accent"
+          message={t("form.batchFull", { name: joining.name, count: joining.capacity })}
+        />
+      )}
       {swimmer && chosenBatch !== swimmer.batchId && (
         <DateField control={control} name="effectiveOn" label={t("field.effectiveOn")} />
       )}

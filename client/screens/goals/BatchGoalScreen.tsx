@@ -6,7 +6,7 @@ import { id } from "@shared/contract/fields";
 import { batchGoal } from "@shared/contract/goals";
 import { goalProblems } from "@shared/rules/goalTerms";
 import { ChoiceField, FormScreen, NumberField, useZodForm } from "@/components/form";
-import { useBatchOptions } from "@/components/goals/BatchChips";
+import { useBatchOptions } from "@/hooks/batches";
 import { type BatchAim, BatchGoalReview } from "@/components/goals/BatchGoalReview";
 import { GoalDatesFields, MetricField, usualDates } from "@/components/goals/GoalTermsFields";
 import { RaceField, USUAL_EVENT } from "@/components/goals/RacePicker";

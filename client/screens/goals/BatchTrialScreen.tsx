@@ -14,7 +14,8 @@ import {
   Screen,
   Text,
 } from "@/components";
-import { BatchChips, useBatchOptions } from "@/components/goals/BatchChips";
+import { BatchChips } from "@/components/goals/BatchChips";
+import { useBatchOptions } from "@/hooks/batches";
 import { useCelebration } from "@/components/goals/Celebration";
 import { NumberPad } from "@/components/goals/NumberPad";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";

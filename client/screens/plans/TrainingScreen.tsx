@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, EmptyState, ProgressBar, QueryState, Screen } from "@/components";
+import { Card, EmptyState, ProgressBar, QueryState, Screen, Segmented } from "@/components";
 import { PlansByDay } from "@/components/plans/PlansByDay";
 import { WeekStepper } from "@/components/plans/WeekStepper";
+import { UpcomingSessionsPanel } from "@/components/schedule/UpcomingSessionsPanel";
 import { type ShownPlan, usePlansOfWeek } from "@/hooks/plans";
 import { useToday } from "@/lib/clock";
+import { useMember } from "@/lib/session";
 
 function WeekProgress({ plans }: { plans: ShownPlan[] }): ReactElement | null {
   const { t } = useTranslation("plans");
@@ -45,9 +47,24 @@ function OwnPlans(): ReactElement {
 
 export default function TrainingScreen(): ReactElement {
   const { t } = useTranslation("plans");
+  const { swimmerId } = useMember();
+  const [view, setView] = useState("plans");
   return (
     <Screen title={t("training.title")} subtitle={t("training.subtitle")}>
-      <OwnPlans />
+      <Segmented
+        label={t("week.view")}
+        value={view}
+        onChange={setView}
+        options={[
+          { value: "plans", label: t("title") },
+          { value: "sessions", label: t("training.sessions") },
+        ]}
+      />
+      {view === "sessions" && swimmerId ? (
+        <UpcomingSessionsPanel swimmerId={swimmerId} />
+      ) : (
+        <OwnPlans />
+      )}
     </Screen>
   );
 }
