@@ -22,7 +22,7 @@ import { EquipmentSheet } from "@/components/maintenance/EquipmentSheet";
 import { WithTicket } from "@/components/maintenance/WithTicket";
 import { PhotosField } from "@/components/PhotoField";
 import { useEquipment } from "@/hooks/maintenance";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { useSave } from "@/hooks/useWrite";
 import { toast } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";

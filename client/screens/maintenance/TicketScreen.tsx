@@ -9,7 +9,7 @@ import { TicketPhoto } from "@/components/maintenance/TicketPhoto";
 import { TicketPills } from "@/components/maintenance/TicketPills";
 import { WithTicket } from "@/components/maintenance/WithTicket";
 import { useEquipment } from "@/hooks/maintenance";
-import { useBatchNames } from "@/hooks/planAudience";
+import { useBatchNames } from "@/hooks/batches";
 import { useEnqueue, useSave } from "@/hooks/useWrite";
 import { toastFailure } from "@/lib/feedback";
 import { useMember } from "@/lib/session";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ticketPriority } from "@shared/contract/maintenance";
 import { formatRupees } from "@shared/rules/numbers";
 import { Card, ListRow, ListScreen, RowGroup, Segmented, Text } from "@/components";
-import { BatchFilter } from "@/components/home/BatchFilter";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { TicketPills } from "@/components/maintenance/TicketPills";
 import { useEquipment, useTickets } from "@/hooks/maintenance";
 import { useMember } from "@/lib/session";
