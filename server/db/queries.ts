@@ -1,0 +1,97 @@
+import {
+  sql,
+  type Compilable,
+  type CompiledQuery,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+} from "kysely";
+import { z } from "zod";
+import type { Page, PageQuery } from "@shared/contract/fields";
+import { invalid } from "../errors";
+import { scopeTo } from "./database";
+import type { AcademyDb, AcademyTables } from "./schema";
+
+export type TableName = keyof AcademyTables & string;
+export type Row<T extends TableName> = Selectable<AcademyTables[T]>;
+export type NewRow<T extends TableName> = Insertable<AcademyTables[T]>;
+
+// Well under both engines' limits on parameters.
+const ROWS_PER_STATEMENT = 500;
+
+export function inChunks<T>(items: readonly T[], size = ROWS_PER_STATEMENT): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, n) =>
+    items.slice(n * size, (n + 1) * size),
+  );
+}
+
+export async function insertAll<T extends TableName>(
+  db: AcademyDb,
+  table: T,
+  rows: readonly NewRow<T>[],
+): Promise<void> {
+  for (const chunk of inChunks(rows))
+    await db
+      .insertInto(table)
+      .values(chunk as never)
+      .execute();
+}
+
+const cursorValues = z.array(z.union([z.string().regex(/^[^\0]*$/), z.number()]));
+
+function readCursor(cursor: string, length: number): (string | number)[] {
+  try {
+    return cursorValues
+      .length(length)
+      .parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw invalid("That cursor is not from this list.", "cursor");
+  }
+}
+
+/** One page by keyset. `by` names selected, non-null columns that together are unique. */
+export async function paginate<DB, TB extends keyof DB, R, Item>(
+  query: SelectQueryBuilder<DB, TB, R>,
+  { cursor, limit }: PageQuery,
+  { by, direction = "asc" }: { by: string[]; direction?: "asc" | "desc" },
+  present: (row: R) => Item,
+): Promise<Page<Item>> {
+  const columns = by.map((column) => sql.ref(column));
+  let paged = columns.reduce((sorted, column) => sorted.orderBy(column, direction), query);
+  if (cursor) {
+    const past = sql.raw(direction === "asc" ? ">" : "<");
+    paged = paged.where(
+      sql<boolean>`(${sql.join(columns)}) ${past} (${sql.join(readCursor(cursor, by.length))})`,
+    );
+  }
+  const rows = await paged.limit(limit + 1).execute();
+  const last = rows.length > limit ? (rows[limit - 1] as Record<string, unknown>) : null;
+  const position = last && JSON.stringify(by.map((column) => last[column.replace(/.*\./, "")]));
+  return {
+    items: rows.slice(0, limit).map(present),
+    next: position && Buffer.from(position).toString("base64url"),
+  };
+}
+
+const SLOT = "\0";
+
+/**
+ * A hot query, built once: building costs more than running it. `build` gets stand-ins for its
+ * values, so it may pass them to Kysely but not look at them.
+ */
+export function prepared<Values extends object, R>(
+  build: (db: AcademyDb, values: Values) => Compilable<R>,
+): (ctx: { db: AcademyDb; academyId: string }, values: Values) => Promise<R[]> {
+  const compiled = new Map<unknown, CompiledQuery<R>>();
+  const slots = new Proxy({} as Values, { get: (_, name) => SLOT + String(name) });
+  return async ({ db, academyId }, values) => {
+    const dialect = db.getExecutor().adapter.constructor;
+    const query = compiled.get(dialect) ?? build(scopeTo(db, `${SLOT}academyId`), slots).compile();
+    compiled.set(dialect, query);
+    const given: Record<string, unknown> = { ...values, academyId };
+    const parameters = query.parameters.map((value) =>
+      typeof value === "string" && value.startsWith(SLOT) ? given[value.slice(1)] : value,
+    );
+    return (await db.executeQuery<R>({ ...query, parameters })).rows;
+  };
+}
