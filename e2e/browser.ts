@@ -1,0 +1,12 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+/** The Chromium or Chrome that is installed, if any; otherwise Playwright uses its own. */
+export const installedBrowser =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? "")
+    .split(path.delimiter)
+    .flatMap((folder) =>
+      ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)),
+    )
+    .find((file) => existsSync(file));

@@ -1,0 +1,11 @@
+import type { Context } from "../services/context";
+import { tidyAcademy } from "./tidy";
+
+export interface Job {
+  /** Called for each academy, in a transaction. It must be safe to run again. */
+  run(ctx: Context): Promise<unknown>;
+  /** The job opens its own transactions, because it waits on the network. */
+  ownTransactions?: boolean;
+}
+
+export const jobs: Job[] = [{ run: tidyAcademy }];

@@ -1,0 +1,57 @@
+import { LIMITS } from "@shared/limits";
+import { prepared, type TableName } from "../db/queries";
+import { denied, tooLarge } from "../errors";
+import type { MemberContext } from "../services/context";
+import { eachText } from "./input";
+
+/** Wherever a request holds one of these keys, or its plural, it must name the caller's own row. */
+const REFERENCES = new Map<string, TableName>([
+  ["swimmerId", "swimmers"],
+  ["batchId", "batches"],
+  ["sessionId", "sessions"],
+  ["coachUid", "members"],
+]);
+
+// Every table that an id can name has an `id`, so one of them stands for all in the types.
+const anyTable = (table: TableName) => table as "swimmers";
+const lookUp = (table: TableName) =>
+  prepared((db, { id }: { id: string }) =>
+    db.selectFrom(anyTable(table)).selectAll().where("id", "=", id),
+  );
+const lookUps = new Map<TableName, ReturnType<typeof lookUp>>();
+
+function ownerOf(
+  table: TableName,
+  row: { id: string; swimmerId?: unknown; ownerId?: unknown },
+): unknown {
+  if (table === "swimmers") return row.id;
+  return table === "media" ? row.ownerId : row.swimmerId;
+}
+
+/** The row, if it is this academy's and, for a swimmer's login, not another swimmer's. */
+export async function loadRecord(
+  ctx: MemberContext,
+  table: TableName,
+  id: string,
+): Promise<object> {
+  const find = lookUps.get(table) ?? lookUp(table);
+  lookUps.set(table, find);
+  const [row] = id.includes("\0") ? [] : await find(ctx, { id });
+  if (!row) throw denied();
+  const owner = ownerOf(table, row);
+  if (ctx.member.swimmerId && owner !== undefined && owner !== ctx.member.swimmerId) throw denied();
+  return row;
+}
+
+export async function checkReferences(ctx: MemberContext, input: unknown): Promise<void> {
+  const named = new Map<TableName, Set<string>>();
+  eachText(input, (key, id) => {
+    const table = REFERENCES.get(key.replace(/s$/, ""));
+    if (table && id) named.set(table, (named.get(table) ?? new Set<string>()).add(id));
+  });
+  for (const [table, ids] of named) {
+    if (ids.size > LIMITS.idsPerRequest)
+      throw tooLarge(`A request may name ${LIMITS.idsPerRequest} records.`);
+    for (const id of ids) await loadRecord(ctx, table, id);
+  }
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+import { sql, type Expression, type RawBuilder } from "kysely";
+import { addDays, earlierDay, type Day } from "@shared/rules/calendar";
+import type { Context } from "./context";
+
+/** The condition that a row of `enrolments` (or its alias) covers a day. */
+export function enrolledOn(
+  day: Day | Expression<string>,
+  table = "enrolments",
+): RawBuilder<boolean> {
+  const lastDay = sql.ref(`${table}.lastDay`);
+  return sql<boolean>`(${sql.ref(`${table}.firstDay`)} <= ${day} and (${lastDay} is null or ${lastDay} >= ${day}))`;
+}
+
+export async function rosterIds({ db }: Context, batchId: string, day: Day): Promise<string[]> {
+  const rows = await db
+    .selectFrom("enrolments")
+    .select("swimmerId")
+    .where("batchId", "=", batchId)
+    .where(enrolledOn(day))
+    .execute();
+  return rows.map(({ swimmerId }) => swimmerId);
+}
+
+/** Enrolment decides which sessions count for a swimmer. Call this after changing it. */
+export async function enrolmentChanged(_ctx: Context, _swimmerIds: string[]): Promise<void> {}
+
+/** Takes a swimmer out of one batch, or of all, with `from` the first day away. */
+export async function withdraw(
+  { db }: Context,
+  swimmerId: string,
+  from: Day,
+  batchId?: string,
+): Promise<void> {
+  const theirs = batchId ? { swimmerId, batchId } : { swimmerId };
+  await db
+    .deleteFrom("enrolments")
+    .where((eb) => eb.and(theirs))
+    .where("firstDay", ">=", from)
+    .execute();
+  await db
+    .updateTable("enrolments")
+    .set({ lastDay: addDays(from, -1) })
+    .where((eb) => eb.and(theirs))
+    .where(enrolledOn(from))
+    .execute();
+}
+
+/** Puts a swimmer in a batch from a day on. Spells in one batch never overlap. */
+export async function enrol(
+  { db }: Context,
+  swimmerId: string,
+  batchId: string,
+  from: Day,
+): Promise<void> {
+  const merged = await db
+    .deleteFrom("enrolments")
+    .where((eb) => eb.and({ swimmerId, batchId }))
+    .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", addDays(from, -1)))
+    .returning("firstDay")
+    .execute();
+  const firstDay = merged.map((spell) => spell.firstDay).reduce(earlierDay, from);
+  await db
+    .insertInto("enrolments")
+    .values({ id: randomUUID(), swimmerId, batchId, firstDay, lastDay: null })
+    .execute();
+}
+
+/** Moves a swimmer between batches; leaving their main batch makes the new one main. */
+export async function transfer(
+  ctx: Context,
+  swimmerId: string,
+  fromBatchId: string,
+  toBatchId: string,
+  on: Day,
+): Promise<void> {
+  await withdraw(ctx, swimmerId, on, fromBatchId);
+  await enrol(ctx, swimmerId, toBatchId, on);
+  await ctx.db
+    .updateTable("swimmers")
+    .set({ batchId: toBatchId })
+    .where("id", "=", swimmerId)
+    .where("batchId", "=", fromBatchId)
+    .execute();
+}
