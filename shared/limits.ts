@@ -36,6 +36,10 @@ export const LIMITS = {
   batchesPerClosure: 500,
   closureDays: 366,
   scheduleDaysBack: 731,
+  activityMetres: 100_000,
+  activitySeconds: 24 * 3600,
+  watchSwims: 400,
+  watchLaps: 10_000,
 
   planSets: 200,
   planRoundDepth: 3,
