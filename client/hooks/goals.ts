@@ -8,6 +8,7 @@ import {
   type NewGoal,
 } from "@shared/contract/goals";
 import type { RequestOf } from "@shared/contract/endpoint";
+import { healthApi } from "@shared/contract/health";
 import { decideGoal } from "@shared/rules/goals";
 import { judgeGoal } from "@shared/rules/goalStanding";
 import type { Day } from "@shared/rules/calendar";
@@ -15,18 +16,30 @@ import { useToday } from "@/lib/clock";
 import { previewGoal } from "@/lib/goals/preview";
 import type { Overlaid } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
+import { useUnseenActivities } from "./logs";
 import { useUnseenResults } from "./results";
 import { type ApiList, type ApiQuery, useApiList, useApiQuery } from "./useApi";
-import { useOverlay } from "./usePending";
+import { useOverlay, usePendingWrites } from "./usePending";
 
 /** Lays the records that are on their way to the server over a goal read at `readAt`. */
 function usePreview(readAt: number): <G extends Goal>(goal: G) => Overlaid<G> {
   const today = useToday();
   const swims = useUnseenResults(readAt).map((result) => ({ ...result, meet: null }));
+  // What a replacing swim takes away is known only to the server.
+  const distances = useUnseenActivities(readAt).filter(
+    ({ kind, sync, replaces }) => kind === "swim" && sync !== "failed" && replaces.length === 0,
+  );
+  const weights = usePendingWrites(healthApi.create, readAt)
+    .filter(({ state }) => state !== "failed")
+    .map(({ body }) => body);
   return (goal) => {
     const own = <T extends { swimmerId: string }>(records: T[]): T[] =>
       records.filter(({ swimmerId }) => swimmerId === goal.swimmerId);
-    const preview = previewGoal(goal, { swims: own(swims) }, today);
+    const preview = previewGoal(
+      goal,
+      { swims: own(swims), distances: own(distances), weights: own(weights) },
+      today,
+    );
     return preview ? { ...goal, ...preview, sync: "pending" } : goal;
   };
 }

@@ -17,7 +17,9 @@ function newestFirst<T>(list: ApiList<T>, dateOf: (item: T) => string): ApiList<
 }
 
 /** Activities, typed or imported, that a read started at `readAt` may lack. */
-export function useUnseenActivities(readAt: number): (Overlaid<Activity> & { replaces: string[] })[] {
+export function useUnseenActivities(
+  readAt: number,
+): (Overlaid<Activity> & { replaces: string[] })[] {
   const typed = usePendingWrites(activitiesApi.create, readAt).map(({ body, state }) => ({
     ...body,
     strokes: body.strokes ?? null,

@@ -63,7 +63,10 @@ export const watchImport = z.object({
         laps: z
           .array(lap)
           .min(1, "A swim needs at least one lap.")
-          .refine((laps) => totals.safeParse(wholeTotalOf(laps)).success, "One day's laps do not add up to a possible swim. Check the file."),
+          .refine(
+            (laps) => totals.safeParse(wholeTotalOf(laps)).success,
+            "One day's laps do not add up to a possible swim. Check the file.",
+          ),
         /** Swims logged for the same day, which this one takes the place of. */
         replaces: z.array(id).max(LIMITS.pageSize).default([]),
       }),

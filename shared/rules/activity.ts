@@ -51,7 +51,9 @@ export const swimKey = (swim: DatedLaps, dateTyped: boolean): string =>
   `${dateTyped ? "" : swim.date} ${timingsOf(swim)}`;
 
 export const recentMondays = (today: Day): Day[] =>
-  Array.from({ length: WEEKS_SHOWN }, (_, n) => addDays(mondayOf(today), 7 * (n + 1 - WEEKS_SHOWN)));
+  Array.from({ length: WEEKS_SHOWN }, (_, n) =>
+    addDays(mondayOf(today), 7 * (n + 1 - WEEKS_SHOWN)),
+  );
 
 /** 0:44.2, 30:05, 1:23:19 */
 export function formatDuration(seconds: number): string {

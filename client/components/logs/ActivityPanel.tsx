@@ -20,12 +20,24 @@ function WeeklyVolume({ swimmerId }: { swimmerId: string }): ReactElement | null
   return (
     <>
       <StatGrid>
-        <StatTile label={t("activity.swumThisWeek")} value={formatMetres(thisWeek.distanceM)} tone="water" />
-        <StatTile label={t("activity.trainedThisWeek", { count: thisWeek.sessions })} value={trainingTime(thisWeek.durationS)} />
+        <StatTile
+          label={t("activity.swumThisWeek")}
+          value={formatMetres(thisWeek.distanceM)}
+          tone="water"
+        />
+        <StatTile
+          label={t("activity.trainedThisWeek", { count: thisWeek.sessions })}
+          value={trainingTime(thisWeek.durationS)}
+        />
       </StatGrid>
       {points.some(({ value }) => value > 0) && (
         <Card title={title} meta={t("activity.volumeHint")}>
-          <TrendChart kind="bar" label={title} series={[{ label: title, points }]} formatValue={(metres) => formatNumber(metres)} />
+          <TrendChart
+            kind="bar"
+            label={title}
+            series={[{ label: title, points }]}
+            formatValue={(metres) => formatNumber(metres)}
+          />
         </Card>
       )}
     </>
@@ -52,7 +64,10 @@ export default function ActivityPanel({ swimmerId }: { swimmerId: string }): Rea
         list={useActivities(swimmerId)}
         icon="droplet"
         prompt={t("activity.empty")}
-        add={{ label: t("activity.new"), onPress: () => navigation.navigate("ActivityForm", { swimmerId }) }}
+        add={{
+          label: t("activity.new"),
+          onPress: () => navigation.navigate("ActivityForm", { swimmerId }),
+        }}
       >
         {(activity) => (
           <ListRow
@@ -60,9 +75,14 @@ export default function ActivityPanel({ swimmerId }: { swimmerId: string }): Rea
             icon={activity.source === "watch" ? "watch" : PLAN_ICONS[activity.kind]}
             tone={activity.kind === "swim" ? "water" : "accent"}
             title={dotted(t(`activity.kinds.${activity.kind}`), formatWeekday(activity.date))}
-            meta={dotted(trainingTime(activity.durationS), activity.kind === "swim" && paceText(effortsOf(activity)))}
+            meta={dotted(
+              trainingTime(activity.durationS),
+              activity.kind === "swim" && paceText(effortsOf(activity)),
+            )}
             value={activity.distanceM > 0 ? formatMetres(activity.distanceM) : undefined}
-            onPress={() => navigation.navigate("ActivityForm", { swimmerId, recordId: activity.id })}
+            onPress={() =>
+              navigation.navigate("ActivityForm", { swimmerId, recordId: activity.id })
+            }
           >
             {activity.sync && <SyncPill sync={activity.sync} />}
           </ListRow>

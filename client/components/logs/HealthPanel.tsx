@@ -16,7 +16,9 @@ function Readings({ records }: { records: HealthMetric[] }): ReactElement {
   const [chosen, setChosen] = useState<Reading>("weightKg");
   const histories = READINGS.map((reading) => ({
     reading,
-    points: records.flatMap(({ month, [reading]: value }) => (value ? [{ day: `${month}-01`, value }] : [])),
+    points: records.flatMap(({ month, [reading]: value }) =>
+      value ? [{ day: `${month}-01`, value }] : [],
+    ),
   }));
   const trends = histories.filter(({ points }) => points.length > 1);
   const trend = trends.find(({ reading }) => reading === chosen) ?? trends[0];
@@ -69,7 +71,10 @@ export default function HealthPanel({ swimmerId }: { swimmerId: string }): React
         list={list}
         icon="heart"
         prompt={t("health.empty")}
-        add={{ label: t("health.new"), onPress: () => navigation.navigate("HealthForm", { swimmerId }) }}
+        add={{
+          label: t("health.new"),
+          onPress: () => navigation.navigate("HealthForm", { swimmerId }),
+        }}
       >
         {({ id, month, heightCm, weightKg, bmi, sync }) => (
           <ListRow

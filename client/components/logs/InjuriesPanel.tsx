@@ -25,15 +25,26 @@ export default function InjuriesPanel({ swimmerId }: { swimmerId: string }): Rea
       list={useInjuries(swimmerId)}
       icon="shield"
       prompt={t("injury.empty")}
-      add={{ label: t("injury.new"), onPress: () => navigation.navigate("InjuryForm", { swimmerId }) }}
+      add={{
+        label: t("injury.new"),
+        onPress: () => navigation.navigate("InjuryForm", { swimmerId }),
+      }}
     >
       {({ id, bodyPart, date, severity, status, notes, selfRecorded, sync }) => (
         <ListRow
           key={id}
           title={bodyPart}
-          meta={dotted(t(`injury.severities.${severity}`), formatDay(date), staff === selfRecorded && t(staff ? "injury.bySwimmer" : "injury.byStaff"))}
+          meta={dotted(
+            t(`injury.severities.${severity}`),
+            formatDay(date),
+            staff === selfRecorded && t(staff ? "injury.bySwimmer" : "injury.byStaff"),
+          )}
           trailing={<StatusPill {...LOOKS[status]} label={t(`injury.statuses.${status}`)} />}
-          onPress={staff || selfRecorded ? () => navigation.navigate("InjuryForm", { swimmerId, recordId: id }) : undefined}
+          onPress={
+            staff || selfRecorded
+              ? () => navigation.navigate("InjuryForm", { swimmerId, recordId: id })
+              : undefined
+          }
         >
           {(!!notes || sync) && (
             <>

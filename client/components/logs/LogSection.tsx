@@ -1,5 +1,14 @@
 import type { ReactElement } from "react";
-import { type Action, Card, EmptyState, type IconName, QueryState, RowGroup, Section, ShowMore } from "@/components";
+import {
+  type Action,
+  Card,
+  EmptyState,
+  type IconName,
+  QueryState,
+  RowGroup,
+  Section,
+  ShowMore,
+} from "@/components";
 import type { ApiList } from "@/hooks/useApi";
 
 interface Props<Item> {

@@ -55,7 +55,13 @@ export function DeleteRecord({ kind, remove }: DeleteProps): ReactElement {
     toast(t("deleted"));
     navigation.goBack();
   }
-  return <IconButton icon="trash-2" label={label} onPress={() => void removeIfSure().catch(toastFailure)} />;
+  return (
+    <IconButton
+      icon="trash-2"
+      label={label}
+      onPress={() => void removeIfSure().catch(toastFailure)}
+    />
+  );
 }
 
 interface Props<Values extends FieldValues, Output> {
@@ -68,7 +74,9 @@ interface Props<Values extends FieldValues, Output> {
   children: ReactNode;
 }
 
-export function RecordForm<Values extends FieldValues, Output>(props: Props<Values, Output>): ReactElement {
+export function RecordForm<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
   const { kind, swimmerId, form, save, remove, children } = props;
   const { t } = useTranslation("logs");
   const navigation = useNavigation();

@@ -17,7 +17,13 @@ export function SwimFigures({ laps }: { laps: Lap[] }): ReactElement {
     [t("activity.strokes"), strokes === null ? undefined : formatNumber(strokes)],
     [t("watch.strokeRate"), strokeRateText(laps)],
   ] as const;
-  return <>{figures.map(([label, value]) => value && <DetailRow key={label} label={label} value={value} />)}</>;
+  return (
+    <>
+      {figures.map(
+        ([label, value]) => value && <DetailRow key={label} label={label} value={value} />,
+      )}
+    </>
+  );
 }
 
 export function LapRows({ laps }: { laps: Lap[] }): ReactElement {
@@ -30,7 +36,10 @@ export function LapRows({ laps }: { laps: Lap[] }): ReactElement {
         <ListRow
           key={lap.key}
           title={dotted(t("watch.lap", { n: lap.n }), formatMetres(lap.distanceM))}
-          meta={dotted(paceText([lap]), lap.strokes !== null && t("unit.strokes", { count: lap.strokes }))}
+          meta={dotted(
+            paceText([lap]),
+            lap.strokes !== null && t("unit.strokes", { count: lap.strokes }),
+          )}
           value={formatDuration(lap.durationS)}
         />
       )}

@@ -2,7 +2,12 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { activitiesApi, type Activity, ACTIVITY_KINDS, newActivity } from "@shared/contract/activities";
+import {
+  activitiesApi,
+  type Activity,
+  ACTIVITY_KINDS,
+  newActivity,
+} from "@shared/contract/activities";
 import { formatDay } from "@shared/rules/calendar";
 import { Card, Screen } from "@/components";
 import { ChoiceField, DateField, FieldPair, NumberField, useZodForm } from "@/components/form";
@@ -16,11 +21,18 @@ import type { ScreenProps } from "@/navigation/routes";
 
 /** Dryland work hides the swim's fields, so whatever they hold is dropped. */
 const activityForm = z.preprocess(
-  (values: z.input<typeof newActivity>) => (values.kind === "dryland" ? { ...values, distanceM: 0, strokes: null } : values),
+  (values: z.input<typeof newActivity>) =>
+    values.kind === "dryland" ? { ...values, distanceM: 0, strokes: null } : values,
   newActivity,
 );
 
-function ActivityForm({ swimmerId, record }: { swimmerId: string; record?: Activity }): ReactElement {
+function ActivityForm({
+  swimmerId,
+  record,
+}: {
+  swimmerId: string;
+  record?: Activity;
+}): ReactElement {
   const { t } = useTranslation("logs");
   const today = useToday();
   const form = useZodForm(activityForm, record ?? { swimmerId, date: today, kind: "swim" });
@@ -29,7 +41,16 @@ function ActivityForm({ swimmerId, record }: { swimmerId: string; record?: Activ
   const create = useSave(activitiesApi.create);
   const update = useSave(activitiesApi.update);
   const remove = useSave(activitiesApi.remove);
-  const duration = <NumberField control={control} name="durationS" label={t("activity.duration")} unit={t("unit.min")} scale={60} decimal />;
+  const duration = (
+    <NumberField
+      control={control}
+      name="durationS"
+      label={t("activity.duration")}
+      unit={t("unit.min")}
+      scale={60}
+      decimal
+    />
+  );
   return (
     <RecordForm
       {...{ kind: "activity", swimmerId, form }}
@@ -43,13 +64,22 @@ function ActivityForm({ swimmerId, record }: { swimmerId: string; record?: Activ
         control={control}
         name="kind"
         label={t("activity.kind")}
-        options={ACTIVITY_KINDS.map((value) => ({ value, icon: PLAN_ICONS[value], label: t(`activity.kinds.${value}`) }))}
+        options={ACTIVITY_KINDS.map((value) => ({
+          value,
+          icon: PLAN_ICONS[value],
+          label: t(`activity.kinds.${value}`),
+        }))}
       />
       <DateField control={control} name="date" label={t("date")} max={today} />
       {swim ? (
         <>
           <FieldPair>
-            <NumberField control={control} name="distanceM" label={t("activity.distance")} unit={t("unit.m")} />
+            <NumberField
+              control={control}
+              name="distanceM"
+              label={t("activity.distance")}
+              unit={t("unit.m")}
+            />
             {duration}
           </FieldPair>
           <NumberField control={control} name="strokes" label={t("activity.strokes")} optional />
@@ -82,7 +112,13 @@ export default function ActivityFormScreen({ route }: ScreenProps<"ActivityForm"
   const { swimmerId, recordId } = route.params;
   return (
     <Editing kind="activity" list={useActivities(swimmerId)} recordId={recordId}>
-      {(record) => (record?.source === "watch" ? <WatchSwim record={record} /> : <ActivityForm swimmerId={swimmerId} record={record} />)}
+      {(record) =>
+        record?.source === "watch" ? (
+          <WatchSwim record={record} />
+        ) : (
+          <ActivityForm swimmerId={swimmerId} record={record} />
+        )
+      }
     </Editing>
   );
 }

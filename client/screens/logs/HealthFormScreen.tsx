@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { healthApi, type HealthMetric, MONTH_TAKEN, newHealthMetric } from "@shared/contract/health";
+import {
+  healthApi,
+  type HealthMetric,
+  MONTH_TAKEN,
+  newHealthMetric,
+} from "@shared/contract/health";
 import { addMonths, formatMonth, monthOf } from "@shared/rules/calendar";
 import { bmiOf, isPossibleBuild } from "@shared/rules/health";
 import { Card, Row, SectionLabel, Text } from "@/components";
@@ -10,7 +15,13 @@ import { Editing, RecordForm } from "@/components/logs/RecordForm";
 import { useHealthMetrics } from "@/hooks/logs";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { formatReading, OPTIONAL_READINGS, type Reading, readingName, readingUnit } from "@/lib/logs/readings";
+import {
+  formatReading,
+  OPTIONAL_READINGS,
+  type Reading,
+  readingName,
+  readingUnit,
+} from "@/lib/logs/readings";
 import type { ScreenProps } from "@/navigation/routes";
 
 const MONTHS_OFFERED = 36;
@@ -26,7 +37,10 @@ function HealthForm({ swimmerId, record, taken }: Props): ReactElement {
   const { t } = useTranslation("logs");
   const today = useToday();
   const form = useZodForm(
-    newHealthMetric.refine(({ month }) => !taken.includes(month), { path: ["month"], error: MONTH_TAKEN }),
+    newHealthMetric.refine(({ month }) => !taken.includes(month), {
+      path: ["month"],
+      error: MONTH_TAKEN,
+    }),
     record ?? { swimmerId, month: monthOf(today) },
   );
   const { control } = form;
@@ -38,7 +52,13 @@ function HealthForm({ swimmerId, record, taken }: Props): ReactElement {
   const months = [...new Set(record ? [...recent, record.month] : recent)];
 
   const field = (name: Exclude<Reading, "bmi">, optional?: boolean): ReactElement => (
-    <NumberField key={name} {...{ control, name, optional }} label={readingName(name)} unit={readingUnit(name)} decimal={name !== "restingHr"} />
+    <NumberField
+      key={name}
+      {...{ control, name, optional }}
+      label={readingName(name)}
+      unit={readingUnit(name)}
+      decimal={name !== "restingHr"}
+    />
   );
   return (
     <RecordForm
@@ -53,7 +73,11 @@ function HealthForm({ swimmerId, record, taken }: Props): ReactElement {
         control={control}
         name="month"
         label={t("health.month")}
-        options={months.map((value) => ({ value, label: formatMonth(value), hint: taken.includes(value) ? t("health.recorded") : undefined }))}
+        options={months.map((value) => ({
+          value,
+          label: formatMonth(value),
+          hint: taken.includes(value) ? t("health.recorded") : undefined,
+        }))}
       />
       <FieldPair>
         {field("heightCm")}
@@ -63,7 +87,9 @@ function HealthForm({ swimmerId, record, taken }: Props): ReactElement {
         <Row justify="space-between">
           <Text variant="strong">{readingName("bmi")}</Text>
           <Text variant="figure" tone="water" aria-live="polite">
-            {isPossibleBuild(heightCm, weightKg) ? formatReading("bmi", bmiOf(heightCm, weightKg)) : "—"}
+            {isPossibleBuild(heightCm, weightKg)
+              ? formatReading("bmi", bmiOf(heightCm, weightKg))
+              : "—"}
           </Text>
         </Row>
       </Card>
@@ -76,7 +102,9 @@ function HealthForm({ swimmerId, record, taken }: Props): ReactElement {
 export default function HealthFormScreen({ route }: ScreenProps<"HealthForm">): ReactElement {
   const { swimmerId, recordId } = route.params;
   const list = useHealthMetrics(swimmerId);
-  const taken = list.items.filter(({ id, sync }) => id !== recordId && sync !== "failed").map(({ month }) => month);
+  const taken = list.items
+    .filter(({ id, sync }) => id !== recordId && sync !== "failed")
+    .map(({ month }) => month);
   return (
     <Editing kind="health" list={list} recordId={recordId}>
       {(record) => <HealthForm {...{ swimmerId, record, taken }} />}

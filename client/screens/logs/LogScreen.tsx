@@ -16,7 +16,8 @@ export default function LogScreen(): ReactElement {
   return (
     <Screen title={t("title")} subtitle={t("subtitle")} add={useAddActions("Log")}>
       <Segmented label={t("title")} options={options} value={view} onChange={setView} />
-      {!!swimmerId && panels.map(({ Component, order }) => <Component key={`${view} ${order}`} swimmerId={swimmerId} />)}
+      {!!swimmerId &&
+        panels.map(({ Component, key }) => <Component key={key} swimmerId={swimmerId} />)}
     </Screen>
   );
 }

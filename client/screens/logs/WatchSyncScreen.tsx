@@ -30,7 +30,10 @@ const dateForm = z.object({ date: day });
 
 type Choices = ReadingChoices & { unit?: (typeof UNITS)[number] };
 
-export default function WatchSyncScreen({ route, navigation }: ScreenProps<"WatchSync">): ReactElement {
+export default function WatchSyncScreen({
+  route,
+  navigation,
+}: ScreenProps<"WatchSync">): ReactElement {
   const { swimmerId } = route.params;
   const { t } = useTranslation("logs");
   const today = useToday();
@@ -44,11 +47,16 @@ export default function WatchSyncScreen({ route, navigation }: ScreenProps<"Watc
   const form = useZodForm(dateForm, { date: today });
   const typedDate = day.safeParse(useWatch({ control: form.control, name: "date" })).data ?? today;
   const dateTyped = review?.workouts[0]?.date === null;
-  const found = (review?.workouts ?? []).map(({ date, laps }) => ({ date: date ?? typedDate, laps }));
+  const found = (review?.workouts ?? []).map(({ date, laps }) => ({
+    date: date ?? typedDate,
+    laps,
+  }));
   const past = found.filter(({ date }) => date <= today);
 
   const range = { from: past[0]?.date ?? today, to: past.at(-1)?.date ?? today };
-  const logged = useActivities(swimmerId, range).items.filter(({ kind, sync }) => kind === "swim" && sync !== "failed");
+  const logged = useActivities(swimmerId, range).items.filter(
+    ({ kind, sync }) => kind === "swim" && sync !== "failed",
+  );
   const saved = new Set(logged.map((swim) => swimKey(swim, dateTyped)));
   const swims = past.filter((swim) => !saved.has(swimKey(swim, dateTyped)));
   const sameDay = logged.filter(({ date }) => swims.some((swim) => swim.date === date));
@@ -60,7 +68,9 @@ export default function WatchSyncScreen({ route, navigation }: ScreenProps<"Watc
     dateTyped,
     swims: swims.map((swim) => ({
       ...swim,
-      replaces: sameDay.filter(({ id, date }) => date === swim.date && replacing.includes(id)).map(({ id }) => id),
+      replaces: sameDay
+        .filter(({ id, date }) => date === swim.date && replacing.includes(id))
+        .map(({ id }) => id),
     })),
   };
   const refusal = swims.length > 0 && watchImport.safeParse(body).error?.issues[0]?.message;
@@ -73,7 +83,13 @@ export default function WatchSyncScreen({ route, navigation }: ScreenProps<"Watc
         label: t("watch.label", { count: swims.length }),
       });
       const count = record?.added.flatMap(({ laps }) => laps).length;
-      toast(count === undefined ? t("queued") : count ? t("watch.saved", { count }) : t("watch.nothingNew"));
+      toast(
+        count === undefined
+          ? t("queued")
+          : count
+            ? t("watch.saved", { count })
+            : t("watch.nothingNew"),
+      );
       navigation.goBack();
     },
   });
@@ -87,12 +103,22 @@ export default function WatchSyncScreen({ route, navigation }: ScreenProps<"Watc
       flow={flow}
       layout={{
         kind: "watch",
-        fields: COLUMNS.map((role, index) => ({ role, label: t(`watch.columns.${role}`), required: index < NEEDED_COLUMNS })),
+        fields: COLUMNS.map((role, index) => ({
+          role,
+          label: t(`watch.columns.${role}`),
+          required: index < NEEDED_COLUMNS,
+        })),
       }}
       footer={
         <>
           {!!obstacle && <Banner tone="bad" message={obstacle} />}
-          <Button icon="check" label={t("watch.save", { count: lapCount })} disabled={lapCount === 0 || !!refusal} busy={busy} onPress={submit} />
+          <Button
+            icon="check"
+            label={t("watch.save", { count: lapCount })}
+            disabled={lapCount === 0 || !!refusal}
+            busy={busy}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -106,10 +132,28 @@ export default function WatchSyncScreen({ route, navigation }: ScreenProps<"Watc
               { label: t("watch.rests"), count: review.rests },
             ]}
           />
-          {swims.length < past.length && <Banner tone="water" message={t("watch.repeated", { count: past.length - swims.length })} />}
-          {past.length < found.length && <Banner tone="bad" message={t("watch.future", { count: found.length - past.length })} />}
-          <DateOrderBanner dates={review.dates} onChange={(dateOrder) => flow.revise({ dateOrder })} />
-          {dateTyped && <DateField control={form.control} name="date" label={t("watch.date")} hint={t("watch.dateHint")} max={today} />}
+          {swims.length < past.length && (
+            <Banner
+              tone="water"
+              message={t("watch.repeated", { count: past.length - swims.length })}
+            />
+          )}
+          {past.length < found.length && (
+            <Banner tone="bad" message={t("watch.future", { count: found.length - past.length })} />
+          )}
+          <DateOrderBanner
+            dates={review.dates}
+            onChange={(dateOrder) => flow.revise({ dateOrder })}
+          />
+          {dateTyped && (
+            <DateField
+              control={form.control}
+              name="date"
+              label={t("watch.date")}
+              hint={t("watch.dateHint")}
+              max={today}
+            />
+          )}
           {!review.unitStated && (
             <Segmented
               label={t("watch.unit")}
@@ -118,7 +162,11 @@ export default function WatchSyncScreen({ route, navigation }: ScreenProps<"Watc
               onChange={(unit) => void flow.revise({ unit })}
             />
           )}
-          <SameDaySwims logged={sameDay} replacing={replacing} onToggle={(id) => setReplacing(toggled(replacing, id))} />
+          <SameDaySwims
+            logged={sameDay}
+            replacing={replacing}
+            onToggle={(id) => setReplacing(toggled(replacing, id))}
+          />
           <SwimsFound swims={swims} />
           <RejectedRows groups={groupRejects(review.rejected)} />
         </>
