@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { sql, type ExpressionBuilder, type ExpressionWrapper, type SqlBool } from "kysely";
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from "kysely";
 import type { BodyOf, QueryOf } from "@shared/contract/endpoint";
 import type { Page } from "@shared/contract/fields";
 import type { Registration, Swimmer, swimmersApi } from "@shared/contract/swimmers";
@@ -37,9 +37,7 @@ export async function loadSwimmer(ctx: Context, id: string): Promise<Swimmer> {
 /** The condition that it is the swimmer's main batch, or another that they are in today. */
 export const inBatch =
   ({ today }: Context, batchId: string) =>
-  (
-    eb: ExpressionBuilder<AcademyTables, "swimmers">,
-  ): ExpressionWrapper<AcademyTables, "swimmers", SqlBool> =>
+  (eb: ExpressionBuilder<AcademyTables, "swimmers">): Expression<SqlBool> =>
     eb("swimmers.batchId", "=", batchId).or(
       "swimmers.id",
       "in",
