@@ -1,5 +1,6 @@
 import { createSecretKey, type KeyObject } from "node:crypto";
 import { pino, type Logger } from "pino";
+import { backUp } from "./db/backups";
 import { openDatabase, type Database } from "./db/database";
 import { migrate } from "./db/migrations";
 import { createMailer, type Mailer } from "./mailer";
@@ -28,7 +29,10 @@ export async function openPlatform(
 ): Promise<Platform> {
   const secret = createSecretKey(prepareDataDir(settings), "utf8");
   const database = openDatabase(settings, inMemory);
-  await migrate(database);
+  await migrate(
+    database,
+    async () => database.engine === "sqlite" && backUp(settings, "before-migration", Date.now()),
+  );
   const log = pino({ level: settings.LOG_LEVEL, base: undefined });
   return {
     settings,

@@ -31,7 +31,10 @@ const MIGRATIONS: Record<string, (schema: Schema) => Promise<void>> = {
   },
 };
 
-export async function migrate({ unscoped, engine }: Database): Promise<void> {
+export async function migrate(
+  { unscoped, engine }: Database,
+  beforeUpgrade: () => Promise<unknown>,
+): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, change]) => {
     const apply = (db: Kysely<unknown>) => change({ db, engine });
     // Kysely gives only PostgreSQL's migrations a transaction, and a crash must not leave half.
@@ -40,7 +43,10 @@ export async function migrate({ unscoped, engine }: Database): Promise<void> {
     return [name, { up }] as const;
   });
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db: unscoped, provider }).migrateToLatest();
+  const migrator = new Migrator({ db: unscoped, provider });
+  const known = await migrator.getMigrations();
+  if (known[0]?.executedAt && !known.at(-1)?.executedAt) await beforeUpgrade();
+  const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new SetupError("This database was written by a newer version. Upgrade before starting.");
   }

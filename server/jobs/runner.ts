@@ -1,5 +1,6 @@
 import { setImmediate as giveWay } from "node:timers/promises";
 import { MINUTE_MS } from "@shared/rules/calendar";
+import { backUpDaily } from "../db/backups";
 import { loggable } from "../middleware/errors";
 import type { Platform } from "../platform";
 import { contextFor, inTransaction } from "../services/context";
@@ -41,7 +42,10 @@ export async function claimRound(platform: Platform): Promise<boolean> {
 export function startJobs(platform: Platform): () => Promise<void> {
   const report = (error: Error) => platform.log.error({ error: loggable(error) }, "job failed");
   const round = async () => {
-    if (await claimRound(platform)) await runJobs(platform, report);
+    if (!(await claimRound(platform))) return;
+    await runJobs(platform, report);
+    if (platform.database.engine === "sqlite")
+      await backUpDaily(platform.settings, platform.clock());
   };
   let running = round().catch(report);
   const timer = setInterval(() => (running = running.then(round).catch(report)), MINUTE_MS);
