@@ -1,4 +1,5 @@
 import type { Context } from "../services/context";
+import { announceEndedGoals } from "../services/goals/announce";
 import { tidyAcademy } from "./tidy";
 
 export interface Job {
@@ -8,4 +9,4 @@ export interface Job {
   ownTransactions?: boolean;
 }
 
-export const jobs: Job[] = [{ run: tidyAcademy }];
+export const jobs: Job[] = [{ run: tidyAcademy }, { run: announceEndedGoals }];

@@ -45,9 +45,12 @@ export async function loadRecord(
 
 export async function checkReferences(ctx: MemberContext, input: unknown): Promise<void> {
   const named = new Map<TableName, Set<string>>();
-  eachText(input, (key, id) => {
+  eachText(input, (key, text) => {
     const table = REFERENCES.get(key.replace(/s$/, ""));
-    if (table && id) named.set(table, (named.get(table) ?? new Set<string>()).add(id));
+    if (!table || !text) return;
+    // A query string lists several ids with commas.
+    for (const id of key.endsWith("s") ? text.split(",") : [text])
+      named.set(table, (named.get(table) ?? new Set<string>()).add(id));
   });
   for (const [table, ids] of named) {
     if (ids.size > LIMITS.idsPerRequest)

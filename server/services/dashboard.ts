@@ -1,6 +1,7 @@
 import type { Dashboard } from "@shared/contract/dashboard";
 import { addDays, mondayOf } from "@shared/rules/calendar";
 import type { Context } from "./context";
+import { countGoalsOnTrack } from "./goals/board";
 import { inBatch } from "./swimmers";
 
 const TRAINING_WEEKS = 6;
@@ -45,7 +46,7 @@ export async function loadDashboard(ctx: Context, batchId?: string): Promise<Das
 
     feesOverduePaise: 0,
 
-    goalsOnTrack: 0,
+    goalsOnTrack: await countGoalsOnTrack(ctx, batchId),
 
     openTickets: 0,
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import { addDays, earlierDay, type Day } from "@shared/rules/calendar";
 import type { Context } from "./context";
+import { recomputeGoals } from "./goals/recompute";
 
 /** The condition that a row of `enrolments` (or its alias) covers a day. */
 export function enrolledOn(
@@ -23,7 +24,9 @@ export async function rosterIds({ db }: Context, batchId: string, day: Day): Pro
 }
 
 /** Enrolment decides which sessions count for a swimmer. Call this after changing it. */
-export async function enrolmentChanged(_ctx: Context, _swimmerIds: string[]): Promise<void> {}
+export async function enrolmentChanged(ctx: Context, swimmerIds: string[]): Promise<void> {
+  await recomputeGoals(ctx, "attendancePct", swimmerIds);
+}
 
 /** Takes a swimmer out of one batch, or of all, with `from` the first day away. */
 export async function withdraw(

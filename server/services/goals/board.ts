@@ -1,0 +1,64 @@
+import type { QueryOf } from "@shared/contract/endpoint";
+import type { GoalBoard, goalsApi } from "@shared/contract/goals";
+import { addDays } from "@shared/rules/calendar";
+import { boardGrouper } from "@shared/rules/goalStanding";
+import type { Context } from "../context";
+import { invalid } from "../../errors";
+import { activeSwimmersOf } from "../results/audience";
+import { presentGoals } from "./rows";
+
+const ENDED_GOALS_STAY_DAYS = 30;
+
+/** The dashboard's figure. `onTrackUntil` never lies past the deadline, so one comparison does. */
+export async function countGoalsOnTrack(ctx: Context, batchId?: string): Promise<number> {
+  const { count } = await ctx.db
+    .selectFrom("goals")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where("onTrackUntil", ">=", ctx.today)
+    .where("swimmerId", "in", activeSwimmersOf(ctx, batchId))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function readBoard(
+  ctx: Context,
+  { batchId, group, cursor = "0", limit }: QueryOf<typeof goalsApi.board>,
+): Promise<GoalBoard> {
+  const { db, today } = ctx;
+  if (!/^\d{1,9}$/.test(cursor)) throw invalid("Start again from the first page.", "cursor");
+  // Filtering here lets the query walk one covering index in order, with no sort.
+  const audience = activeSwimmersOf(ctx, batchId);
+  const swimmerIds = new Set((await audience.execute()).map(({ id }) => id));
+  const recent = await db
+    .selectFrom("goals")
+    .select(["id", "swimmerId", "metric", "startsOn", "deadline"])
+    .select(["achievedOn", "lastResultOn", "onTrackUntil"])
+    .where("deadline", ">=", addDays(today, -ENDED_GOALS_STAY_DAYS))
+    .orderBy("deadline")
+    .orderBy("id")
+    .execute();
+  const facts = recent.filter(({ swimmerId }) => swimmerIds.has(swimmerId));
+
+  const groupsOf = boardGrouper(today);
+  const counts = { achieved: 0, onTrack: 0, behind: 0, dueSoon: 0, quiet: 0, missed: 0 };
+  for (const goal of facts) for (const one of groupsOf(goal)) counts[one] += 1;
+  const open = facts.filter(({ deadline }) => deadline >= today);
+  const ended = facts.filter(({ deadline }) => deadline < today).reverse();
+  const listed = [...open, ...ended].filter((goal) => !group || groupsOf(goal).includes(group));
+
+  const end = Number(cursor) + limit;
+  const ids = listed.slice(Number(cursor), end).map(({ id }) => id);
+  const rows =
+    ids.length > 0 ? await db.selectFrom("goals").selectAll().where("id", "in", ids).execute() : [];
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return {
+    items: await presentGoals(
+      ctx,
+      ids.flatMap((id) => byId.get(id) ?? []),
+    ),
+    next: end < listed.length ? String(end) : null,
+    counts,
+    open: open.length,
+    goalsOnTrack: open.filter(({ onTrackUntil }) => (onTrackUntil ?? "") >= today).length,
+  };
+}

@@ -1,0 +1,85 @@
+import { isDeepStrictEqual } from "node:util";
+import type { GoalMetric, GoalOutcome } from "@shared/contract/goals";
+import { type Day, earlierDay, laterDay } from "@shared/rules/calendar";
+import { decideGoal } from "@shared/rules/goals";
+import type { Context } from "../context";
+import { inChunks } from "../../db/queries";
+import type { GoalRow } from "../../db/schema/goals";
+import { announceGoals } from "./announce";
+import { loadRecords } from "./records";
+import { outcomeOf, termsOf } from "./rows";
+
+/** Decides goals of one metric afresh from their swimmers' records. */
+export async function decideRows(
+  ctx: Context,
+  metric: GoalMetric,
+  rows: readonly Omit<GoalRow, keyof GoalOutcome>[],
+): Promise<GoalRow[]> {
+  const records = await loadRecords(
+    ctx,
+    metric,
+    rows.map(({ swimmerId }) => swimmerId),
+    {
+      from: rows.map(({ startsOn }) => startsOn).reduce(earlierDay),
+      to: rows.map(({ deadline }) => deadline).reduce(laterDay),
+    },
+  );
+  return rows.map((row) => ({
+    ...row,
+    ...decideGoal(termsOf(row), records.get(row.swimmerId) ?? {}),
+  }));
+}
+
+/** Inserts or replaces decided goals, and announces those that are newly achieved. */
+export async function storeGoals(ctx: Context, rows: readonly GoalRow[]): Promise<void> {
+  for (const chunk of inChunks(rows)) {
+    await ctx.db
+      .insertInto("goals")
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict.columns(["academyId", "id"]).doUpdateSet(({ ref }) => ({
+          event: ref("excluded.event"),
+          course: ref("excluded.course"),
+          baseline: ref("excluded.baseline"),
+          target: ref("excluded.target"),
+          startsOn: ref("excluded.startsOn"),
+          deadline: ref("excluded.deadline"),
+          current: ref("excluded.current"),
+          currentOn: ref("excluded.currentOn"),
+          lastResultOn: ref("excluded.lastResultOn"),
+          resultCount: ref("excluded.resultCount"),
+          achievedOn: ref("excluded.achievedOn"),
+          onTrackUntil: ref("excluded.onTrackUntil"),
+        })),
+      )
+      .execute();
+    await announceGoals(ctx, chunk);
+  }
+}
+
+/**
+ * Every write that bears on a goal calls this in its transaction. With no such goal it costs one
+ * indexed query. `since`, the earliest date that the write touched, spares goals that ended before.
+ */
+export async function recomputeGoals(
+  ctx: Context,
+  metric: GoalMetric,
+  swimmerIds: readonly string[],
+  since: Day = "",
+): Promise<void> {
+  if (swimmerIds.length === 0) return;
+  const before = await ctx.db
+    .selectFrom("goals")
+    .selectAll()
+    .where("swimmerId", "in", [...new Set(swimmerIds)])
+    .where("metric", "=", metric)
+    .where("deadline", ">=", since)
+    .execute();
+  if (before.length === 0) return;
+  const stored = before.map(outcomeOf);
+  const after = await decideRows(ctx, metric, before);
+  await storeGoals(
+    ctx,
+    after.filter((row, index) => !isDeepStrictEqual(outcomeOf(row), stored[index])),
+  );
+}
