@@ -1,5 +1,6 @@
 import type { Context } from "../services/context";
 import { announceEndedGoals } from "../services/goals/announce";
+import { rollSessionsOn } from "../services/schedule/generate";
 import { tidyAcademy } from "./tidy";
 
 export interface Job {
@@ -9,4 +10,8 @@ export interface Job {
   ownTransactions?: boolean;
 }
 
-export const jobs: Job[] = [{ run: tidyAcademy }, { run: announceEndedGoals }];
+export const jobs: Job[] = [
+  { run: rollSessionsOn },
+  { run: tidyAcademy },
+  { run: announceEndedGoals },
+];

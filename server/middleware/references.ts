@@ -10,6 +10,9 @@ const REFERENCES = new Map<string, TableName>([
   ["batchId", "batches"],
   ["sessionId", "sessions"],
   ["coachUid", "members"],
+  ["substituteUid", "members"],
+  ["fromBatchId", "batches"],
+  ["toBatchId", "batches"],
 ]);
 
 // Every table that an id can name has an `id`, so one of them stands for all in the types.

@@ -72,7 +72,7 @@ export const closureOver = (closures: Closure[], batchId: string, day: Day): Clo
   );
 
 type Standing = Pick<Scheduled, "status" | "cancelledBy" | "closureId">;
-const DROPPED: Standing = { status: "cancelled", cancelledBy: "edit", closureId: null };
+export const DROPPED: Standing = { status: "cancelled", cancelledBy: "edit", closureId: null };
 
 export const standingUnder = (closure: Pick<Closure, "id"> | undefined): Standing =>
   closure
