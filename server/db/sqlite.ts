@@ -50,6 +50,9 @@ export function sqliteDialect(file: string): SqliteDialect {
     database: {
       close: () => connection.close(),
       prepare(sql) {
+        // SQLite rolls back by itself on a full disk; a second rollback would hide that error.
+        if (sql === "rollback" && !connection.inTransaction)
+          return adapt(connection.prepare("select 1"));
         const cached = statements.get(sql);
         if (cached) return cached;
         if (statements.size >= MAX_STATEMENTS) statements.clear();
