@@ -1,0 +1,110 @@
+import { once } from "node:events";
+import { SMTPServer } from "smtp-server";
+import { expect, test } from "vitest";
+import { readSettings } from "../settings";
+import { newEmail, startServer } from "./harness";
+
+const server = await startServer();
+const { nobody } = server;
+const requestCode = (email, via = nobody) => via.send("POST", "/auth/otp/request", { email });
+const verify = (email, code, via = nobody) => via.send("POST", "/auth/otp/verify", { email, code });
+const refresh = (refreshToken) => nobody.send("POST", "/auth/refresh", { refreshToken });
+const wrong = (code) => (code === "000000" ? "000001" : "000000");
+const later = (minutes) => server.setTime(server.platform.clock() + minutes * 60_000);
+
+async function codeAfterWrongTries(email, tries) {
+  await requestCode(email);
+  const code = server.codeFor(email);
+  for (let n = 0; n < tries; n += 1) expect((await verify(email, wrong(code))).status).toBe(400);
+  return code;
+}
+
+test("P4: a code works once, for ten minutes and five tries", async () => {
+  const email = newEmail();
+  const code = await codeAfterWrongTries(email, 4);
+  expect((await verify(email.toUpperCase(), code)).body.member).toBeNull();
+  expect((await verify(email, code)).status).toBe(400);
+  expect((await verify(email, await codeAfterWrongTries(email, 5))).status).toBe(400);
+  const stale = await codeAfterWrongTries(email, 0);
+  later(10);
+  expect((await verify(email, stale)).status).toBe(400);
+});
+
+test("P4: an address gets five sends an hour and twenty wrong tries a day", async () => {
+  const email = newEmail();
+  for (let n = 0; n < 4; n += 1) await codeAfterWrongTries(email, 5);
+  expect((await verify(email, await codeAfterWrongTries(email, 0))).status).toBe(429);
+  expect((await requestCode(email)).status).toBe(429);
+  later(24 * 60);
+  expect((await verify(email, await codeAfterWrongTries(email, 0))).status).toBe(200);
+});
+
+test("P3: refresh tokens rotate, repeat after a lost answer, and end at sign-out", async () => {
+  const { admin } = await server.academy();
+  const first = (await refresh(admin.refreshToken)).body.refreshToken;
+  expect(first).not.toBe(admin.refreshToken);
+  expect((await refresh(admin.refreshToken)).body.refreshToken).toBe(first);
+  const second = (await refresh(first)).body.refreshToken;
+  expect((await refresh(admin.refreshToken)).status).toBe(401);
+  await nobody.post("/auth/sign-out", { refreshToken: second });
+  expect((await refresh(second)).status).toBe(401);
+  expect((await admin.send("GET", "/academy")).status).toBe(401);
+});
+
+test("P3: a browser's refresh token is only ever a cookie", async () => {
+  const { admin } = await server.academy();
+  const answer = await admin.send(
+    "POST",
+    "/auth/switch",
+    { uid: admin.uid },
+    { "X-Token-Store": "cookie" },
+  );
+  expect(answer.body.refreshToken).toBeUndefined();
+  expect(answer.headers["set-cookie"][0]).toMatch(/HttpOnly; SameSite=Strict/);
+});
+
+test("P3: a removed coach is out at once, and the last admin stays", async () => {
+  const academy = await server.academy();
+  const coach = await academy.coach();
+  await academy.admin.delete(`/members/${coach.uid}`);
+  expect((await coach.send("GET", "/swimmers")).status).toBe(401);
+  expect((await refresh(coach.refreshToken)).status).toBe(401);
+  expect((await academy.admin.send("DELETE", `/members/${academy.admin.uid}`)).status).toBe(409);
+});
+
+test("P5: one of two who redeem at once gets the invite, and guesses are limited", async () => {
+  const { admin } = await server.academy();
+  const { code } = await admin.post("/invites", { role: "coach" });
+  expect(JSON.stringify(await admin.get("/invites"))).not.toContain(code);
+  const people = [await server.signIn(), await server.signIn()];
+  const redeem = (person, typed) => person.send("POST", "/invites/redeem", { code: typed });
+  const answers = await Promise.all(people.map((person) => redeem(person, code.toLowerCase())));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 400]);
+  for (let n = 0; n < 10; n += 1) await redeem(people[0], "AAAAAAAA");
+  expect((await redeem(people[0], "AAAAAAAA")).status).toBe(429);
+});
+
+test("the code goes out over SMTP, and a mail server that is down gives a clear error", async () => {
+  let received = "";
+  const smtp = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onData: (stream, _session, done) =>
+      stream.on("data", (part) => (received += part)).on("end", done),
+  });
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
+  const mailing = await startServer({
+    env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` },
+  });
+  const email = newEmail();
+  expect((await requestCode(email, mailing.nobody)).body).toEqual({ delivery: "email" });
+  expect((await verify(email, /code is (\d{6})/.exec(received)[1], mailing.nobody)).status).toBe(
+    200,
+  );
+  await new Promise((resolve) => smtp.close(resolve));
+  expect((await requestCode(email, mailing.nobody)).body.error.code).toBe("mail_down");
+});
+
+test("a bad setting is named", () => {
+  expect(() => readSettings({ PORT: "http" })).toThrow("PORT: must be a port number");
+});

@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import { newEmail, startServer } from "./harness";
+
+const server = await startServer();
+async function setUp() {
+  const academy = await server.academy();
+  return { ...academy, juniors: await academy.batch() };
+}
+
+test("A12: codes run from 10001, skip terminal ids, and no number means two swimmers", async () => {
+  const { swimmer, juniors } = await setUp();
+  expect((await swimmer(juniors, { terminalId: "0010002" })).code).toBe("10001");
+  expect((await swimmer(juniors)).code).toBe("10003");
+  await expect(swimmer(juniors, { terminalId: "10003" })).rejects.toThrow("409");
+});
+
+test("a replayed create or edit is acknowledged and not applied again", async () => {
+  const { admin, swimmer, juniors } = await setUp();
+  const id = randomUUID();
+  expect(await swimmer(juniors, { id })).toEqual(await swimmer(juniors, { id }));
+  const rename = (name, key) =>
+    admin.patch(`/swimmers/${id}`, { name }, { "Idempotency-Key": key });
+  await rename("First", "a");
+  await rename("Second", "b");
+  await rename("First", "a");
+  expect((await admin.get("/swimmers")).items.map(({ name }) => name)).toEqual(["Second"]);
+});
+
+test("the list pages by name, searches text as text and hides those who left", async () => {
+  const { admin, swimmer, juniors } = await setUp();
+  for (const name of ["meera", "Zoya", "Asha 100%"]) await swimmer(juniors, { name });
+  await admin.delete(`/swimmers/${(await swimmer(juniors, { name: "Bala" })).id}`);
+  const first = await admin.get("/swimmers?limit=2");
+  const second = await admin.get(`/swimmers?limit=2&cursor=${first.next}`);
+  expect([...first.items, ...second.items].map(({ name }) => name)).toEqual([
+    "Asha 100%",
+    "meera",
+    "Zoya",
+  ]);
+  expect(second.next).toBeNull();
+  expect((await admin.get("/swimmers?search=%25")).items).toHaveLength(1);
+  expect((await admin.get("/dashboard")).activeSwimmers).toBe(3);
+});
+
+test("P2: siblings on one email are separate memberships", async () => {
+  const { swimmer, juniors, login } = await setUp();
+  const [email, a, b] = [newEmail(), await swimmer(juniors), await swimmer(juniors)];
+  const asA = await login(a, email);
+  const asB = await login(b, email);
+  expect((await asA.send("GET", `/swimmers/${b.id}`)).status).toBe(403);
+  const switched = server.caller(await asA.post("/auth/switch", { uid: asB.uid }));
+  expect((await switched.get(`/swimmers/${b.id}`)).code).toBe(b.code);
+});
+
+test("P6: a photo is checked by content, loses its metadata and follows its record", async () => {
+  const { admin, swimmer, juniors, login } = await setUp();
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "blue" } });
+  const tagged = await picture
+    .withExif({ IFD3: { GPSLatitudeRef: "N" } })
+    .jpeg()
+    .toBuffer();
+  expect((await admin.upload("/media", '<svg width="8" height="8"/>', "a.jpg")).status).toBe(400);
+  const { url } = (await admin.upload("/media", tagged, "a.jpg")).body;
+  const own = await login(await swimmer(juniors, { photoUrl: url }));
+  expect((await sharp(await own.get(url)).metadata()).exif).toBeUndefined();
+  expect((await server.nobody.send("GET", url)).status).toBe(401);
+  expect((await (await login(await swimmer(juniors))).send("GET", url)).status).toBe(403);
+  const other = await setUp();
+  await expect(other.swimmer(other.juniors, { photoUrl: url })).rejects.toThrow("403");
+});
