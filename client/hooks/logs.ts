@@ -86,10 +86,10 @@ export function useHealthMetrics(swimmerId: string): ApiList<Overlaid<HealthMetr
 }
 
 export function useInjuries(swimmerId: string): ApiList<Overlaid<Injury>> {
-  const selfRecorded = useMember().role === "swimmer";
+  const enteredBySwimmer = useMember().role === "swimmer";
   const list = useOverlay(useApiList(injuriesApi.list, { query: { swimmerId } }, { all: true }), {
     create: injuriesApi.create,
-    draft: (body) => (body.swimmerId === swimmerId ? { ...body, selfRecorded } : null),
+    draft: (body) => (body.swimmerId === swimmerId ? { ...body, enteredBySwimmer } : null),
     update: injuriesApi.update,
     remove: injuriesApi.remove,
   });

@@ -27,7 +27,7 @@ export const injury = injuryDetails.extend({
   id,
   swimmerId: id,
   /** Entered on the swimmer's login, which cannot change what staff entered. */
-  selfRecorded: z.boolean(),
+  enteredBySwimmer: z.boolean(),
 });
 export type Injury = z.output<typeof injury>;
 

@@ -30,18 +30,18 @@ export default function InjuriesPanel({ swimmerId }: { swimmerId: string }): Rea
         onPress: () => navigation.navigate("InjuryForm", { swimmerId }),
       }}
     >
-      {({ id, bodyPart, date, severity, status, notes, selfRecorded, sync }) => (
+      {({ id, bodyPart, date, severity, status, notes, enteredBySwimmer, sync }) => (
         <ListRow
           key={id}
           title={bodyPart}
           meta={dotted(
             t(`injury.severities.${severity}`),
             formatDay(date),
-            staff === selfRecorded && t(staff ? "injury.bySwimmer" : "injury.byStaff"),
+            staff === enteredBySwimmer && t(staff ? "injury.bySwimmer" : "injury.byStaff"),
           )}
           trailing={<StatusPill {...LOOKS[status]} label={t(`injury.statuses.${status}`)} />}
           onPress={
-            staff || selfRecorded
+            staff || enteredBySwimmer
               ? () => navigation.navigate("InjuryForm", { swimmerId, recordId: id })
               : undefined
           }

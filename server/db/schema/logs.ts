@@ -1,7 +1,6 @@
 import type { JSONColumnType } from "kysely";
 import { academyTable, type Owned, type Schema } from "../columns";
 
-/** `enteredBySwimmer` decides what "Delete my data" keeps. */
 type Log = Owned & { id: string; swimmerId: string };
 
 export interface LogsTables {
@@ -16,13 +15,14 @@ export interface LogsTables {
       { n: number; distanceM: number; durationS: number; strokes: number | null }[]
     >;
   };
-  healthMetrics: Log & { month: string; heightCm: number; weightKg: number };
+  healthMetrics: Log & { month: string; heightCm: number; weightKg: number; restingHr: number | null; vitaminD: number | null; b12: number | null; haemoglobin: number | null };
   injuries: Log & {
     bodyPart: string;
     date: string;
     severity: "minor" | "moderate" | "severe";
     status: "active" | "recovering" | "cleared";
     notes: string;
+    /** Decides what "Delete my data" keeps. */
     enteredBySwimmer: boolean;
   };
 }
@@ -35,8 +35,8 @@ export async function createLogsTables(schema: Schema): Promise<void> {
       ...log,
       date: "text",
       kind: "text",
-      distanceM: "real",
-      durationS: "real",
+      distanceM: "int",
+      durationS: "int",
       strokes: "int?",
       source: "text",
       laps: "json",
@@ -45,7 +45,7 @@ export async function createLogsTables(schema: Schema): Promise<void> {
     indexes: [["swimmerId", "date"], ["date"]],
   });
   await academyTable(schema, "healthMetrics", {
-    columns: { ...log, month: "text", heightCm: "real", weightKg: "real" },
+    columns: { ...log, month: "text", heightCm: "real", weightKg: "real", restingHr: "int?", vitaminD: "real?", b12: "real?", haemoglobin: "real?" },
     references,
     unique: [["swimmerId", "month"]],
   });
