@@ -35,7 +35,14 @@ describe("activities", () => {
     expect((await admin.get(`/activities?swimmerId=${swimmerId}`)).items).toEqual([fixed]);
   });
 
-  it.each([{ date: "2026-06-02" }, { distanceM: 0 }, { distanceM: -50 }, { distanceM: 1e9 }, { durationS: 0 }, { kind: "run" }])("refuses %o, new or as an edit", async (change) => {
+  it.each([
+    { date: "2026-06-02" },
+    { distanceM: 0 },
+    { distanceM: -50 },
+    { distanceM: 1e9 },
+    { durationS: 0 },
+    { kind: "run" },
+  ])("refuses %o, new or as an edit", async (change) => {
     const { swimmerId, own } = await swimmerWithLogin();
     const saved = await own.post("/activities", { ...swim, swimmerId });
     expect(await statusOf(own, "POST", "/activities", { ...swim, swimmerId, ...change })).toBe(400);
@@ -45,7 +52,12 @@ describe("activities", () => {
 
   it("counts swum metres by the week from Monday", async () => {
     const { swimmerId, own } = await swimmerWithLogin();
-    for (const change of [{}, { date: "2026-05-31" }, { kind: "dryland" }, { date: "2025-01-01" }]) {
+    for (const change of [
+      {},
+      { date: "2026-05-31" },
+      { kind: "dryland" },
+      { date: "2025-01-01" },
+    ]) {
       await own.post("/activities", { ...swim, swimmerId, ...change });
     }
     const { weeks } = await own.get(`/activities/weeks?swimmerId=${swimmerId}`);
@@ -60,14 +72,22 @@ describe("N3 watch import", () => {
   const rows = ["1,50,40,32", "2,50,40.25,32", "3,0,30,0", "4,100,100,68"];
   const csv = ["date,lap,distanceM,durationS,strokes", ...rows.map((row) => `${TODAY},${row}`)];
   const [{ laps }] = readWatchFile(openWatchFile(Buffer.from(csv.join("\n")))).workouts;
-  const bodyFor = (swimmerId, change = {}, dateTyped = false) => ({ swimmerId, dateTyped, swims: [{ date: TODAY, laps, ...change }] });
+  const bodyFor = (swimmerId, change = {}, dateTyped = false) => ({
+    swimmerId,
+    dateTyped,
+    swims: [{ date: TODAY, laps, ...change }],
+  });
 
   it("saves the accepted laps once, however often the file comes", async () => {
     const { swimmerId, own } = await swimmerWithLogin();
-    const answers = await Promise.all([own, admin].map((who) => who.post("/activities/imports", bodyFor(swimmerId))));
+    const answers = await Promise.all(
+      [own, admin].map((who) => who.post("/activities/imports", bodyFor(swimmerId))),
+    );
     expect(answers.map(({ repeated }) => repeated).sort()).toEqual([0, 1]);
     const { items } = await own.get("/activities");
-    expect(items).toMatchObject([{ source: "watch", distanceM: 200, durationS: 180, strokes: 132 }]);
+    expect(items).toMatchObject([
+      { source: "watch", distanceM: 200, durationS: 180, strokes: 132 },
+    ]);
     expect(items[0].laps.map(({ durationS }) => durationS)).toEqual([40, 40.25, 100]);
     expect(await statusOf(own, "PATCH", `/activities/${items[0].id}`, { distanceM: 5 })).toBe(409);
   });
@@ -75,7 +95,8 @@ describe("N3 watch import", () => {
   it("knows an undated file again under another date", async () => {
     const { swimmerId, own } = await swimmerWithLogin();
     await own.post("/activities/imports", bodyFor(swimmerId, {}, true));
-    const send = (dateTyped) => own.post("/activities/imports", bodyFor(swimmerId, { date: "2026-05-30" }, dateTyped));
+    const send = (dateTyped) =>
+      own.post("/activities/imports", bodyFor(swimmerId, { date: "2026-05-30" }, dateTyped));
     expect((await send(true)).added).toEqual([]);
     expect((await send(false)).added).toHaveLength(1);
   });
@@ -86,18 +107,28 @@ describe("N3 watch import", () => {
     const typed = await own.post("/activities", { ...swim, swimmerId });
     const dryland = await own.post("/activities", { ...swim, swimmerId, kind: "dryland" });
     const foreign = await admin.post("/activities", { ...swim, swimmerId: other.swimmerId });
-    const replacing = ({ id }) => statusOf(own, "POST", "/activities/imports", bodyFor(swimmerId, { replaces: [id] }));
+    const replacing = ({ id }) =>
+      statusOf(own, "POST", "/activities/imports", bodyFor(swimmerId, { replaces: [id] }));
     expect(await replacing(foreign)).toBe(403);
     expect(await replacing(dryland)).toBe(400);
     expect(await replacing(typed)).toBeLessThan(300);
-    const left = (await own.get("/activities")).items.map(({ kind, source }) => `${kind} ${source}`);
+    const left = (await own.get("/activities")).items.map(
+      ({ kind, source }) => `${kind} ${source}`,
+    );
     expect(left.sort()).toEqual(["dryland manual", "swim watch"]);
     expect(await other.own.get(`/activities/${foreign.id}`)).toEqual(foreign);
   });
 
-  it.each([{ date: "2026-06-02" }, { laps: [] }, { laps: [{ n: 1, distanceM: 0, durationS: 30 }] }, { laps: [{ n: 1, distanceM: 1e300, durationS: 30 }] }])("refuses %j", async (change) => {
+  it.each([
+    { date: "2026-06-02" },
+    { laps: [] },
+    { laps: [{ n: 1, distanceM: 0, durationS: 30 }] },
+    { laps: [{ n: 1, distanceM: 1e300, durationS: 30 }] },
+  ])("refuses %j", async (change) => {
     const { swimmerId, own } = await swimmerWithLogin();
-    expect(await statusOf(own, "POST", "/activities/imports", bodyFor(swimmerId, change))).toBe(400);
+    expect(await statusOf(own, "POST", "/activities/imports", bodyFor(swimmerId, change))).toBe(
+      400,
+    );
   });
 });
 
@@ -112,9 +143,16 @@ describe("N2 health", () => {
     expect(await statusOf(admin, "POST", "/health-metrics", { ...build, swimmerId })).toBe(409);
 
     await own.patch(`/health-metrics/${june.id}`, { weightKg: 48, hb_gdl: null });
-    expect(await own.get(`/health-metrics/${june.id}`)).toEqual({ ...june, weightKg: 48, bmi: 18.8, hb_gdl: null });
+    expect(await own.get(`/health-metrics/${june.id}`)).toEqual({
+      ...june,
+      weightKg: 48,
+      bmi: 18.8,
+      hb_gdl: null,
+    });
     const may = await own.post("/health-metrics", { ...build, swimmerId, month: "2026-05" });
-    expect(await statusOf(own, "PATCH", `/health-metrics/${may.id}`, { month: "2026-06" })).toBe(409);
+    expect(await statusOf(own, "PATCH", `/health-metrics/${may.id}`, { month: "2026-06" })).toBe(
+      409,
+    );
   });
 
   it.each([
@@ -129,7 +167,10 @@ describe("N2 health", () => {
     const { swimmerId, own } = await swimmerWithLogin();
     const created = await own.send("POST", "/health-metrics", { ...build, swimmerId, ...change });
     const { id } = await own.post("/health-metrics", { ...build, swimmerId });
-    for (const { status, body } of [created, await own.send("PATCH", `/health-metrics/${id}`, change)]) {
+    for (const { status, body } of [
+      created,
+      await own.send("PATCH", `/health-metrics/${id}`, change),
+    ]) {
       expect([status, Object.keys(body.error.fields)]).toEqual([400, [field]]);
     }
   });
@@ -140,10 +181,17 @@ describe("injuries", () => {
     const { swimmerId, own } = await swimmerWithLogin();
     const mine = await own.post("/injuries", { ...strain, swimmerId, notes: "Paddles" });
     const coachs = await admin.post("/injuries", { ...strain, swimmerId });
-    expect([mine.status, mine.enteredBySwimmer, coachs.enteredBySwimmer]).toEqual(["active", true, false]);
+    expect([mine.status, mine.enteredBySwimmer, coachs.enteredBySwimmer]).toEqual([
+      "active",
+      true,
+      false,
+    ]);
     expect(await statusOf(own, "PATCH", `/injuries/${coachs.id}`, { status: "cleared" })).toBe(403);
     expect(await statusOf(own, "DELETE", `/injuries/${coachs.id}`)).toBe(403);
-    expect(await admin.patch(`/injuries/${mine.id}`, { status: "cleared" })).toEqual({ ...mine, status: "cleared" });
+    expect(await admin.patch(`/injuries/${mine.id}`, { status: "cleared" })).toEqual({
+      ...mine,
+      status: "cleared",
+    });
     expect((await own.get("/injuries?status=active")).items).toEqual([coachs]);
     await own.delete(`/injuries/${mine.id}`);
     expect((await own.get("/injuries")).items).toEqual([coachs]);
@@ -151,7 +199,11 @@ describe("injuries", () => {
 });
 
 describe("P1", () => {
-  it.each([["/activities", swim], ["/health-metrics", build], ["/injuries", strain]])("%s stay with their swimmer and academy", async (path, details) => {
+  it.each([
+    ["/activities", swim],
+    ["/health-metrics", build],
+    ["/injuries", strain],
+  ])("%s stay with their swimmer and academy", async (path, details) => {
     const { swimmerId, own } = await swimmerWithLogin();
     const { id } = await own.post(path, { ...details, swimmerId });
     const neighbour = await swimmerWithLogin();
@@ -169,9 +221,11 @@ describe("P1", () => {
 
 it("G1 moves goals with every add, edit, import and delete", async () => {
   const { swimmerId, own } = await swimmerWithLogin();
-  const aim = (metric, baseline, target) => admin.post("/goals", { swimmerId, metric, baseline, target, deadline: "2026-06-30" });
+  const aim = (metric, baseline, target) =>
+    admin.post("/goals", { swimmerId, metric, baseline, target, deadline: "2026-06-30" });
   const goals = [await aim("weeklyDistance", 1000, 5000), await aim("weight", 52, 48)];
-  const currents = () => Promise.all(goals.map(async ({ id }) => (await own.get(`/goals/${id}`)).current));
+  const currents = () =>
+    Promise.all(goals.map(async ({ id }) => (await own.get(`/goals/${id}`)).current));
 
   const typed = await own.post("/activities", { ...swim, swimmerId });
   const june = await own.post("/health-metrics", { ...build, swimmerId });
@@ -180,7 +234,10 @@ it("G1 moves goals with every add, edit, import and delete", async () => {
   await own.patch(`/health-metrics/${june.id}`, { weightKg: 49 });
   expect(await currents()).toEqual([3000, 49]);
   const laps = [{ n: 1, distanceM: 1500, durationS: 1800 }];
-  const { added } = await own.post("/activities/imports", { swimmerId, swims: [{ date: TODAY, laps, replaces: [typed.id] }] });
+  const { added } = await own.post("/activities/imports", {
+    swimmerId,
+    swims: [{ date: TODAY, laps, replaces: [typed.id] }],
+  });
   expect(await currents()).toEqual([1500, 49]);
   await own.delete(`/activities/${added[0].id}`);
   await own.delete(`/health-metrics/${june.id}`);

@@ -15,7 +15,15 @@ export interface LogsTables {
       { n: number; distanceM: number; durationS: number; strokes: number | null }[]
     >;
   };
-  healthMetrics: Log & { month: string; heightCm: number; weightKg: number; restingHr: number | null; vitaminD: number | null; b12: number | null; haemoglobin: number | null };
+  healthMetrics: Log & {
+    month: string;
+    heightCm: number;
+    weightKg: number;
+    restingHr: number | null;
+    vitaminD: number | null;
+    b12: number | null;
+    haemoglobin: number | null;
+  };
   injuries: Log & {
     bodyPart: string;
     date: string;
@@ -45,7 +53,16 @@ export async function createLogsTables(schema: Schema): Promise<void> {
     indexes: [["swimmerId", "date"], ["date"]],
   });
   await academyTable(schema, "healthMetrics", {
-    columns: { ...log, month: "text", heightCm: "real", weightKg: "real", restingHr: "int?", vitaminD: "real?", b12: "real?", haemoglobin: "real?" },
+    columns: {
+      ...log,
+      month: "text",
+      heightCm: "real",
+      weightKg: "real",
+      restingHr: "int?",
+      vitaminD: "real?",
+      b12: "real?",
+      haemoglobin: "real?",
+    },
     references,
     unique: [["swimmerId", "month"]],
   });

@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { type activitiesApi, type Activity, type ActivityWeek, type NewActivity, newActivity } from "@shared/contract/activities";
+import {
+  type activitiesApi,
+  type Activity,
+  type ActivityWeek,
+  type NewActivity,
+  newActivity,
+} from "@shared/contract/activities";
 import type { QueryOf } from "@shared/contract/endpoint";
 import { DONE, type Done, type Page } from "@shared/contract/fields";
 import { recentMondays } from "@shared/rules/activity";
@@ -10,9 +16,13 @@ import { type Context, type MemberContext, swimmerInView } from "../context";
 import { recomputeGoals } from "../goals/recompute";
 import { edited, requirePast } from "./checks";
 
-export const presentActivity = ({ academyId: _, ...activity }: Row<"activities">): Activity => activity;
+export const presentActivity = ({ academyId: _, ...activity }: Row<"activities">): Activity =>
+  activity;
 
-export function listActivities(ctx: MemberContext, query: QueryOf<typeof activitiesApi.list>): Promise<Page<Activity>> {
+export function listActivities(
+  ctx: MemberContext,
+  query: QueryOf<typeof activitiesApi.list>,
+): Promise<Page<Activity>> {
   const swimmerId = swimmerInView(ctx, query.swimmerId);
   let found = ctx.db.selectFrom("activities").selectAll();
   if (swimmerId) found = found.where("swimmerId", "=", swimmerId);
@@ -42,13 +52,25 @@ export async function recentWeeks(ctx: Context, swimmerId: string): Promise<Acti
 
 export async function logActivity(ctx: Context, body: NewActivity): Promise<Activity> {
   requirePast(ctx, body.date);
-  const row = { ...body, id: body.id ?? randomUUID(), strokes: body.strokes ?? null, source: "manual" as const };
-  await ctx.db.insertInto("activities").values({ ...row, laps: "[]" }).execute();
+  const row = {
+    ...body,
+    id: body.id ?? randomUUID(),
+    strokes: body.strokes ?? null,
+    source: "manual" as const,
+  };
+  await ctx.db
+    .insertInto("activities")
+    .values({ ...row, laps: "[]" })
+    .execute();
   await recomputeGoals(ctx, "weeklyDistance", [row.swimmerId]);
   return { ...row, laps: [] };
 }
 
-export async function updateActivity(ctx: Context, row: Row<"activities">, changes: Partial<NewActivity>): Promise<Activity> {
+export async function updateActivity(
+  ctx: Context,
+  row: Row<"activities">,
+  changes: Partial<NewActivity>,
+): Promise<Activity> {
   if (row.source === "watch") {
     throw conflict("A watch swim can't be edited. Delete it, then import or type it again.");
   }

@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { QueryOf } from "@shared/contract/endpoint";
 import { DONE, type Done, type Page } from "@shared/contract/fields";
-import { type healthApi, type HealthMetric, MONTH_TAKEN, type NewHealthMetric, newHealthMetric } from "@shared/contract/health";
+import {
+  type healthApi,
+  type HealthMetric,
+  MONTH_TAKEN,
+  type NewHealthMetric,
+  newHealthMetric,
+} from "@shared/contract/health";
 import { bmiOf } from "@shared/rules/health";
 import { paginate, type Row } from "../../db/queries";
 import { HttpError } from "../../errors";
@@ -25,16 +31,31 @@ export const presentHealth = (row: Stored): HealthMetric => ({
 });
 
 async function checkedRow(ctx: Context, body: NewHealthMetric): Promise<Stored> {
-  const { id = randomUUID(), restingHr = null, vitD_ngml: vitaminD = null, b12_pgml: b12 = null, hb_gdl: haemoglobin = null, ...required } = body;
+  const {
+    id = randomUUID(),
+    restingHr = null,
+    vitD_ngml: vitaminD = null,
+    b12_pgml: b12 = null,
+    hb_gdl: haemoglobin = null,
+    ...required
+  } = body;
   requirePast(ctx, body.month, "month");
-  const sameMonth = await ctx.db.selectFrom("healthMetrics").select("id").where("swimmerId", "=", body.swimmerId).where("month", "=", body.month).executeTakeFirst();
+  const sameMonth = await ctx.db
+    .selectFrom("healthMetrics")
+    .select("id")
+    .where("swimmerId", "=", body.swimmerId)
+    .where("month", "=", body.month)
+    .executeTakeFirst();
   if (sameMonth && sameMonth.id !== id) {
     throw new HttpError(409, "month_taken", MONTH_TAKEN, { month: MONTH_TAKEN });
   }
   return { ...required, id, restingHr, vitaminD, b12, haemoglobin };
 }
 
-export function listHealth(ctx: MemberContext, query: QueryOf<typeof healthApi.list>): Promise<Page<HealthMetric>> {
+export function listHealth(
+  ctx: MemberContext,
+  query: QueryOf<typeof healthApi.list>,
+): Promise<Page<HealthMetric>> {
   const swimmerId = swimmerInView(ctx, query.swimmerId);
   let found = ctx.db.selectFrom("healthMetrics").selectAll();
   if (swimmerId) found = found.where("swimmerId", "=", swimmerId);
@@ -48,7 +69,11 @@ export async function recordHealth(ctx: Context, body: NewHealthMetric): Promise
   return presentHealth(row);
 }
 
-export async function updateHealth(ctx: Context, before: Stored, changes: Partial<NewHealthMetric>): Promise<HealthMetric> {
+export async function updateHealth(
+  ctx: Context,
+  before: Stored,
+  changes: Partial<NewHealthMetric>,
+): Promise<HealthMetric> {
   const row = await checkedRow(ctx, edited(newHealthMetric, presentHealth(before), changes));
   await ctx.db.updateTable("healthMetrics").set(row).where("id", "=", row.id).execute();
   await recomputeGoals(ctx, "weight", [row.swimmerId]);

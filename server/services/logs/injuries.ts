@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { QueryOf } from "@shared/contract/endpoint";
 import { DONE, type Done, type Page } from "@shared/contract/fields";
-import { type injuriesApi, type Injury, type NewInjury, newInjury } from "@shared/contract/injuries";
+import {
+  type injuriesApi,
+  type Injury,
+  type NewInjury,
+  newInjury,
+} from "@shared/contract/injuries";
 import { paginate, type Row } from "../../db/queries";
 import { denied } from "../../errors";
 import { type MemberContext, swimmerInView } from "../context";
@@ -14,7 +19,10 @@ function requireMayChange(ctx: MemberContext, row: Row<"injuries">): void {
   if (ctx.member.role === "swimmer" && !row.enteredBySwimmer) throw denied();
 }
 
-export function listInjuries(ctx: MemberContext, query: QueryOf<typeof injuriesApi.list>): Promise<Page<Injury>> {
+export function listInjuries(
+  ctx: MemberContext,
+  query: QueryOf<typeof injuriesApi.list>,
+): Promise<Page<Injury>> {
   const swimmerId = swimmerInView(ctx, query.swimmerId);
   let found = ctx.db.selectFrom("injuries").selectAll();
   if (swimmerId) found = found.where("swimmerId", "=", swimmerId);
@@ -24,12 +32,20 @@ export function listInjuries(ctx: MemberContext, query: QueryOf<typeof injuriesA
 
 export async function recordInjury(ctx: MemberContext, body: NewInjury): Promise<Injury> {
   requirePast(ctx, body.date);
-  const injury = { ...body, id: body.id ?? randomUUID(), enteredBySwimmer: ctx.member.role === "swimmer" };
+  const injury = {
+    ...body,
+    id: body.id ?? randomUUID(),
+    enteredBySwimmer: ctx.member.role === "swimmer",
+  };
   await ctx.db.insertInto("injuries").values(injury).execute();
   return injury;
 }
 
-export async function updateInjury(ctx: MemberContext, row: Row<"injuries">, changes: Partial<NewInjury>): Promise<Injury> {
+export async function updateInjury(
+  ctx: MemberContext,
+  row: Row<"injuries">,
+  changes: Partial<NewInjury>,
+): Promise<Injury> {
   requireMayChange(ctx, row);
   const after = edited(newInjury, row, changes);
   requirePast(ctx, after.date);
