@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from "node:fs";
+import { copyFileSync, existsSync, readFileSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
@@ -21,6 +21,7 @@ const SOURCES = [
   "ops/buildWeb.ts",
   "ops/serviceWorker.ts",
 ];
+const QR_DECODER = "zxing_reader.wasm";
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|wasm)$/;
 // Higher qualities take twenty times as long for a tenth less.
 const QUICK_BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
@@ -58,6 +59,7 @@ export async function buildWebIfStale(): Promise<void> {
     env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     stdio: ["ignore", "ignore", "inherit"],
   });
+  copyFileSync(require.resolve(`zxing-wasm/reader/${QR_DECODER}`), path.join(DIST, QR_DECODER));
   await writeServiceWorker(DIST);
   const compressible = filesUnder(DIST).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map(compress));

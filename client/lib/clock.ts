@@ -3,16 +3,16 @@ import { useSyncExternalStore } from "react";
 import { type Day, dayOf } from "@shared/rules/calendar";
 import { createServerClock } from "./serverClock";
 
-const CHECK_DATE_EVERY_MS = 20_000;
+const CHECK_EVERY_MS = 20_000;
 
 export const serverClock = createServerClock(AsyncStorage, () => Date.now());
 export const { now: serverNow, nextStamp } = serverClock;
 export const today = (): Day => dayOf(serverNow());
 
-function watchDate(check: () => void): () => void {
-  const timer = setInterval(check, CHECK_DATE_EVERY_MS);
+export function watchClock(check: () => void): () => void {
+  const timer = setInterval(check, CHECK_EVERY_MS);
   return () => clearInterval(timer);
 }
 
 /** Today in India by the server's clock. It turns over at midnight. */
-export const useToday = (): Day => useSyncExternalStore(watchDate, today);
+export const useToday = (): Day => useSyncExternalStore(watchClock, today);

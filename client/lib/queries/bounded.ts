@@ -3,7 +3,7 @@ import type { DehydratedState } from "@tanstack/react-query";
 /** Android keeps at most 2 MB in one entry, and the outbox shares the store. */
 const MOST_CHARACTERS = 1_200_000;
 /** What a coach needs beside the pool with no signal. */
-const KEPT_FIRST = /^\/(academy|batches|sessions|plans|attendance$)/;
+const KEPT_FIRST = /^\/(academy|batches|sessions|plans|attendance(\/poolside)?$)/;
 /** A read that failed later still has its last answer, which is what an offline start shows. */
 const AS_RESTORED = {
   status: "success",

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, Chip, ListRow, QueryState, Row, RowGroup, Section, Sheet, StatusPill, Text } from "@/components";
+import { useApiQuery } from "@/hooks/useApi";
+import type { ShownRow } from "@/lib/attendance/overlay";
+import { attendanceApi, type PastMark } from "@shared/contract/attendance";
+import { formatInstant } from "@shared/rules/calendar";
+import { howMarked, STATUS_LOOKS, STATUSES } from "./wording";
+
+interface Props {
+  sessionId: string;
+  row: ShownRow;
+  /** Left out when the register cannot be marked. */
+  onSet?: (status: PastMark["status"]) => void;
+  onProfile: () => void;
+  onClose: () => void;
+}
+
+function PastMarkRow({ mark }: { mark: PastMark }): ReactElement {
+  const { t } = useTranslation("attendance");
+  const when = formatInstant(Date.parse(mark.markedAt));
+  const by = t(mark.method === "biometric" ? "history.importedBy" : "history.by", { name: mark.markedByName, when });
+  return (
+    <ListRow {...STATUS_LOOKS[mark.status]} title={`${t(`status.${mark.status}`)} · ${howMarked(t, mark)}`} meta={by}>
+      {mark.inForce && <StatusPill icon="check" tone="water" label={t("history.inForce")} />}
+      {mark.undone && <StatusPill icon="rotate-ccw" label={t("status.undone")} />}
+    </ListRow>
+  );
+}
+
+/** One swimmer in one session: what to watch for, their mark, and who made it, how and when. */
+export function MarkSheet({ sessionId, row, onSet, onProfile, onClose }: Props): ReactElement {
+  const { t } = useTranslation("attendance");
+  const history = useApiQuery(attendanceApi.history, { query: { sessionId, swimmerId: row.id } });
+  const shownOnly = row.mark && { items: [{ ...row.mark, inForce: true, undone: false }] };
+  // With no signal, the mark on the row is all the history there is.
+  const data = history.error && shownOnly ? shownOnly : history.data;
+  return (
+    <Sheet visible title={row.name} onClose={onClose}>
+      {!!row.medicalNotes && <Banner tone="accent" icon="heart" title={t("flags.medical")} message={row.medicalNotes} />}
+      {row.injuries.length > 0 && <Banner tone="accent" title={t("flags.injury")} message={row.injuries.join(", ")} />}
+      {onSet && (
+        <Row wrap>
+          {STATUSES.map((status) => (
+            <Chip key={status} label={t(`status.${status}`)} icon={STATUS_LOOKS[status].icon} selected={row.mark?.status === status} onPress={() => onSet(status)} />
+          ))}
+          {row.mark && <Chip label={t("history.clear")} onPress={() => onSet("cleared")} />}
+        </Row>
+      )}
+      <Section title={t("history.title")}>
+        <QueryState query={{ ...history, data }}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <Text tone="neutral">{t("history.empty")}</Text>
+            ) : (
+              <RowGroup>
+                {items.map((mark) => <PastMarkRow key={mark.id} mark={mark} />)}
+              </RowGroup>
+            )
+          }
+        </QueryState>
+      </Section>
+      <Button variant="secondary" icon="user" label={t("history.profile")} onPress={onProfile} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,122 @@
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Avatar, Icon, IconButton, Row, Stack, Text, Touchable } from "@/components";
+import { SYNC_LOOKS } from "@/components/sync/SyncPill";
+import { RADIUS, SIZE, SPACE } from "@/constants";
+import { useColors } from "@/hooks/useColors";
+import type { ShownRow } from "@/lib/attendance/overlay";
+import { markLine, STATUS_LOOKS } from "./wording";
+
+export interface RowGestures {
+  tap: (swimmerId: string) => void;
+  hold: (swimmerId: string) => void;
+  open: (swimmerId: string) => void;
+}
+
+interface Props {
+  row: ShownRow;
+  first: boolean;
+  locked: boolean;
+  gestures: RowGestures;
+}
+
+const HOLD_MS = 400;
+const TICK = 34;
+
+// The name and its line are one line each, so that a mark never changes a row's height.
+function RowView({ row, first, locked, gestures }: Props): ReactElement {
+  const { t } = useTranslation("attendance");
+  const colors = useColors();
+  const { id, name, mark, guest, sync } = row;
+  const look = mark && STATUS_LOOKS[mark.status];
+  const status = t(`status.${mark?.status ?? "unmarked"}`);
+  const injured = row.injuries.length > 0;
+  const line = [guest && t("guest"), mark ? markLine(t, mark) : row.code].filter(Boolean).join(" · ");
+  const spoken = [
+    name,
+    status,
+    row.medicalNotes && t("flags.medical"),
+    injured && t("flags.injury"),
+    sync && t(`sync.${sync}`),
+  ];
+  const ground = look ? colors.tint[look.tone] : colors.card;
+  const tick = look
+    ? { backgroundColor: colors[look.tone], borderColor: colors[look.tone] }
+    : { borderColor: colors.outline };
+  return (
+    <Row gap="none" style={[!first && styles.divided, { backgroundColor: ground, borderColor: colors.hairline }]}>
+      <Touchable
+        testID="register-row"
+        aria-label={spoken.filter(Boolean).join(", ")}
+        delayLongPress={HOLD_MS}
+        onPress={() => (locked ? gestures.open(id) : gestures.tap(id))}
+        onLongPress={locked ? undefined : () => gestures.hold(id)}
+        style={styles.row}
+      >
+        <Avatar name={name} photoUrl={row.photoUrl} size={SIZE.target} />
+        <Stack gap="none" grow>
+          <Row gap="xs">
+            <Text variant="strong" numberOfLines={1}>
+              {name}
+            </Text>
+            {!!row.medicalNotes && <Icon name="heart" size={15} tone="bad" />}
+            {injured && <Icon name="alert-triangle" size={15} tone="accent" />}
+          </Row>
+          <Row gap="xs">
+            {sync && <Icon name={SYNC_LOOKS[sync].icon} tone={SYNC_LOOKS[sync].tone} size={13} />}
+            <Text variant="meta" numberOfLines={1}>
+              {line}
+            </Text>
+          </Row>
+        </Stack>
+        <Stack gap="none" align="center" style={styles.status}>
+          <View style={[styles.tick, tick]}>
+            {look && <Icon name={look.icon} size={20} tone="onTone" />}
+          </View>
+          <Text variant="caption" tone={look?.tone ?? "neutral"} numberOfLines={1}>
+            {look ? status : t("register.tap")}
+          </Text>
+        </Stack>
+      </Touchable>
+      <IconButton
+        icon="more-vertical"
+        tone="neutral"
+        label={t("register.details", { name })}
+        onPress={() => gestures.open(id)}
+      />
+    </Row>
+  );
+}
+
+/** Each read makes new row objects, so they are compared by what they hold. */
+export const RegisterRowView = memo(
+  RowView,
+  (before, after) =>
+    before.locked === after.locked &&
+    before.first === after.first &&
+    (before.row === after.row || JSON.stringify(before.row) === JSON.stringify(after.row)),
+);
+
+const styles = StyleSheet.create({
+  divided: { borderTopWidth: 1 },
+  row: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.sm,
+    minHeight: SIZE.row,
+    paddingLeft: SPACE.md,
+    paddingVertical: SPACE.sm,
+    userSelect: "none",
+  },
+  status: { minWidth: SIZE.input },
+  tick: {
+    width: TICK,
+    height: TICK,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+  },
+});
