@@ -57,13 +57,21 @@ export function useKeptRegister(pack: ApiQuery<Poolside>, id: string): LiveRegis
 export function useRegister(id: string): ApiQuery<LiveRegister> {
   const fetched = useApiQuery(attendanceApi.register, { id }, { poll: true });
   // The kept copy is large, so it is renewed on opening and not after every tap.
-  const { data: pack, readAt: packedAt } = useApiQuery(attendanceApi.poolside, {}, { enabled: false });
+  const { data: pack, readAt: packedAt } = useApiQuery(
+    attendanceApi.poolside,
+    {},
+    { enabled: false },
+  );
   useEffect(() => void Promise.allSettled([prefetch(attendanceApi.poolside, {}, Infinity)]), []);
 
   const kept = useMemo(() => pack && unpackRegister(pack, id), [pack, id]);
   const keptIsNewer = !!kept && packedAt > fetched.readAt;
   const readAt = keptIsNewer ? packedAt : fetched.readAt;
-  return { ...fetched, readAt, data: useLive(keptIsNewer ? kept : fetched.data, readAt, pack?.swimmers) };
+  return {
+    ...fetched,
+    readAt,
+    data: useLive(keptIsNewer ? kept : fetched.data, readAt, pack?.swimmers),
+  };
 }
 
 function openMarker(
@@ -111,7 +119,9 @@ export function useSteadyRows(rows: ShownRow[]): ShownRow[] {
   const known = new Set(placed.map(({ id }) => id));
   const all = [...placed, ...rows.filter(({ id }) => !known.has(id))];
   if (all.length > placed.length) setPlaced(all);
-  return all.map((row) => current.get(row.id) ?? { ...row, guest: true, mark: null, sync: undefined });
+  return all.map(
+    (row) => current.get(row.id) ?? { ...row, guest: true, mark: null, sync: undefined },
+  );
 }
 
 /** Tells the coach when their mark gave way to another. The server also leaves a notification. */

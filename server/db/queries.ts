@@ -95,3 +95,41 @@ export function prepared<Values extends object, R>(
     return (await db.executeQuery<R>({ ...query, parameters })).rows;
   };
 }
+
+const PREPARED_SIZES = [16, 4, 1];
+
+/** `prepared` for a statement over any number of rows, which go in runs of a few fixed sizes. */
+export function preparedRows<Values extends object, R>(
+  columns: readonly (keyof Values & string)[],
+  build: (db: AcademyDb, rows: Values[]) => Compilable<R>,
+): (ctx: { db: AcademyDb; academyId: string }, rows: readonly Values[]) => Promise<R[]> {
+  const runs = PREPARED_SIZES.map((size) => {
+    const slots = Array.from({ length: size }, (_, n) =>
+      columns.map((column) => [column, `${column}${n}`] as const),
+    );
+    const run = prepared((db, cells: Record<string, unknown>) =>
+      build(
+        db,
+        slots.map(
+          (row) => Object.fromEntries(row.map(([column, slot]) => [column, cells[slot]])) as Values,
+        ),
+      ),
+    );
+    return { size, slots, run };
+  });
+  return async (ctx, rows) => {
+    const results: R[] = [];
+    let done = 0;
+    for (const { size, slots, run } of runs) {
+      while (rows.length - done >= size) {
+        const cells: Record<string, unknown> = {};
+        for (const row of slots) {
+          for (const [column, slot] of row) cells[slot] = rows[done]?.[column];
+          done++;
+        }
+        results.push(...(await run(ctx, cells)));
+      }
+    }
+    return results;
+  };
+}

@@ -1,5 +1,6 @@
 import type { Dashboard } from "@shared/contract/dashboard";
 import { addDays, mondayOf } from "@shared/rules/calendar";
+import { summarise } from "./attendance/counts";
 import type { Context } from "./context";
 import { countGoalsOnTrack } from "./goals/board";
 import { inBatch } from "./swimmers";
@@ -42,7 +43,8 @@ export async function loadDashboard(ctx: Context, batchId?: string): Promise<Das
   return {
     activeSwimmers: await countActiveSwimmers(ctx, batchId),
 
-    attendanceTodayPct: 0,
+    attendanceTodayPct:
+      (await summarise(ctx, { from: ctx.today, to: ctx.today, batchId })).pct ?? 0,
 
     feesOverduePaise: 0,
 

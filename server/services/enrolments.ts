@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import { addDays, earlierDay, type Day } from "@shared/rules/calendar";
+import { reviewGuests } from "./attendance/turnouts";
 import type { Context } from "./context";
 import { recomputeGoals } from "./goals/recompute";
 
@@ -25,6 +26,7 @@ export async function rosterIds({ db }: Context, batchId: string, day: Day): Pro
 
 /** Enrolment decides which sessions count for a swimmer. Call this after changing it. */
 export async function enrolmentChanged(ctx: Context, swimmerIds: string[]): Promise<void> {
+  await reviewGuests(ctx, swimmerIds);
   await recomputeGoals(ctx, "attendancePct", swimmerIds);
 }
 

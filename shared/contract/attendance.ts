@@ -151,7 +151,14 @@ export const attendanceApi = {
     method: "POST",
     path: "/attendance",
     summary: "Mark one swimmer, or send an array of one session's marks",
-    body: z.union([newMark, newMarks]),
+    body: z.union([newMark, newMarks], {
+      // A union would only say that neither shape fits.
+      error(issue) {
+        const shapes = issue.code === "invalid_union" ? issue.errors : [];
+        const first = shapes[Number(Array.isArray(issue.input))]?.[0];
+        return first && `Check ${first.path.join(".") || "the marks"}: ${first.message}`;
+      },
+    }),
     response: marksAnswer,
   }),
   list: endpoint({

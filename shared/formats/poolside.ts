@@ -57,7 +57,9 @@ export function unpackRegister(pack: Poolside, sessionId: string): Register | un
   );
   const rows = [...new Set([...enrolled, ...markOf.keys()])].flatMap((place) => {
     const swimmer = pack.swimmers[place];
-    return swimmer ? { ...swimmer, guest: !enrolled.has(place), mark: markOf.get(place) ?? null } : [];
+    return swimmer
+      ? { ...swimmer, guest: !enrolled.has(place), mark: markOf.get(place) ?? null }
+      : [];
   });
   return { session, rows };
 }

@@ -1,7 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, ListRow, MonthCalendar, QueryState, RowGroup, Section, StatusPill } from "@/components";
+import {
+  EmptyState,
+  ListRow,
+  MonthCalendar,
+  QueryState,
+  RowGroup,
+  Section,
+  StatusPill,
+} from "@/components";
 import type { Tone } from "@/constants";
 import { useApiQuery } from "@/hooks/useApi";
 import { useToday } from "@/lib/clock";
@@ -39,7 +47,10 @@ export default function AttendancePanel({ swimmerId }: { swimmerId: string }): R
   const on = (date: Day): CalendarEntry[] =>
     calendar.data?.sessions.filter((entry) => entry.date === date) ?? [];
   const legend = [
-    ...STATUSES.map((status) => ({ label: t(`status.${status}`), tone: STATUS_LOOKS[status].tone })),
+    ...STATUSES.map((status) => ({
+      label: t(`status.${status}`),
+      tone: STATUS_LOOKS[status].tone,
+    })),
     { label: t("panel.extra"), tone: "water" as const },
   ];
   return (
@@ -59,13 +70,18 @@ export default function AttendancePanel({ swimmerId }: { swimmerId: string }): R
       <QueryState query={calendar}>
         {({ summary, sessions }) =>
           sessions.length === 0 ? (
-            <EmptyState icon="check-square" message={t("panel.empty", { month: formatMonth(month) })} />
+            <EmptyState
+              icon="check-square"
+              message={t("panel.empty", { month: formatMonth(month) })}
+            />
           ) : (
             <>
               {!day && <CountTiles summary={summary} />}
               <Section title={t("panel.sessions")}>
                 <RowGroup>
-                  {(day ? on(day) : sessions).map((entry) => <EntryRow key={entry.id} entry={entry} />)}
+                  {(day ? on(day) : sessions).map((entry) => (
+                    <EntryRow key={entry.id} entry={entry} />
+                  ))}
                 </RowGroup>
               </Section>
             </>

@@ -1,6 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, EmptyState, ListRow, ProgressBar, RowGroup, Section, TrendChart } from "@/components";
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  ProgressBar,
+  RowGroup,
+  Section,
+  TrendChart,
+} from "@/components";
 import type { Breakdown } from "@shared/contract/attendance";
 import { countsOf, isLow, LOW_ATTENDANCE_PCT } from "@shared/rules/attendance";
 import { type Day, mondayOf } from "@shared/rules/calendar";
@@ -47,11 +55,19 @@ export function BreakdownReport({ breakdown, onBatch }: Props): ReactElement {
             <ListRow
               key={batch.batchId}
               title={batch.name}
-              meta={t("reports.batchLine", { count: batch.sessions, late: batch.late, absent: batch.absent })}
+              meta={t("reports.batchLine", {
+                count: batch.sessions,
+                late: batch.late,
+                absent: batch.absent,
+              })}
               value={formatPercent(batch.pct)}
               onPress={() => onBatch(batch.batchId)}
             >
-              <ProgressBar label={batch.name} percent={batch.pct ?? 0} tone={isLow(batch) ? "bad" : "water"} />
+              <ProgressBar
+                label={batch.name}
+                percent={batch.pct ?? 0}
+                tone={isLow(batch) ? "bad" : "water"}
+              />
             </ListRow>
           ))}
         </RowGroup>

@@ -9,9 +9,19 @@ export function CountTiles({ summary }: { summary: Summary }): ReactElement {
   const { t } = useTranslation("attendance");
   return (
     <StatGrid>
-      <StatTile icon="percent" tone="water" label={summary.extra > 0 ? t("withExtra", { count: summary.extra }) : t("title")} value={formatPercent(summary.pct)} />
+      <StatTile
+        icon="percent"
+        tone="water"
+        label={summary.extra > 0 ? t("withExtra", { count: summary.extra }) : t("title")}
+        value={formatPercent(summary.pct)}
+      />
       {STATUSES.map((status) => (
-        <StatTile key={status} {...STATUS_LOOKS[status]} label={t(`status.${status}`)} value={formatNumber(summary[status])} />
+        <StatTile
+          key={status}
+          {...STATUS_LOOKS[status]}
+          label={t(`status.${status}`)}
+          value={formatNumber(summary[status])}
+        />
       ))}
     </StatGrid>
   );

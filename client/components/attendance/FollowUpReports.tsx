@@ -1,7 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, EmptyState, ListRow, QueryState, RowGroup, ShowMore, StatusPill, Text } from "@/components";
+import {
+  Avatar,
+  EmptyState,
+  ListRow,
+  QueryState,
+  RowGroup,
+  ShowMore,
+  StatusPill,
+  Text,
+} from "@/components";
 import { useApiList } from "@/hooks/useApi";
 import { ring } from "@/lib/device/links";
 import { toastFailure } from "@/lib/feedback";
@@ -28,7 +37,13 @@ export function NotTakenReport(query: DayRange & { batchId?: string }): ReactEle
             <Text variant="meta">{t("notTaken.hint")}</Text>
             <RowGroup>
               {sessions.map((session) => (
-                <ListRow key={session.id} icon="edit-3" title={session.batchName} meta={whenHeld(session)} onPress={() => navigation.navigate("Register", { sessionId: session.id })} />
+                <ListRow
+                  key={session.id}
+                  icon="edit-3"
+                  title={session.batchName}
+                  meta={whenHeld(session)}
+                  onPress={() => navigation.navigate("Register", { sessionId: session.id })}
+                />
               ))}
             </RowGroup>
             <ShowMore list={list} />
@@ -44,7 +59,11 @@ export function AtRiskReport(query: { batchId?: string }): ReactElement {
   const navigation = useNavigation();
   const list = useApiList(attendanceApi.atRisk, { query });
   const [shown, setShown] = useState(AT_A_TIME);
-  const more = { hasMore: list.items.length > shown, isLoadingMore: false, loadMore: () => setShown(shown + AT_A_TIME) };
+  const more = {
+    hasMore: list.items.length > shown,
+    isLoadingMore: false,
+    loadMore: () => setShown(shown + AT_A_TIME),
+  };
   return (
     <QueryState query={list}>
       {(swimmers) =>
@@ -54,27 +73,38 @@ export function AtRiskReport(query: { batchId?: string }): ReactElement {
           <>
             <Text variant="meta">{t("atRisk.hint")}</Text>
             <RowGroup>
-              {swimmers.slice(0, shown).map(({ swimmerId, name, guardianName, guardianContact, ...rest }) => (
-                <ListRow
-                  key={swimmerId}
-                  leading={<Avatar name={name} photoUrl={rest.photoUrl} />}
-                  title={name}
-                  meta={t("atRisk.came", { came: rest.present + rest.late, held: rest.held })}
-                  value={formatPercent(rest.pct)}
-                  onPress={() => navigation.navigate("Swimmer", { swimmerId, tab: "attendance" })}
-                  action={{
-                    icon: "phone",
-                    tone: "accent",
-                    label: t("atRisk.ring", { guardianName, name }),
-                    // A laptop cannot ring, so the number is shown instead.
-                    onPress: () => void ring(guardianContact).catch(() => toastFailure(t("atRisk.cannotRing", { mobile: formatMobile(guardianContact) }))),
-                  }}
-                >
-                  {rest.absentRunning >= ABSENCES_RUNNING && (
-                    <StatusPill icon="alert-circle" tone="bad" label={t("atRisk.running", { count: rest.absentRunning })} />
-                  )}
-                </ListRow>
-              ))}
+              {swimmers
+                .slice(0, shown)
+                .map(({ swimmerId, name, guardianName, guardianContact, ...rest }) => (
+                  <ListRow
+                    key={swimmerId}
+                    leading={<Avatar name={name} photoUrl={rest.photoUrl} />}
+                    title={name}
+                    meta={t("atRisk.came", { came: rest.present + rest.late, held: rest.held })}
+                    value={formatPercent(rest.pct)}
+                    onPress={() => navigation.navigate("Swimmer", { swimmerId, tab: "attendance" })}
+                    action={{
+                      icon: "phone",
+                      tone: "accent",
+                      label: t("atRisk.ring", { guardianName, name }),
+                      // A laptop cannot ring, so the number is shown instead.
+                      onPress: () =>
+                        void ring(guardianContact).catch(() =>
+                          toastFailure(
+                            t("atRisk.cannotRing", { mobile: formatMobile(guardianContact) }),
+                          ),
+                        ),
+                    }}
+                  >
+                    {rest.absentRunning >= ABSENCES_RUNNING && (
+                      <StatusPill
+                        icon="alert-circle"
+                        tone="bad"
+                        label={t("atRisk.running", { count: rest.absentRunning })}
+                      />
+                    )}
+                  </ListRow>
+                ))}
             </RowGroup>
             <ShowMore list={more} />
           </>

@@ -16,6 +16,13 @@ export default function GuestPicker({ register, onChoose, onClose }: Props): Rea
     .filter(({ id }) => !listed.has(id))
     .map(({ id, name, code }) => ({ value: id, label: name, hint: code }));
   return (
-    <OptionSheet title={t("register.addGuest")} options={options} chosen={[]} emptyMessage={t("register.noGuests")} onChoose={(id) => onChoose(String(id))} onClose={onClose} />
+    <OptionSheet
+      title={t("register.addGuest")}
+      options={options}
+      chosen={[]}
+      emptyMessage={t("register.noGuests")}
+      onChoose={(id) => onChoose(String(id))}
+      onClose={onClose}
+    />
   );
 }

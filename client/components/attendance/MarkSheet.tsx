@@ -1,6 +1,18 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Chip, ListRow, QueryState, Row, RowGroup, Section, Sheet, StatusPill, Text } from "@/components";
+import {
+  Banner,
+  Button,
+  Chip,
+  ListRow,
+  QueryState,
+  Row,
+  RowGroup,
+  Section,
+  Sheet,
+  StatusPill,
+  Text,
+} from "@/components";
 import { useApiQuery } from "@/hooks/useApi";
 import type { ShownRow } from "@/lib/attendance/overlay";
 import { attendanceApi, type PastMark } from "@shared/contract/attendance";
@@ -19,9 +31,16 @@ interface Props {
 function PastMarkRow({ mark }: { mark: PastMark }): ReactElement {
   const { t } = useTranslation("attendance");
   const when = formatInstant(Date.parse(mark.markedAt));
-  const by = t(mark.method === "biometric" ? "history.importedBy" : "history.by", { name: mark.markedByName, when });
+  const by = t(mark.method === "biometric" ? "history.importedBy" : "history.by", {
+    name: mark.markedByName,
+    when,
+  });
   return (
-    <ListRow {...STATUS_LOOKS[mark.status]} title={`${t(`status.${mark.status}`)} · ${howMarked(t, mark)}`} meta={by}>
+    <ListRow
+      {...STATUS_LOOKS[mark.status]}
+      title={`${t(`status.${mark.status}`)} · ${howMarked(t, mark)}`}
+      meta={by}
+    >
       {mark.inForce && <StatusPill icon="check" tone="water" label={t("history.inForce")} />}
       {mark.undone && <StatusPill icon="rotate-ccw" label={t("status.undone")} />}
     </ListRow>
@@ -37,12 +56,22 @@ export function MarkSheet({ sessionId, row, onSet, onProfile, onClose }: Props):
   const data = history.error && shownOnly ? shownOnly : history.data;
   return (
     <Sheet visible title={row.name} onClose={onClose}>
-      {!!row.medicalNotes && <Banner tone="accent" icon="heart" title={t("flags.medical")} message={row.medicalNotes} />}
-      {row.injuries.length > 0 && <Banner tone="accent" title={t("flags.injury")} message={row.injuries.join(", ")} />}
+      {!!row.medicalNotes && (
+        <Banner tone="accent" icon="heart" title={t("flags.medical")} message={row.medicalNotes} />
+      )}
+      {row.injuries.length > 0 && (
+        <Banner tone="accent" title={t("flags.injury")} message={row.injuries.join(", ")} />
+      )}
       {onSet && (
         <Row wrap>
           {STATUSES.map((status) => (
-            <Chip key={status} label={t(`status.${status}`)} icon={STATUS_LOOKS[status].icon} selected={row.mark?.status === status} onPress={() => onSet(status)} />
+            <Chip
+              key={status}
+              label={t(`status.${status}`)}
+              icon={STATUS_LOOKS[status].icon}
+              selected={row.mark?.status === status}
+              onPress={() => onSet(status)}
+            />
           ))}
           {row.mark && <Chip label={t("history.clear")} onPress={() => onSet("cleared")} />}
         </Row>
@@ -54,7 +83,9 @@ export function MarkSheet({ sessionId, row, onSet, onProfile, onClose }: Props):
               <Text tone="neutral">{t("history.empty")}</Text>
             ) : (
               <RowGroup>
-                {items.map((mark) => <PastMarkRow key={mark.id} mark={mark} />)}
+                {items.map((mark) => (
+                  <PastMarkRow key={mark.id} mark={mark} />
+                ))}
               </RowGroup>
             )
           }

@@ -33,8 +33,18 @@ export const RegisterTools = memo(function RegisterTools(props: ToolsProps): Rea
       <Stack grow>
         <SearchBar label={t("register.search")} value={search} onChange={onSearch} />
       </Stack>
-      <IconButton icon="camera" label={t("scan.title")} disabled={locked} onPress={() => onTool("scan")} />
-      <IconButton icon="user-plus" label={t("register.addGuest")} disabled={locked} onPress={() => onTool("guest")} />
+      <IconButton
+        icon="camera"
+        label={t("scan.title")}
+        disabled={locked}
+        onPress={() => onTool("scan")}
+      />
+      <IconButton
+        icon="user-plus"
+        label={t("register.addGuest")}
+        disabled={locked}
+        onPress={() => onTool("guest")}
+      />
       <IconButton icon="clipboard" label={t("register.plan")} onPress={openPlan} />
     </Row>
   );
@@ -51,9 +61,26 @@ export const RegisterFooter = memo(function RegisterFooter(props: FooterProps): 
   const { t } = useTranslation("attendance");
   return (
     <Row>
-      <IconButton icon="rotate-ccw" label={t("register.undo")} disabled={!canUndo} onPress={() => perform(marker.undo())} />
-      <Button grow variant="secondary" tone="bad" label={t("register.restAbsent")} disabled={!hasGaps} onPress={() => perform(marker.markRest("absent"))} />
-      <Button grow label={t("register.restPresent")} disabled={!hasGaps} onPress={() => perform(marker.markRest("present"))} />
+      <IconButton
+        icon="rotate-ccw"
+        label={t("register.undo")}
+        disabled={!canUndo}
+        onPress={() => perform(marker.undo())}
+      />
+      <Button
+        grow
+        variant="secondary"
+        tone="bad"
+        label={t("register.restAbsent")}
+        disabled={!hasGaps}
+        onPress={() => perform(marker.markRest("absent"))}
+      />
+      <Button
+        grow
+        label={t("register.restPresent")}
+        disabled={!hasGaps}
+        onPress={() => perform(marker.markRest("present"))}
+      />
     </Row>
   );
 });

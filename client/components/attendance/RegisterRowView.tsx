@@ -32,7 +32,9 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
   const look = mark && STATUS_LOOKS[mark.status];
   const status = t(`status.${mark?.status ?? "unmarked"}`);
   const injured = row.injuries.length > 0;
-  const line = [guest && t("guest"), mark ? markLine(t, mark) : row.code].filter(Boolean).join(" · ");
+  const line = [guest && t("guest"), mark ? markLine(t, mark) : row.code]
+    .filter(Boolean)
+    .join(" · ");
   const spoken = [
     name,
     status,
@@ -45,7 +47,10 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
     ? { backgroundColor: colors[look.tone], borderColor: colors[look.tone] }
     : { borderColor: colors.outline };
   return (
-    <Row gap="none" style={[!first && styles.divided, { backgroundColor: ground, borderColor: colors.hairline }]}>
+    <Row
+      gap="none"
+      style={[!first && styles.divided, { backgroundColor: ground, borderColor: colors.hairline }]}
+    >
       <Touchable
         testID="register-row"
         aria-label={spoken.filter(Boolean).join(", ")}

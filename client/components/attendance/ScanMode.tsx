@@ -1,7 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Avatar, Button, Card, deferred, IconTile, Row, Screen, Stack, StatusPill, Text } from "@/components";
+import {
+  Avatar,
+  Button,
+  Card,
+  deferred,
+  IconTile,
+  Row,
+  Screen,
+  Stack,
+  StatusPill,
+  Text,
+} from "@/components";
 import type { LiveRegister } from "@/hooks/register";
 import type { Marker } from "@/lib/attendance/marker";
 import { headcountOf } from "@/lib/attendance/sessions";
@@ -44,12 +55,23 @@ export function ScanMode({ register, marker, onClose }: Props): ReactElement {
         <Text variant="heading">{swimmer.name}</Text>
         {row?.mark && look && <StatusPill {...look} label={t(`status.${row.mark.status}`)} />}
         {!row && <Text tone="neutral">{t("scan.otherBatch")}</Text>}
-        {!row && <Button small icon="user-plus" label={t("scan.addGuest")} onPress={() => admit(swimmer.id)} />}
+        {!row && (
+          <Button
+            small
+            icon="user-plus"
+            label={t("scan.addGuest")}
+            onPress={() => admit(swimmer.id)}
+          />
+        )}
       </Stack>
     </Row>
   ) : (
     <Row gap="lg">
-      <IconTile name={code === undefined ? "maximize" : "help-circle"} tone={code === undefined ? "water" : "bad"} size={56} />
+      <IconTile
+        name={code === undefined ? "maximize" : "help-circle"}
+        tone={code === undefined ? "water" : "bad"}
+        size={56}
+      />
       <Stack gap="xs" grow>
         <Text variant="cardTitle">{t(`scan.${problem}`)}</Text>
         <Text variant="meta">{t(`scan.${problem}Hint`)}</Text>
@@ -71,7 +93,9 @@ export function ScanMode({ register, marker, onClose }: Props): ReactElement {
         <Scanner onCode={onCode} />
       </Stack>
       <Stack role="status" aria-live="polite">
-        <Card edge={look?.tone} style={styles.outcome}>{outcome}</Card>
+        <Card edge={look?.tone} style={styles.outcome}>
+          {outcome}
+        </Card>
       </Stack>
     </Screen>
   );

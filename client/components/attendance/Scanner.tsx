@@ -41,18 +41,41 @@ export default function Scanner({ onCode }: { onCode: (text: string) => void }):
   if (!permission.granted || broken) {
     const problem = broken ? "broken" : "refused";
     return (
-      <EmptyState icon="camera-off" title={t(`scan.${problem}`)} message={t(`scan.${problem}Hint`)} action={{ label: t("scan.retry"), icon: "refresh-cw", onPress: tryAgain }} />
+      <EmptyState
+        icon="camera-off"
+        title={t(`scan.${problem}`)}
+        message={t(`scan.${problem}Hint`)}
+        action={{ label: t("scan.retry"), icon: "refresh-cw", onPress: tryAgain }}
+      />
     );
   }
   return (
     <View style={[styles.view, { backgroundColor: colors.scrim }]}>
-      <CameraView facing="back" barcodeScannerSettings={QR_ONLY} onBarcodeScanned={read} onMountError={() => setBroken(true)} style={StyleSheet.absoluteFill} />
+      <CameraView
+        facing="back"
+        barcodeScannerSettings={QR_ONLY}
+        onBarcodeScanned={read}
+        onMountError={() => setBroken(true)}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.frame} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADIUS.sheet, overflow: "hidden" },
-  frame: { width: 220, height: 220, borderWidth: 3, borderRadius: RADIUS.sheet, borderColor: LIGHT.card },
+  view: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.sheet,
+    overflow: "hidden",
+  },
+  frame: {
+    width: 220,
+    height: 220,
+    borderWidth: 3,
+    borderRadius: RADIUS.sheet,
+    borderColor: LIGHT.card,
+  },
 });

@@ -36,12 +36,20 @@ function RegisterCard({ pack, sessionId, now }: CardProps): ReactElement | null 
       testID="session-at-hand"
       title={session.batchName}
       meta={`${whenHeld(session)} · ${t("swimmers", { count: count.roster })}`}
-      trailing={isUnderWay(session, now) ? <StatusPill icon="play" tone="good" label={t("home.now")} /> : <StatusPill icon="clock" label={t("home.next")} />}
+      trailing={
+        isUnderWay(session, now) ? (
+          <StatusPill icon="play" tone="good" label={t("home.now")} />
+        ) : (
+          <StatusPill icon="clock" label={t("home.next")} />
+        )
+      }
       onPress={() => navigation.navigate("Register", { sessionId })}
     >
       {begun && <HeadcountBar count={count} />}
       <Row gap="xs">
-        <Text variant="button" tone="accent">{t(`home.${step}`)}</Text>
+        <Text variant="button" tone="accent">
+          {t(`home.${step}`)}
+        </Text>
         <Icon name="arrow-right" size={18} tone="accent" />
       </Row>
     </Card>
@@ -62,7 +70,9 @@ export default function SessionsAtHand({ batchId }: HomeSectionProps): ReactElem
   if (sessions.length === 0) return null;
   return (
     <Section title={t("home.title")}>
-      {sessions.map(({ id }) => <RegisterCard key={id} pack={pack} sessionId={id} now={now} />)}
+      {sessions.map(({ id }) => (
+        <RegisterCard key={id} pack={pack} sessionId={id} now={now} />
+      ))}
     </Section>
   );
 }

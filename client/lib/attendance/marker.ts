@@ -4,7 +4,8 @@ import { toIso } from "@shared/rules/calendar";
 import { type NewWrite } from "../outbox/write";
 import type { OwnMark, ShownRow, UnseenWrite } from "./overlay";
 
-type Change = Pick<OwnMark, "swimmerId" | "status"> & Partial<Pick<OwnMark, "method" | "fill" | "undoes">>;
+type Change = Pick<OwnMark, "swimmerId" | "status"> &
+  Partial<Pick<OwnMark, "method" | "fill" | "undoes">>;
 
 export interface MarkerPorts {
   sessionId: string;

@@ -49,7 +49,9 @@ export function overlayMarks({ register, writes, swimmers, me }: OverlayInput): 
     const own = unseen.get(row.id);
     if (!own) return row;
     unseen.delete(row.id);
-    const history = own.filter(({ state }) => state !== "failed").map(({ mark }) => candidate(mark));
+    const history = own
+      .filter(({ state }) => state !== "failed")
+      .map(({ mark }) => candidate(mark));
     if (row.mark) history.push({ ...row.mark, markedAt: Date.parse(row.mark.markedAt) });
     const winner = markInForce(history);
     const sync = (["failed", "pending"] as const).find((s) => own.some(({ state }) => state === s));

@@ -8,8 +8,16 @@ export type AttendanceParams = {
 
 export const attendance: Area<AttendanceParams> = {
   screens: {
-    Register: { path: "sessions/:sessionId/register", roles: STAFF, load: () => import("@/screens/attendance/RegisterScreen") },
-    AttendanceReports: { path: "attendance", roles: STAFF, load: () => import("@/screens/attendance/AttendanceReportsScreen") },
+    Register: {
+      path: "sessions/:sessionId/register",
+      roles: STAFF,
+      load: () => import("@/screens/attendance/RegisterScreen"),
+    },
+    AttendanceReports: {
+      path: "attendance",
+      roles: STAFF,
+      load: () => import("@/screens/attendance/AttendanceReportsScreen"),
+    },
   },
   moreRows: [
     {
@@ -28,9 +36,19 @@ export const attendance: Area<AttendanceParams> = {
       icon: "check-square",
       title: () => t("attendance:title"),
       hint: () => t("attendance:panel.hint"),
-      open: (navigation, swimmerId = "") => navigation.navigate("Swimmer", { swimmerId, tab: "attendance" }),
+      open: (navigation, swimmerId = "") =>
+        navigation.navigate("Swimmer", { swimmerId, tab: "attendance" }),
     },
   ],
-  homeSections: [{ order: 5, roles: STAFF, load: () => import("@/components/attendance/SessionsAtHand") }],
-  panels: [{ tab: "attendance", order: 10, roles: EVERYONE, load: () => import("@/components/attendance/AttendancePanel") }],
+  homeSections: [
+    { order: 5, roles: STAFF, load: () => import("@/components/attendance/SessionsAtHand") },
+  ],
+  panels: [
+    {
+      tab: "attendance",
+      order: 10,
+      roles: EVERYONE,
+      load: () => import("@/components/attendance/AttendancePanel"),
+    },
+  ],
 };

@@ -37,6 +37,8 @@ export default function NotificationsScreen({
         swimmerId,
         tab: topic === "invoice" ? "fees" : "attendance",
       });
+    } else if (topic === "attendance" && item.topicId) {
+      navigation.navigate("Register", { sessionId: item.topicId });
     } else if (topic === "invoice") navigation.navigate("Invoices");
     else navigation.popTo("Tabs", { screen: swimmerId ? "Training" : "Schedule" });
   }

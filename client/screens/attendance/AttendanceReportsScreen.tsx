@@ -26,11 +26,19 @@ function ExportButton(query: { month: Month; batchId?: string }): ReactElement {
       content: await download.mutateAsync({ query }),
     });
   return (
-    <Button variant="secondary" icon="download" label={t("reports.export", { month: formatMonth(query.month) })} busy={download.isPending} onPress={() => void share().catch(toastFailure)} />
+    <Button
+      variant="secondary"
+      icon="download"
+      label={t("reports.export", { month: formatMonth(query.month) })}
+      busy={download.isPending}
+      onPress={() => void share().catch(toastFailure)}
+    />
   );
 }
 
-export default function AttendanceReportsScreen({ route }: ScreenProps<"AttendanceReports">): ReactElement {
+export default function AttendanceReportsScreen({
+  route,
+}: ScreenProps<"AttendanceReports">): ReactElement {
   const { t } = useTranslation("attendance");
   const today = useToday();
   const [batchId, setBatchId] = useState(route.params?.batchId);
@@ -39,18 +47,39 @@ export default function AttendanceReportsScreen({ route }: ScreenProps<"Attendan
   const [day, setDay] = useState(today);
   const range = PERIODS[period].around(day);
   const query = { ...range, batchId };
-  const breakdown = useApiQuery(attendanceApi.breakdown, { query }, { enabled: view === "overview" });
+  const breakdown = useApiQuery(
+    attendanceApi.breakdown,
+    { query },
+    { enabled: view === "overview" },
+  );
   const step = (by: number): void =>
     setDay(earlierDay(today, addDays(by < 0 ? range.from : range.to, by)));
 
   return (
     <Screen title={t("title")}>
-      <ScrollTabs label={t("reports.view")} options={VIEWS.map((value) => ({ value, label: t(`${value}.title`) }))} value={view} onChange={setView} />
+      <ScrollTabs
+        label={t("reports.view")}
+        options={VIEWS.map((value) => ({ value, label: t(`${value}.title`) }))}
+        value={view}
+        onChange={setView}
+      />
       <BatchFilter value={batchId} onChange={setBatchId} />
       {view !== "atRisk" && (
         <>
-          <Segmented label={t("reports.period")} options={(Object.keys(PERIODS) as Period[]).map((value) => ({ value, label: t(`periods.${value}`) }))} value={period} onChange={setPeriod} />
-          <PeriodStepper label={PERIODS[period].name(range)} onStep={step} atEnd={range.to >= today} />
+          <Segmented
+            label={t("reports.period")}
+            options={(Object.keys(PERIODS) as Period[]).map((value) => ({
+              value,
+              label: t(`periods.${value}`),
+            }))}
+            value={period}
+            onChange={setPeriod}
+          />
+          <PeriodStepper
+            label={PERIODS[period].name(range)}
+            onStep={step}
+            atEnd={range.to >= today}
+          />
         </>
       )}
       {view === "overview" && (

@@ -5,12 +5,23 @@ import { StyleSheet } from "react-native";
 import { Banner, Card, deferred, EmptyState, QueryState, Screen, Text } from "@/components";
 import { HeadcountBar } from "@/components/attendance/HeadcountBar";
 import { MarkSheet } from "@/components/attendance/MarkSheet";
-import { perform, RegisterFooter, RegisterTools, type Tool } from "@/components/attendance/RegisterControls";
+import {
+  perform,
+  RegisterFooter,
+  RegisterTools,
+  type Tool,
+} from "@/components/attendance/RegisterControls";
 import { RegisterRowView, type RowGestures } from "@/components/attendance/RegisterRowView";
 import { ScanMode } from "@/components/attendance/ScanMode";
 import { whenHeld } from "@/components/attendance/wording";
 import { isDenied } from "@/components/QueryState";
-import { type LiveRegister, useLostMarkNotice, useMarker, useRegister, useSteadyRows } from "@/hooks/register";
+import {
+  type LiveRegister,
+  useLostMarkNotice,
+  useMarker,
+  useRegister,
+  useSteadyRows,
+} from "@/hooks/register";
 import { headcountOf } from "@/lib/attendance/sessions";
 import { useToday } from "@/lib/clock";
 import type { ScreenProps } from "@/navigation/routes";
@@ -40,12 +51,15 @@ function OpenRegister({ register }: { register: LiveRegister }): ReactElement {
   const lock = session.status === "cancelled" ? "cancelled" : future ? "future" : undefined;
   const count = headcountOf(rows);
   const wanted = foldName(search);
-  const found = wanted ? rows.filter(({ name, code }) => foldName(`${name} ${code}`).includes(wanted)) : rows;
+  const found = wanted
+    ? rows.filter(({ name, code }) => foldName(`${name} ${code}`).includes(wanted))
+    : rows;
   const opened = rows.find(({ id }) => id === openedId);
   const closeTool = (): void => setTool(undefined);
   const closeSheet = (): void => setOpenedId(undefined);
 
-  if (tool === "scan" && !lock) return <ScanMode register={register} marker={marker} onClose={closeTool} />;
+  if (tool === "scan" && !lock)
+    return <ScanMode register={register} marker={marker} onClose={closeTool} />;
   return (
     <Screen
       compact
@@ -53,41 +67,77 @@ function OpenRegister({ register }: { register: LiveRegister }): ReactElement {
       subtitle={whenHeld(session)}
       pinned={
         <>
-          {lock ? <Banner tone="accent" message={t(`register.${lock}`)} /> : <HeadcountBar count={count} />}
-          <RegisterTools sessionId={session.id} search={search} locked={!!lock} onSearch={setSearch} onTool={setTool} />
+          {lock ? (
+            <Banner tone="accent" message={t(`register.${lock}`)} />
+          ) : (
+            <HeadcountBar count={count} />
+          )}
+          <RegisterTools
+            sessionId={session.id}
+            search={search}
+            locked={!!lock}
+            onSearch={setSearch}
+            onTool={setTool}
+          />
         </>
       }
       footer={
         // "The rest" would also reach the rows that a search hides.
-        !lock && <RegisterFooter marker={marker} canUndo={marker.canUndo()} hasGaps={count.unmarked > 0 && !wanted} />
+        !lock && (
+          <RegisterFooter
+            marker={marker}
+            canUndo={marker.canUndo()}
+            hasGaps={count.unmarked > 0 && !wanted}
+          />
+        )
       }
     >
       {found.length === 0 ? (
         <EmptyState
           icon="users"
           message={t(wanted ? "register.noMatch" : "register.empty")}
-          action={lock ? undefined : { label: t("register.addGuest"), onPress: () => setTool("guest") }}
+          action={
+            lock ? undefined : { label: t("register.addGuest"), onPress: () => setTool("guest") }
+          }
         />
       ) : (
         <Card style={styles.rows}>
           {found.map((row, index) => (
-            <RegisterRowView key={row.id} row={row} first={index === 0} locked={!!lock} gestures={gestures} />
+            <RegisterRowView
+              key={row.id}
+              row={row}
+              first={index === 0}
+              locked={!!lock}
+              gestures={gestures}
+            />
           ))}
         </Card>
       )}
-      {!lock && found.length > 0 && <Text variant="meta" align="center">{t("register.hint")}</Text>}
+      {!lock && found.length > 0 && (
+        <Text variant="meta" align="center">
+          {t("register.hint")}
+        </Text>
+      )}
       {tool === "guest" && (
-        <GuestPicker register={register} onChoose={(id) => perform(marker.set(id, "present"))} onClose={closeTool} />
+        <GuestPicker
+          register={register}
+          onChoose={(id) => perform(marker.set(id, "present"))}
+          onClose={closeTool}
+        />
       )}
       {opened && (
         <MarkSheet
           sessionId={session.id}
           row={opened}
           onClose={closeSheet}
-          onSet={lock ? undefined : (status) => {
-            closeSheet();
-            perform(marker.set(opened.id, status));
-          }}
+          onSet={
+            lock
+              ? undefined
+              : (status) => {
+                  closeSheet();
+                  perform(marker.set(opened.id, status));
+                }
+          }
           onProfile={() => {
             closeSheet();
             navigation.navigate("Swimmer", { swimmerId: opened.id, tab: "attendance" });
@@ -103,7 +153,8 @@ export default function RegisterScreen({ route }: ScreenProps<"Register">): Reac
   const { sessionId } = route.params;
   const register = useRegister(sessionId);
   useLostMarkNotice();
-  if (register.data && !isDenied(register.error)) return <OpenRegister key={sessionId} register={register.data} />;
+  if (register.data && !isDenied(register.error))
+    return <OpenRegister key={sessionId} register={register.data} />;
   return (
     <Screen compact title={t("register.title")}>
       <QueryState query={register}>{() => null}</QueryState>

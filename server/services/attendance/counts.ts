@@ -1,0 +1,131 @@
+import type { SelectQueryBuilder } from "kysely";
+import type { CalendarEntry, Summary } from "@shared/contract/attendance";
+import { countsOf, type Tally } from "@shared/rules/attendance";
+import type { Day, DayRange } from "@shared/rules/calendar";
+import { groupBy } from "@shared/rules/schedule";
+import type { AcademyTables } from "../../db/schema";
+import type { Context } from "../context";
+import { enrolledOn } from "../enrolments";
+
+export type Scope = DayRange & { batchId?: string };
+export type SessionTally = Tally & { batchId: string; date: Day; extra: number };
+
+export function heldSessions(
+  { db }: Context,
+  { from, to, batchId }: Scope,
+): SelectQueryBuilder<AcademyTables, "sessions", object> {
+  const held = db
+    .selectFrom("sessions")
+    .where("sessions.date", ">=", from)
+    .where("sessions.date", "<=", to)
+    .where("sessions.status", "=", "held");
+  return batchId ? held.where("sessions.batchId", "=", batchId) : held;
+}
+
+/** One tally for each held session. It reads stored totals, and no marks. */
+export const sessionTallies = (ctx: Context, scope: Scope): Promise<SessionTally[]> =>
+  heldSessions(ctx, scope)
+    .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
+    .select((eb) => [
+      "batchId" as const,
+      "date" as const,
+      eb.fn.coalesce("present", eb.lit(0)).as("present"),
+      eb.fn.coalesce("late", eb.lit(0)).as("late"),
+      eb.fn.coalesce("extra", eb.lit(0)).as("extra"),
+      eb
+        .selectFrom("enrolments")
+        .select(eb.fn.countAll<number>().as("count"))
+        .whereRef("enrolments.batchId", "=", "sessions.batchId")
+        .where(enrolledOn(eb.ref("sessions.date")))
+        .$asScalar()
+        .as("held"),
+    ])
+    .execute();
+
+export const summaryOf = (tallies: (Tally & { extra: number })[]): Summary => ({
+  ...countsOf(tallies),
+  extra: tallies.reduce((sum, { extra }) => sum + extra, 0),
+});
+
+/** The held sessions that a swimmer was enrolled for or came to as a guest, newest first. */
+export async function swimmerSessions(
+  ctx: Context,
+  swimmerId: string,
+  scope: Scope,
+): Promise<CalendarEntry[]> {
+  const { db } = ctx;
+  const marked = heldSessions(ctx, scope)
+    .innerJoin("batches", "batches.id", "sessions.batchId")
+    .leftJoin("attendance", (join) =>
+      join
+        .onRef("attendance.sessionId", "=", "sessions.id")
+        .on("attendance.swimmerId", "=", swimmerId),
+    )
+    .select([
+      "sessions.id",
+      "batches.name as batchName",
+      "date",
+      "sessions.start",
+      "attendance.status",
+      "guest",
+    ]);
+  const spells = db.selectFrom("enrolments").where("enrolments.swimmerId", "=", swimmerId);
+  const own = await marked
+    .where("sessions.batchId", "in", spells.select("enrolments.batchId"))
+    .where((eb) =>
+      eb.exists(
+        spells
+          .select("enrolments.id")
+          .where("enrolments.batchId", "=", eb.ref("sessions.batchId"))
+          .where(enrolledOn(eb.ref("sessions.date"))),
+      ),
+    )
+    .execute();
+  const visits = db
+    .selectFrom("attendance")
+    .select("sessionId")
+    .where("swimmerId", "=", swimmerId)
+    .where("guest", "=", true)
+    .where("status", "!=", "absent");
+  const extra = await marked.where("sessions.id", "in", visits).execute();
+  return [...own, ...extra]
+    .map((entry) => ({ ...entry, guest: !!entry.guest }))
+    .sort((a, b) => (b.date + b.start).localeCompare(a.date + a.start));
+}
+
+export const tallyOf = ({
+  status,
+  guest,
+}: Pick<CalendarEntry, "status" | "guest">): Tally & { extra: number } => ({
+  held: Number(!guest),
+  present: Number(!guest && status === "present"),
+  late: Number(!guest && status === "late"),
+  extra: Number(guest),
+});
+
+export async function summarise(ctx: Context, scope: Scope, swimmerId?: string): Promise<Summary> {
+  return summaryOf(
+    swimmerId
+      ? (await swimmerSessions(ctx, swimmerId, scope)).map(tallyOf)
+      : await sessionTallies(ctx, scope),
+  );
+}
+
+/** Gives the roster of any session in the scope, from one read of the enrolments. */
+export async function rostersIn(
+  { db }: Context,
+  { from, to, batchId }: Scope,
+): Promise<(session: { batchId: string; date: Day }) => string[]> {
+  const spells = await db
+    .selectFrom("enrolments")
+    .select(["swimmerId", "batchId", "firstDay", "lastDay"])
+    .where("firstDay", "<=", to)
+    .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", from))
+    .$if(!!batchId, (all) => all.where("batchId", "=", batchId ?? ""))
+    .execute();
+  const byBatch = groupBy(spells, (spell) => spell.batchId);
+  return ({ batchId, date }) =>
+    (byBatch.get(batchId) ?? [])
+      .filter(({ firstDay, lastDay }) => firstDay <= date && date <= (lastDay ?? date))
+      .map(({ swimmerId }) => swimmerId);
+}
