@@ -13,7 +13,6 @@ export interface Capture {
   linkId: string;
   paymentId: string;
   amountPaise: number;
-  currency: string;
   paidAt?: number;
 }
 

@@ -18,7 +18,6 @@ const linkAnswer = z.object({
   id: gatewayId,
   short_url: z.url({ protocol: /^https?$/ }),
   status: z.string(),
-  currency: z.string(),
   payments: z.array(payment.extend({ payment_id: gatewayId })).nullish(),
 });
 
@@ -30,21 +29,19 @@ const paidEvent = z.object({
       entity: payment.extend({
         id: gatewayId,
         status: z.literal("captured"),
-        currency: z.string(),
       }),
     }),
   }),
 });
 
 function readLink(answer: unknown): GatewayLink {
-  const { id, short_url, status, currency, payments } = linkAnswer.parse(answer);
+  const { id, short_url, status, payments } = linkAnswer.parse(answer);
   const captures = (payments ?? [])
     .filter((made) => made.status === "captured")
     .map(({ payment_id, amount, created_at }) => ({
       linkId: id,
       paymentId: payment_id,
       amountPaise: amount,
-      currency,
       paidAt: created_at,
     }));
   // A paid link whose payment is not listed yet has to be asked about again.
@@ -105,9 +102,9 @@ export const razorpay =
       readWebhook(body) {
         const event = paidEvent.safeParse(JSON.parse(body.toString()));
         if (!event.success) return null;
-        const { id, amount, currency, created_at } = event.data.payload.payment.entity;
+        const { id, amount, created_at } = event.data.payload.payment.entity;
         const linkId = event.data.payload.payment_link.entity.id;
-        return { linkId, paymentId: id, amountPaise: amount, currency, paidAt: created_at };
+        return { linkId, paymentId: id, amountPaise: amount, paidAt: created_at };
       },
     };
   };

@@ -1,6 +1,8 @@
 import type { Context } from "../services/context";
 import { announceEndedGoals } from "../services/goals/announce";
 import { rollSessionsOn } from "../services/schedule/generate";
+import { billSwimmers } from "../services/fees/billing";
+import { pollLinks } from "../services/fees/links";
 import { tidyAcademy } from "./tidy";
 
 export interface Job {
@@ -14,4 +16,7 @@ export const jobs: Job[] = [
   { run: rollSessionsOn },
   { run: tidyAcademy },
   { run: announceEndedGoals },
+  // Links first, so that nobody is reminded of a fee they have paid.
+  { run: pollLinks, ownTransactions: true },
+  { run: billSwimmers },
 ];

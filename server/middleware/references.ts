@@ -9,6 +9,8 @@ const REFERENCES = new Map<string, TableName>([
   ["swimmerId", "swimmers"],
   ["batchId", "batches"],
   ["sessionId", "sessions"],
+  ["feePlanId", "feePlans"],
+  ["invoiceId", "invoices"],
   ["coachUid", "members"],
   ["substituteUid", "members"],
   ["fromBatchId", "batches"],

@@ -3,6 +3,7 @@ import { addDays, mondayOf } from "@shared/rules/calendar";
 import { summarise } from "./attendance/counts";
 import type { Context } from "./context";
 import { countGoalsOnTrack } from "./goals/board";
+import { overduePaise } from "./fees/invoices";
 import { inBatch } from "./swimmers";
 
 const TRAINING_WEEKS = 6;
@@ -46,7 +47,7 @@ export async function loadDashboard(ctx: Context, batchId?: string): Promise<Das
     attendanceTodayPct:
       (await summarise(ctx, { from: ctx.today, to: ctx.today, batchId })).pct ?? 0,
 
-    feesOverduePaise: 0,
+    feesOverduePaise: await overduePaise(ctx, batchId),
 
     goalsOnTrack: await countGoalsOnTrack(ctx, batchId),
 

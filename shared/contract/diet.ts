@@ -70,7 +70,12 @@ export const foodsApi = {
     body: foodDetails.extend({ id: clientId }),
     response: food,
   }),
-  get: endpoint({ method: "GET", path: "/foods/:id", summary: "One food", response: food }),
+  get: endpoint({
+    method: "GET",
+    path: "/foods/:id",
+    summary: "One of the academy's foods",
+    response: food,
+  }),
   update: endpoint({
     method: "PATCH",
     path: "/foods/:id",
