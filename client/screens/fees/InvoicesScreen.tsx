@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { invoicesApi, type InvoiceStatus } from "@shared/contract/fees";
+import { LIMITS } from "@shared/limits";
+import { isUnpaid } from "@shared/rules/fees";
+import { foldName } from "@shared/rules/people";
+import { FilterChips, IconButton, ListScreen, SearchBar } from "@/components";
+import { InvoiceRow } from "@/components/fees/InvoiceRow";
+import { OwedTiles } from "@/components/fees/OwedTiles";
+import { OpenStrayPayments } from "@/components/fees/StrayPayments";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
+import { useInvoices, useUnpaidInvoices } from "@/hooks/fees";
+import { useOnline } from "@/hooks/useOnline";
+import { useOnlineCall } from "@/hooks/useWrite";
+import { shareFile } from "@/lib/device/files";
+import { toastFailure } from "@/lib/feedback";
+import { useMember } from "@/lib/session";
+import type { ScreenProps } from "@/navigation/routes";
+
+const STATUSES: InvoiceStatus[] = ["overdue", "due", "paid", "void"];
+
+function ExportButton(): ReactElement {
+  const { t } = useTranslation("fees");
+  const csv = useOnlineCall(invoicesApi.csv);
+  const share = async (): Promise<void> =>
+    shareFile({ name: "invoices.csv", mimeType: "text/csv", content: await csv.mutateAsync({}) });
+  return (
+    <IconButton
+      icon="download"
+      label={t("list.export")}
+      disabled={csv.isPending}
+      onPress={() => void share().catch(toastFailure)}
+    />
+  );
+}
+
+export default function InvoicesScreen(props: ScreenProps<"Invoices">): ReactElement {
+  const { route, navigation } = props;
+  const { t } = useTranslation("fees");
+  const { role } = useMember();
+  const online = useOnline();
+  const [typed, setTyped] = useState("");
+  const search = foldName(typed).slice(0, LIMITS.nameLength) || undefined;
+  const batchId = route.params?.batchId;
+  const status = STATUSES.find((known) => known === route.params?.status);
+
+  // What is unpaid is all on the device, so it can be filtered and searched offline.
+  const unpaid = useUnpaidInvoices();
+  const local = status ? isUnpaid(status) : !online && !!(search ?? batchId);
+  const paged = useInvoices({ status, batchId, search }, { enabled: !local, keepPrevious: true });
+  const list = local ? unpaid : paged;
+  const inBatch = (invoice: { batchId: string }): boolean =>
+    !batchId || invoice.batchId === batchId;
+  const items = list.data?.filter(
+    (invoice) =>
+      inBatch(invoice) &&
+      (!status || invoice.status === status || !!invoice.sync) &&
+      foldName(invoice.swimmerName).includes(search ?? ""),
+  );
+
+  const staff = role !== "swimmer";
+  const filtered = !!(status ?? batchId ?? search);
+  const plans = { label: t("plans.title"), onPress: () => navigation.navigate("FeePlans") };
+  return (
+    <ListScreen
+      title={t("title")}
+      actions={
+        <>
+          {role === "admin" && <ExportButton />}
+          {staff && <IconButton icon="tag" {...plans} />}
+        </>
+      }
+      query={list}
+      items={items}
+      keyOf={({ id }) => id}
+      renderItem={(invoice) => <InvoiceRow invoice={invoice} named={staff} />}
+      header={
+        <>
+          {staff && (
+            <BatchFilter value={batchId} onChange={(id) => navigation.setParams({ batchId: id })} />
+          )}
+          {unpaid.data && <OwedTiles invoices={unpaid.data.filter(inBatch)} />}
+          <OpenStrayPayments />
+          {staff && <SearchBar label={t("list.search")} value={typed} onChange={setTyped} />}
+          <FilterChips
+            label={t("list.filter")}
+            options={[undefined, ...STATUSES].map((value) => ({
+              value,
+              label: t(`status.${value ?? "all"}`),
+            }))}
+            value={status}
+            onChange={(chosen) => navigation.setParams({ status: chosen })}
+          />
+        </>
+      }
+      empty={{
+        icon: "file-text",
+        message: t(filtered ? "list.noneHere" : "list.empty"),
+        action: role === "admin" && !filtered ? plans : undefined,
+      }}
+    />
+  );
+}
