@@ -30,8 +30,8 @@ export default function NotificationsScreen({
 
   function open(item: AppNotification): void {
     if (!item.read) void markRead(item);
-    const { topic } = item;
-    if (topic === "goal") navigation.popTo("Tabs", { screen: "Progress" });
+    const { topic, topicId } = item;
+    if (topic === "goal" && topicId) navigation.navigate("Goal", { goalId: topicId });
     else if (swimmerId && topic !== "schedule") {
       navigation.navigate("Swimmer", {
         swimmerId,

@@ -23,7 +23,7 @@ import { TrialRow } from "@/components/goals/TrialRow";
 import { TrialSetupSheet } from "@/components/goals/TrialSetupSheet";
 import { SPACE } from "@/constants";
 import { useAcademyCourse, useBestTimes } from "@/hooks/results";
-import { useAllSwimmers } from "@/hooks/swimmers";
+import { useAllSwimmers, useSwimmerList } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
@@ -50,10 +50,9 @@ export default function BatchTrialScreen({
   const change = (part: TrialDraft): void =>
     void useTrialDrafts.setState({ [uid]: { ...draft, ...part } });
 
+  const inBatch = new Set(useSwimmerList(true, batchId).items.map(({ id }) => id));
   // A swimmer who has a time stays listed when the coach turns to another batch.
-  const roster = useAllSwimmers().filter(
-    (swimmer) => swimmer.batchId === batchId || digits[swimmer.id],
-  );
+  const roster = useAllSwimmers().filter(({ id }) => inBatch.has(id) || digits[id]);
   const bests = useBestTimes({ batchId, event, course }).items;
   const [activeId, setActiveId] = useState<string>();
   const [settingUp, setSettingUp] = useState(false);

@@ -83,5 +83,10 @@ export async function updateGoal(
 export async function deleteGoal(ctx: MemberContext, row: GoalRow): Promise<Done> {
   requireOwnGoal(ctx, row);
   await ctx.db.deleteFrom("goals").where("id", "=", row.id).execute();
+  await ctx.db
+    .deleteFrom("notifications")
+    .where("topic", "=", "goal")
+    .where("topicId", "=", row.id)
+    .execute();
   return DONE;
 }
