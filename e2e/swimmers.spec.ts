@@ -1,0 +1,85 @@
+import jsQR from "jsqr";
+import sharp from "sharp";
+import { newEmail } from "@server/__tests__/harness";
+import { expect, test } from "./harness";
+import { press, shown, signIn } from "./steps/account";
+
+async function fillRegistration(page) {
+  await page.getByRole("button", { name: "Register swimmer" }).first().click();
+  await page.getByLabel("Full name").fill("Kabir Rao");
+  await page.getByLabel("Date of birth").pressSequentially("09032014");
+  await page.getByRole("radio", { name: "Male", exact: true }).click();
+  await press(page, "Batch");
+  await page.getByRole("radio", { name: "Seniors" }).click();
+  await page.getByLabel("Guardian's name").fill("Asha Rao");
+  await page.getByLabel("Guardian's mobile").fill("98765 43210");
+  await page.getByRole("checkbox", { name: "The guardian consents" }).click();
+}
+
+test("Acceptance 1: new academy", async ({ page, server }) => {
+  await page.goto("/app/");
+  await signIn(page, server, newEmail());
+
+  await press(page, "Next");
+  await page.getByLabel("Academy name").fill("Marina Dolphins");
+  await press(page, "Next");
+  await page.getByLabel("City").fill("Chennai");
+  await press(page, "Next");
+  await expect(page.getByText("How long is your pool?")).toBeVisible();
+  await press(page, "Next");
+  await page.getByLabel("Your name").fill("Ravi Menon");
+  await press(page, "Create academy");
+
+  for (const name of [
+    "0 Active swimmers",
+    "0% Today's attendance",
+    "0 Goals on track",
+    "0 Open tickets",
+    "₹0 Fees overdue",
+  ]) {
+    await expect(page.getByRole("button", { name, exact: true })).toBeVisible();
+  }
+  await expect(page.getByText("Register your first swimmer")).toBeVisible();
+  await page.getByRole("button", { name: "Active swimmers" }).click();
+  await expect(page.getByText("Register a swimmer to give them a code")).toBeVisible();
+});
+
+test("Acceptance 3: registration and ID card", async ({ academy, open }) => {
+  await academy.batch({ name: "Seniors" });
+  const page = await open(await academy.coach(), "/app/swimmers");
+  await fillRegistration(page);
+  await press(page, "Register");
+
+  await expect(page.getByTestId("invite-code")).toHaveText(/^[A-Z0-9]{8}$/);
+  await expect(page.getByTestId("id-card")).toContainText(/Kabir Rao.*Seniors.*10001/);
+  const download = page.waitForEvent("download");
+  await press(page, "Export as image");
+  const { data, info } = await sharp(await (await download).path())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe("10001");
+});
+
+test("a swimmer registered offline arrives with their photo", async ({ academy, open }) => {
+  await academy.batch({ name: "Seniors" });
+  const page = await open(academy.admin, "/app/swimmers");
+  await fillRegistration(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await press(page, "Add photo");
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose a photo" }).click();
+  await (await chooser).setFiles("assets/icon.png");
+  await expect(page.getByRole("button", { name: "Remove Photo 1" })).toBeVisible();
+  await press(page, "Register");
+  await expect(shown(page, "1 pending sync")).toBeVisible();
+  await page.reload();
+  await expect(shown(page, "1 pending sync")).toBeVisible();
+
+  await page.context().setOffline(false);
+  const registered = async () => (await academy.admin.get("/swimmers")).items;
+  await expect.poll(registered).toMatchObject([{ name: "Kabir Rao" }]);
+  const [{ photoUrl }] = await registered();
+  expect((await academy.admin.send("GET", photoUrl)).type).toBe("image/jpeg");
+});
