@@ -36,7 +36,7 @@ export async function dispatch(
   }
 
   const ctx = { ...contextFor(platform, member.academyId), member };
-  if (endpoint.method === "GET") return answer(ctx);
+  if (endpoint.method === "GET" || route.noReceipt) return answer(ctx);
 
   const request = `${endpoint.method} ${pathOf(endpoint, call.id)}`;
   const keys = call.idempotencyKey ? [`key ${call.idempotencyKey}`] : [];

@@ -13,6 +13,7 @@ import { goalsRoutes } from "./goals";
 import { feesRoutes } from "./fees";
 import { dietRoutes } from "./diet";
 import { maintenanceRoutes } from "./maintenance";
+import { deletionRoutes } from "./deletion";
 import type { Route } from "./route";
 
 export const routes: Route[] = [
@@ -31,4 +32,5 @@ export const routes: Route[] = [
   ...feesRoutes,
   ...dietRoutes,
   ...maintenanceRoutes,
+  ...deletionRoutes,
 ];

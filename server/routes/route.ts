@@ -20,6 +20,8 @@ interface Rules {
   ownTransactions?: boolean;
   /** The handler itself applies each `id` in the body once. */
   ownIds?: boolean;
+  /** The handler removes the academy, leaving nowhere to note that it ran. */
+  noReceipt?: boolean;
 }
 
 interface Input<E extends Endpoint> {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { redeemInvite } from "@/hooks/account";
 import { redeemForm } from "@shared/contract/auth";
 import { ParsedField, TextField, useSubmit, useZodForm } from "../form";
-import { CODE_STYLE } from "./CodeStep";
+import { CODE_STYLE } from "./CodeField";
 import { Question } from "./Question";
 
 export function JoinAcademy({ onBack }: { onBack: () => void }): ReactElement {

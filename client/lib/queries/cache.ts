@@ -16,6 +16,8 @@ export interface ReadCache {
   client: QueryClient;
   /** Marks every read stale, and refetches those in view. */
   invalidate(): void;
+  /** Drops every read, in memory and in storage. */
+  forget(): Promise<void>;
   close(): void;
 }
 
@@ -87,6 +89,10 @@ export async function openReadCache(uid: string): Promise<ReadCache> {
       void client.invalidateQueries({ refetchType: "none" });
       clearTimeout(refetchTimer);
       refetchTimer = setTimeout(refetchInView, REFETCH_AFTER_MS);
+    },
+    async forget() {
+      await AsyncStorage.removeItem(key);
+      await client.resetQueries();
     },
     close() {
       unsubscribe();

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { ADMIN, type Area, EVERYONE, STAFF } from "../manifest";
+import { ADMIN, type Area, EVERYONE, STAFF, SWIMMER } from "../manifest";
 
 export type AccountParams = {
   SignIn: undefined;
@@ -8,6 +8,8 @@ export type AccountParams = {
   Settings: undefined;
   AcademySettings: undefined;
   Coaches: undefined;
+  DeleteMyData: undefined;
+  DeleteAcademy: undefined;
   Sync: undefined;
   Notifications: undefined;
 };
@@ -43,6 +45,16 @@ export const account: Area<AccountParams> = {
       path: "coaches",
       roles: STAFF,
       load: () => import("@/screens/account/CoachesScreen"),
+    },
+    DeleteMyData: {
+      path: "settings/delete-my-data",
+      roles: SWIMMER,
+      load: () => import("@/screens/account/DeleteMyDataScreen"),
+    },
+    DeleteAcademy: {
+      path: "settings/delete-academy",
+      roles: ADMIN,
+      load: () => import("@/screens/account/DeleteAcademyScreen"),
     },
     Sync: { path: "sync", roles: EVERYONE, load: () => import("@/screens/account/SyncScreen") },
     Notifications: {

@@ -36,6 +36,12 @@ function ProfileSheet({ name, onClose }: { name: string; onClose: () => void }):
   );
 }
 
+const DELETIONS = {
+  admin: { what: "academy", screen: "DeleteAcademy" },
+  swimmer: { what: "myData", screen: "DeleteMyData" },
+  coach: null,
+} as const;
+
 export default function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation("account");
   const member = useMember();
@@ -43,6 +49,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">):
   const renames = usePendingWrites(membersApi.updateProfile);
   const name = renames.filter(({ state }) => state === "pending").at(-1)?.body.name ?? member.name;
   const [editing, setEditing] = useState(false);
+  const deletion = DELETIONS[member.role];
 
   async function leave(): Promise<void> {
     const sure = await confirm({
@@ -103,6 +110,17 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">):
         label={t("signOut.action")}
         onPress={() => leave().catch(toastFailure)}
       />
+      {deletion && (
+        <RowGroup>
+          <ListRow
+            icon="trash-2"
+            tone="bad"
+            title={t(`deletion.${deletion.what}.title`)}
+            meta={t(`deletion.${deletion.what}.hint`)}
+            onPress={() => navigation.navigate(deletion.screen)}
+          />
+        </RowGroup>
+      )}
       {editing && <ProfileSheet name={name} onClose={() => setEditing(false)} />}
     </Screen>
   );
