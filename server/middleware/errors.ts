@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
 import type { ErrorBody } from "@shared/contract/endpoint";
+import { FileProblem } from "@shared/formats/problems";
 import { explainStorageError } from "../db/failures";
 import { HttpError, invalid, tooLarge } from "../errors";
 
@@ -8,6 +9,8 @@ type Thrown = Error & { status?: number; code?: string };
 
 function explain(error: Thrown): HttpError {
   if (error instanceof HttpError) return error;
+  if (error instanceof FileProblem)
+    return new HttpError(error.code === "file_too_large" ? 413 : 400, error.code, error.message);
   // Express and its body parser mark what they refuse with a status.
   if (error.status === 413) return tooLarge("The request is too large.");
   if (error.status && error.status < 500)

@@ -34,7 +34,6 @@ export type Findings = Pick<
 >;
 
 export interface FindingsInput {
-  timetable: Timetable;
   swimmerNames: Map<string, string>;
   graceMinutes: number;
 }
@@ -57,19 +56,17 @@ const newestFirst = (a: SessionLabel, b: SessionLabel): number =>
   a.date + a.start > b.date + b.start ? -1 : a.date + a.start < b.date + b.start ? 1 : 0;
 
 /** Gathers, a few days at a time and oldest first, what the preview tells the coach. */
-export function findingsBook({
-  timetable,
-  swimmerNames,
-  graceMinutes,
-}: FindingsInput): FindingsBook {
+export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): FindingsBook {
   const counts = { matched: 0, repeats: 0, disagreementCount: 0, unclearCount: 0 };
   const sessions = new Map<string, ImportedSession>();
+  const alreadyHeld = new Set<string>();
   let disagreements: Disagreement[] = [];
   let unclear: UnclearPunch[] = [];
   const statusOf = ({ punch, session }: PunchMatch<TimedSession>): "present" | "late" =>
     markFromPunch(punch.at, session, graceMinutes).status;
 
-  function tally(session: TimedSession): ImportedSession {
+  function tally(session: TimedSession, timetable: Timetable): ImportedSession {
+    if (session.held) alreadyHeld.add(session.id);
     const entry = sessions.get(session.id) ?? {
       ...labelOf(session),
       present: 0,
@@ -82,7 +79,11 @@ export function findingsBook({
     return entry;
   }
 
-  function addPunch(punch: FilePunch, matches: PunchMatch<TimedSession>[]): void {
+  function addPunch(
+    punch: FilePunch,
+    matches: PunchMatch<TimedSession>[],
+    timetable: Timetable,
+  ): void {
     const match = matches.find((candidate) => candidate.punch.at === punch.at);
     if (!match) return;
     const first = matches.find(
@@ -90,7 +91,7 @@ export function findingsBook({
     );
     if (match === first) {
       counts.matched++;
-      tally(match.session)[statusOf(match)]++;
+      tally(match.session, timetable)[statusOf(match)]++;
     } else if (match.kind === "repeat" || (first && statusOf(first) === statusOf(match))) {
       // An unclear punch is not worth a question when the mark is the same either way.
       counts.repeats++;
@@ -102,9 +103,12 @@ export function findingsBook({
     }
   }
 
-  function addEffect({ punch, changesMark, tap, punchWins }: PunchEffect): void {
+  function addEffect(
+    { punch, changesMark, tap, punchWins }: PunchEffect,
+    timetable: Timetable,
+  ): void {
     const session = timetable.session(punch.sessionId);
-    if (changesMark) tally(session).changed++;
+    if (changesMark) tally(session, timetable).changed++;
     if (!tap || tap.status === punch.status) return;
     counts.disagreementCount++;
     disagreements.push({
@@ -120,24 +124,24 @@ export function findingsBook({
   }
 
   return {
-    add(days, rematched, effects) {
+    add(days, { matches, timetable }, effects) {
       for (const [day, punches] of days) {
         const seen = new Set<string>();
         for (const punch of punches) {
           const identity = `${punch.swimmerId} ${punch.at}`;
           if (seen.has(identity)) counts.repeats++;
-          else addPunch(punch, rematched.matches.get(day)?.get(punch.swimmerId) ?? []);
+          else addPunch(punch, matches.get(day)?.get(punch.swimmerId) ?? [], timetable);
           seen.add(identity);
         }
       }
-      effects.forEach(addEffect);
+      for (const effect of effects) addEffect(effect, timetable);
       disagreements = disagreements.slice(-LIMITS.importListed);
       unclear = unclear.slice(-LIMITS.importListed);
     },
     close() {
       const all = [...sessions.values()].map((entry) => {
         const few = Math.min(STRAY.mostPunches, entry.roster * STRAY.shareOfRoster);
-        const makesHeld = entry.changed > 0 && !timetable.session(entry.sessionId).held;
+        const makesHeld = entry.changed > 0 && !alreadyHeld.has(entry.sessionId);
         return { ...entry, stray: makesHeld && entry.present + entry.late <= few };
       });
       const weight = (entry: ImportedSession): number =>
@@ -147,7 +151,9 @@ export function findingsBook({
         ...counts,
         sessionCount: all.length,
         sessions: all.slice(0, LIMITS.importListed),
-        disagreements: disagreements.sort(newestFirst),
+        disagreements: disagreements.sort(
+          (a, b) => newestFirst(a, b) || a.swimmerName.localeCompare(b.swimmerName),
+        ),
         unclear: unclear.sort(newestFirst),
       };
     },

@@ -53,6 +53,8 @@ export function planList(swimmers: ListedSwimmer[], around: ListSurroundings): L
       plan.repeats.push({ line, name, dob, ofLine });
     } else if (typeof batch === "string") {
       plan.rejected.push({ line, reason: batch });
+    } else if (swimmer.joinedOn && swimmer.joinedOn < dob) {
+      plan.rejected.push({ line, reason: "The joining date is before the date of birth." });
     } else if (terminalId && numbers.has(terminalId)) {
       plan.rejected.push({ line, reason: "The terminal id already belongs to another swimmer." });
     } else {

@@ -13,6 +13,7 @@ export interface DecidingPunch {
 }
 
 export interface Rematch {
+  timetable: Timetable;
   /** How each swimmer's punches of each day fall. */
   matches: Map<Day, Map<string, PunchMatch<TimedSession>[]>>;
   written: DecidingPunch[];
@@ -36,7 +37,7 @@ export const pairKey = (pair: { sessionId: string; swimmerId: string }): string 
 /** Works out the deciding punches afresh from all files, so the order of imports cannot matter. */
 export function rematch(input: RematchInput): Rematch {
   const { timetable, graceMinutes, now } = input;
-  const result: Rematch = { matches: new Map(), written: [], removed: [] };
+  const result: Rematch = { timetable, matches: new Map(), written: [], removed: [] };
   const before = new Map(input.deciding.map((punch) => [pairKey(punch), punch]));
   const swimmersByDay = new Map<Day, Map<string, SheetPunch[]>>();
 

@@ -31,6 +31,8 @@ export function sheetOf(day: Day, punches: SheetPunch[]): Sheet {
   return { id: digestOf(day + text), day, punches: text };
 }
 
+export const punchCount = ({ punches }: Sheet): number => JSON.parse(punches).length;
+
 export function punchesByDay(sheets: Sheet[]): Map<Day, SheetPunch[]> {
   const days = new Map<Day, SheetPunch[]>();
   for (const { day, punches } of sheets) {

@@ -75,7 +75,7 @@ function ledger(...sessions) {
       const sheets = [...days].map(([day, placed]) => sheetOf(day, placed));
       files.add(sheets);
       const result = settle(sheets);
-      const book = findingsBook({ timetable, swimmerNames: swimmerIds, graceMinutes: 10 });
+      const book = findingsBook({ swimmerNames: swimmerIds, graceMinutes: 10 });
       book.add(
         days,
         result,
