@@ -11,6 +11,7 @@ const REFERENCES = new Map<string, TableName>([
   ["sessionId", "sessions"],
   ["feePlanId", "feePlans"],
   ["invoiceId", "invoices"],
+  ["equipmentId", "equipment"],
   ["coachUid", "members"],
   ["substituteUid", "members"],
   ["fromBatchId", "batches"],

@@ -4,6 +4,7 @@ import { summarise } from "./attendance/counts";
 import type { Context } from "./context";
 import { countGoalsOnTrack } from "./goals/board";
 import { overduePaise } from "./fees/invoices";
+import { countOpenTickets } from "./maintenance/tickets";
 import { inBatch } from "./swimmers";
 
 const TRAINING_WEEKS = 6;
@@ -51,7 +52,7 @@ export async function loadDashboard(ctx: Context, batchId?: string): Promise<Das
 
     goalsOnTrack: await countGoalsOnTrack(ctx, batchId),
 
-    openTickets: 0,
+    openTickets: await countOpenTickets(ctx, batchId),
 
     training: await recentTraining(ctx, batchId),
   };
