@@ -41,7 +41,11 @@ function selectSessions({ db }: MemberContext, swimmerId?: string) {
         .where(enrolledOn(eb.ref("sessions.date")))
         .as("headcount"),
       eb.lit(0).as("attended"),
-      eb.lit(0).as("plans"),
+      eb
+        .selectFrom("plans")
+        .select(eb.fn.countAll<number>().as("count"))
+        .whereRef("plans.sessionId", "=", "sessions.id")
+        .as("plans"),
     ]);
   if (!swimmerId) return sessions;
   return sessions.where((eb) =>
