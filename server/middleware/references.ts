@@ -61,6 +61,16 @@ export async function checkReferences(ctx: MemberContext, input: unknown): Promi
   for (const [table, ids] of named) {
     if (ids.size > LIMITS.idsPerRequest)
       throw tooLarge(`A request may name ${LIMITS.idsPerRequest} records.`);
-    for (const id of ids) await loadRecord(ctx, table, id);
+    if (ids.size === 1 || ctx.member.swimmerId) {
+      for (const id of ids) await loadRecord(ctx, table, id);
+    } else {
+      // Staff may name any of the academy's rows, so one query checks a whole squad.
+      const found = await ctx.db
+        .selectFrom(anyTable(table))
+        .select("id")
+        .where("id", "in", [...ids])
+        .execute();
+      if (found.length < ids.size) throw denied();
+    }
   }
 }
