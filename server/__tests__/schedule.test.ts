@@ -136,6 +136,47 @@ describe("one session", () => {
     expect((await change(batch, "2026-06-01", { status: "planned" })).status).toBe("held");
   });
 
+  it("A14: stays held without marks once started by hand, until the start is undone", async () => {
+    const batch = await academy.batch();
+    const swimmerId = (await academy.swimmer(batch)).id;
+    const sessionId = (await on(batch, "2026-06-01")).id;
+    const mark = (status, time) =>
+      admin.post("/attendance", {
+        sessionId,
+        swimmerId,
+        status,
+        method: "tap",
+        markedAt: `2026-06-01T${time}:00+05:30`,
+      });
+    await mark("present", "05:35");
+    expect(await change(batch, "2026-06-01", { status: "held" })).toMatchObject({
+      attended: 1,
+      headcount: 1,
+    });
+    await expect(change(batch, "2026-06-01", { status: "planned" })).rejects.toThrow("409");
+    await mark("cleared", "05:36");
+    expect((await on(batch, "2026-06-01")).status).toBe("held");
+    expect((await change(batch, "2026-06-01", { status: "planned" })).status).toBe("planned");
+  });
+
+  it("moves attendance goals when it is started, cancelled and restored", async () => {
+    const batch = await academy.batch();
+    const swimmerId = (await academy.swimmer(batch)).id;
+    const goal = await admin.post("/goals", {
+      swimmerId,
+      metric: "attendancePct",
+      baseline: 70,
+      target: 90,
+      deadline: "2026-06-30",
+    });
+    const figures = [];
+    for (const status of ["held", "cancelled", "planned"]) {
+      await change(batch, "2026-06-01", { status });
+      figures.push((await admin.get(`/goals/${goal.id}`)).current);
+    }
+    expect(figures).toEqual([0, 70, 0]);
+  });
+
   it("takes the timetable's new time when restored", async () => {
     const batch = await academy.batch();
     await change(batch, "2026-06-03", { status: "cancelled", reason: "Storm" });

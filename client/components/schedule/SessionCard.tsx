@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Session } from "@shared/contract/sessions";
 import { formatWeekday } from "@shared/rules/calendar";
 import { groupBy, stateOf } from "@shared/rules/schedule";
-import { Card, Row, Section, StatusPill, Text } from "@/components";
+import { Card, Row, Section, ShowMore, StatusPill, Text } from "@/components";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useToday } from "@/lib/clock";
 import type { Overlaid } from "@/lib/outbox/overlay";
@@ -56,16 +56,21 @@ export function SessionCard({ session, dated }: Props & { dated?: boolean }): Re
   );
 }
 
+const CARDS_AT_A_TIME = 30;
+
 export function SessionsByDay({ sessions }: { sessions: Overlaid<Session>[] }): ReactElement {
+  const [shown, setShown] = useState(CARDS_AT_A_TIME);
+  const loadMore = (): void => setShown(shown + CARDS_AT_A_TIME);
   return (
     <>
-      {[...groupBy(sessions, ({ date }) => date)].map(([date, ofDay]) => (
+      {[...groupBy(sessions.slice(0, shown), ({ date }) => date)].map(([date, ofDay]) => (
         <Section key={date} title={formatWeekday(date)}>
           {ofDay.map((session) => (
             <SessionCard key={session.id} session={session} />
           ))}
         </Section>
       ))}
+      <ShowMore list={{ hasMore: sessions.length > shown, isLoadingMore: false, loadMore }} />
     </>
   );
 }

@@ -102,6 +102,7 @@ export const schedule: Area<ScheduleParams> = {
     },
   ],
   homeSections: [
+    { order: 90, roles: STAFF, load: () => import("@/components/schedule/KeepScheduleOffline") },
     { order: 10, roles: SWIMMER, load: () => import("@/components/schedule/NextSessionSection") },
   ],
 };

@@ -54,6 +54,14 @@ function SessionDetails({ session }: { session: Session }): ReactElement {
             onPress={() => void edit({ status: "held" }, "started").catch(toastFailure)}
           />
         )}
+        {status === "held" && !session.attended && (
+          <ListRow
+            icon="rotate-ccw"
+            title={t("session.unstart")}
+            meta={t("session.unstartHint")}
+            onPress={() => void edit({ status: "planned" }, "saved").catch(toastFailure)}
+          />
+        )}
         {status === "planned" && (
           <ListRow
             icon="corner-up-right"

@@ -32,7 +32,6 @@ export interface ScheduleTables {
       note: string;
       /** Given when it was cancelled by hand. */
       cancelReason: string;
-      startedByHand: boolean;
       /** It is cancelled now, and is held again when restored. */
       wasHeld: boolean;
     };
@@ -84,7 +83,6 @@ export async function createScheduleTables(schema: Schema): Promise<void> {
       cancelledBy: "text?",
       cancelReason: "text",
       closureId: "text?",
-      startedByHand: "bool",
       wasHeld: "bool",
     },
     references: { batchId: "batches" },

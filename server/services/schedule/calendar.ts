@@ -18,6 +18,7 @@ function selectSessions({ db }: MemberContext, swimmerId?: string) {
         eb("members.id", "=", eb.fn.coalesce("sessions.substituteUid", "sessions.coachUid")),
       ),
     )
+    .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
     .leftJoin("closures", "closures.id", "sessions.closureId")
     .select((eb) => [
       "sessions.id",
@@ -40,7 +41,7 @@ function selectSessions({ db }: MemberContext, swimmerId?: string) {
         .whereRef("enrolments.batchId", "=", "sessions.batchId")
         .where(enrolledOn(eb.ref("sessions.date")))
         .as("headcount"),
-      eb.lit(0).as("attended"),
+      eb.fn.coalesce(eb("present", "+", eb.ref("late")), eb.lit(0)).as("attended"),
       eb
         .selectFrom("plans")
         .select(eb.fn.countAll<number>().as("count"))

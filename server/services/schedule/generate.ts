@@ -14,7 +14,6 @@ export const newSession = (batchId: string, terms: Scheduled): SessionRow => ({
   substituteUid: null,
   note: "",
   cancelReason: "",
-  startedByHand: false,
   wasHeld: false,
 });
 

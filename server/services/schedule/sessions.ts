@@ -4,7 +4,8 @@ import { formatClockTime, formatWeekday } from "@shared/rules/calendar";
 import { periodOn, reconcile, standingUnder, type Timing } from "@shared/rules/schedule";
 import { conflict, invalid } from "../../errors";
 import type { Context, MemberContext } from "../context";
-import { enrolmentChanged, rosterIds } from "../enrolments";
+import { rosterIds } from "../enrolments";
+import { recomputeGoals } from "../goals/recompute";
 import { announce } from "./announce";
 import { requireRecent } from "./batches";
 import { loadSession } from "./calendar";
@@ -30,6 +31,15 @@ async function requireFreeStart(
     .where("status", "!=", "cancelled")
     .executeTakeFirst();
   if (twin) throw conflict("This batch already has a session at that time.");
+}
+
+async function requireUnmarked({ db }: Context, sessionId: string): Promise<void> {
+  const mark = await db
+    .selectFrom("attendance")
+    .select("swimmerId")
+    .where("sessionId", "=", sessionId)
+    .executeTakeFirst();
+  if (mark) throw conflict("Swimmers are marked. Clear their marks, or cancel the session.");
 }
 
 export async function addExtraSession(ctx: MemberContext, form: ExtraSession): Promise<Session> {
@@ -110,7 +120,7 @@ function withStatus(
 ): SessionRow {
   if (status === "held") {
     if (session.date > ctx.today) throw conflict("A session can't be started before its day.");
-    return { ...session, status, startedByHand: true };
+    return { ...session, status };
   }
   if (status !== "cancelled") return session;
   return {
@@ -143,13 +153,12 @@ export async function updateSession(
   edit: SessionEdit,
 ): Promise<Session> {
   const { status, substituteUid = before.substituteUid, note = before.note } = edit;
-  if (status === "planned" && before.status === "held") {
-    throw conflict("This session was held. Cancel it if it should not count.");
-  }
+  if (status === "planned" && before.status === "held") await requireUnmarked(ctx, before.id);
   if (edit.substituteUid) await requireCoach(ctx, edit.substituteUid, "substituteUid");
   const batch = await batchRow(ctx, before.batchId);
   const restoring = before.status === "cancelled" && !!status && status !== "cancelled";
-  const standing = restoring ? await restored(ctx, batch, before) : before;
+  const unstarted = status === "planned" ? { ...before, status } : before;
+  const standing = restoring ? await restored(ctx, batch, before) : unstarted;
   const after = { ...withStatus(ctx, moved(ctx, standing, edit), edit), substituteUid, note };
   if (after.status !== "cancelled") await requireFreeStart(ctx, after);
 
@@ -163,9 +172,18 @@ export async function updateSession(
   const { id, ...columns } = after;
   await ctx.db.updateTable("sessions").set(columns).where("id", "=", id).execute();
   if (movesLater) await tell();
+  if (status === "held") {
+    // Started by hand, it stays held even if every mark is cleared.
+    await ctx.db
+      .updateTable("turnouts")
+      .set({ heldByMarks: false })
+      .where("sessionId", "=", id)
+      .execute();
+  }
 
   if ((before.status === "held") !== (after.status === "held")) {
-    await enrolmentChanged(ctx, await rosterIds(ctx, after.batchId, after.date));
+    const roster = await rosterIds(ctx, after.batchId, after.date);
+    await recomputeGoals(ctx, "attendancePct", roster, after.date);
   }
   return loadSession(ctx, id);
 }
