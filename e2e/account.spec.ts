@@ -82,3 +82,21 @@ test("P8: sign-out parks unsent changes until that member returns", async ({
   await signIn(page, server, academy.admin.email);
   await expect.poll(names).toEqual(["Leela Nair", "Ravi M"]);
 });
+
+test("P3: a removed coach's open app signs out", async ({ academy, open }) => {
+  const coachPage = await open(await academy.coach());
+  await expect(shown(coachPage, "Active swimmers")).toBeVisible();
+  const page = await open(academy.admin, "/app/coaches");
+  await page.getByRole("button", { name: "Remove Leela Nair" }).click();
+  await press(page, "Remove");
+  await expect(shown(page, "Leela Nair was removed")).toBeVisible();
+  await expect(shown(coachPage, "Send code")).toBeVisible();
+});
+
+test("a renamed academy shows its new name", async ({ academy, open }) => {
+  const page = await open(academy.admin, "/app/settings");
+  await page.getByRole("button", { name: "Academy settings" }).click();
+  await page.getByLabel("Academy name").fill("Marina Marlins");
+  await press(page, "Save");
+  await expect(shown(page, "Admin · Marina Marlins")).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { addDays } from "@shared/rules/calendar";
 import { expect, test, today } from "./harness";
 import { enterEmailedCode, press, shown } from "./steps/account";
@@ -35,15 +36,29 @@ test("M7: a swimmer deletes their data, after one wrong code", async ({
   expect(await goals()).toEqual([]);
 });
 
-test("M8: an admin deletes the academy, and its coach is signed out", async ({
+test("M8: an admin saves the invoices and deletes the academy", async ({
   server,
   academy,
   open,
 }) => {
+  const swimmer = await academy.swimmer(await academy.batch());
+  const plan = await academy.admin.post("/fee-plans", {
+    name: "Juniors",
+    amountPaise: 250_000,
+    period: "monthly",
+  });
+  await academy.admin.post("/fee-assignments", {
+    swimmerId: swimmer.id,
+    feePlanId: plan.id,
+    startsOn: today(),
+  });
   const coachPage = await open(await academy.coach());
   await expect(shown(coachPage, "Marina Dolphins")).toBeVisible();
   const page = await open(academy.admin, "/app/settings");
   await page.getByRole("button", { name: "Delete academy" }).click();
+  const download = page.waitForEvent("download");
+  await press(page, "Export invoices as CSV");
+  expect(readFileSync(await (await download).path(), "utf8")).toContain("Asha Sample");
   await press(page, "Email me a code");
   await enterEmailedCode(page, server, academy.admin.email);
   await press(page, "Delete for good");

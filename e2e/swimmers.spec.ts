@@ -83,3 +83,33 @@ test("a swimmer registered offline arrives with their photo", async ({ academy, 
   const [{ photoUrl }] = await registered();
   expect((await academy.admin.send("GET", photoUrl)).type).toBe("image/jpeg");
 });
+
+test("an admin edits, deactivates and reactivates a swimmer", async ({ academy, open }) => {
+  const { id } = await academy.swimmer(await academy.batch());
+  const stored = () => academy.admin.get(`/swimmers/${id}`);
+  const page = await open(academy.admin, `/app/swimmers/${id}`);
+  await press(page, "Edit swimmer");
+  await page.getByLabel("Medical notes").fill("Carries an inhaler");
+  await press(page, "Save");
+  await expect(shown(page, "Carries an inhaler")).toBeVisible();
+  await expect.poll(stored).toMatchObject({ medicalNotes: "Carries an inhaler" });
+
+  await press(page, "Deactivate swimmer");
+  await press(page, "Deactivate");
+  await expect.poll(stored).toMatchObject({ active: false });
+  await press(page, "Reactivate");
+  await expect.poll(stored).toMatchObject({ active: true, medicalNotes: "Carries an inhaler" });
+});
+
+test("P5: an admin reissues a swimmer's invite and unlinks an email", async ({ academy, open }) => {
+  const swimmer = await academy.swimmer(await academy.batch());
+  const parent = await academy.login(swimmer);
+  const page = await open(academy.admin, `/app/swimmers/${swimmer.id}`);
+  await page.getByRole("button", { name: "App login" }).click();
+  await press(page, "Issue a new invite code");
+  await expect(page.getByTestId("invite-code")).toHaveText(/^[A-Z0-9]{8}$/);
+  await press(page, `Unlink ${parent.email}`);
+  await press(page, "Unlink");
+  await expect(shown(page, "Nobody has used an invite code yet")).toBeVisible();
+  expect((await parent.send("GET", "/academy")).status).toBe(401);
+});

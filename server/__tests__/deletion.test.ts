@@ -44,6 +44,7 @@ async function family() {
 
 const keyed = () => ({ "Idempotency-Key": randomUUID() });
 const goal = { metric: "eventTime", event: "50 free", baseline: 40_000, target: 35_000 };
+const swim = { date: "2026-06-01", kind: "swim", distanceM: 3000, durationS: 3600 };
 const dates = { startsOn: "2026-05-01", deadline: "2026-08-01" };
 const race = {
   meet: "City Open",
@@ -59,7 +60,11 @@ test("M7: what the swimmer entered goes without trace, and the academy's records
   const add = (caller, path, body, swimmerId = swimmer.id) =>
     caller.post(path, { id: randomUUID(), swimmerId, ...body }, keyed());
   const weightGoal = { ...dates, metric: "weight", baseline: 40, target: 42 };
+  const injury = { bodyPart: "Knee", date: race.date, severity: "minor" };
   const gone = [
+    await add(login, "/injuries", injury),
+    await add(admin, "/health-metrics", { month: "2026-05", heightCm: 150, weightKg: 42 }),
+    await add(login, "/activities", swim),
     await add(login, "/goals", { ...goal, ...dates }),
     await add(admin, "/goals", weightGoal),
     await add(login, "/competitions", { ...race, timeMs: 34_000 }),
@@ -68,10 +73,12 @@ test("M7: what the swimmer entered goes without trace, and the academy's records
   await admin.post(`/competitions/${confirmed.id}/confirm`);
   const kept = [
     confirmed,
+    await add(admin, "/injuries", injury),
     await add(admin, "/goals", { ...goal, ...dates }),
     await add(admin, "/trials", { event: "50 free", date: race.date, timeMs: 38_000 }),
   ];
   await add(admin, "/goals", weightGoal, sibling.id);
+  await add(admin, "/activities", swim, sibling.id);
   const photoUrl = await addPhoto(admin, swimmer);
   await addPhoto(admin, sibling);
   const siblings = await rowsMentioning(sibling.id);
@@ -90,6 +97,42 @@ test("M7: what the swimmer entered goes without trace, and the academy's records
     active: true,
   });
   expect(await rowsMentioning(sibling.id)).toEqual(siblings);
+});
+
+test("M7: five meals and two invoices become none and two", async () => {
+  const { admin, swimmer, login } = await family();
+  const swimmerId = swimmer.id;
+  const plan = await admin.post("/fee-plans", {
+    name: "Juniors",
+    amountPaise: 250_000,
+    period: "monthly",
+  });
+  await admin.post("/fee-assignments", { swimmerId, feePlanId: plan.id, startsOn: "2026-05-01" });
+  const [food] = (await login.get("/foods")).items;
+  const meal = {
+    swimmerId,
+    date: swim.date,
+    slot: "lunch",
+    items: [{ foodId: food.id, grams: 90 }],
+  };
+  for (let n = 0; n < 5; n++) await login.post("/meals", meal);
+  const counts = () =>
+    Promise.all(["/meals", "/invoices"].map(async (path) => (await login.get(path)).items.length));
+  expect(await counts()).toEqual([5, 2]);
+  await login.post("/me/deletion", await freshCode(login));
+  expect(await counts()).toEqual([0, 2]);
+});
+
+test("M7: a coach's goal no longer counts the erased swims", async () => {
+  const { admin, swimmer, login } = await family();
+  const swimmerId = swimmer.id;
+  const terms = { ...dates, swimmerId, metric: "weeklyDistance", baseline: 1000, target: 2500 };
+  const { id } = await admin.post("/goals", terms);
+  await login.post("/activities", { ...swim, swimmerId });
+  expect((await admin.get(`/goals/${id}`)).status).toBe("achieved");
+  await login.post("/me/deletion", await freshCode(login));
+  expect((await admin.get(`/goals/${id}`)).status).toBe("active");
+  expect((await admin.get("/notifications")).items).toEqual([]);
 });
 
 test("M7: a write replayed after the deletion does not bring its record back", async () => {

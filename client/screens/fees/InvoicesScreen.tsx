@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { invoicesApi, type InvoiceStatus } from "@shared/contract/fees";
+import type { InvoiceStatus } from "@shared/contract/fees";
 import { LIMITS } from "@shared/limits";
 import { isUnpaid } from "@shared/rules/fees";
 import { foldName } from "@shared/rules/people";
@@ -10,10 +10,8 @@ import { OwedTiles } from "@/components/fees/OwedTiles";
 import { OpenStrayPayments } from "@/components/fees/StrayPayments";
 import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { useInvoices, useUnpaidInvoices } from "@/hooks/fees";
+import { useInvoicesExport } from "@/hooks/invoicesExport";
 import { useOnline } from "@/hooks/useOnline";
-import { useOnlineCall } from "@/hooks/useWrite";
-import { shareFile } from "@/lib/device/files";
-import { toastFailure } from "@/lib/feedback";
 import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -21,17 +19,8 @@ const STATUSES: InvoiceStatus[] = ["overdue", "due", "paid", "void"];
 
 function ExportButton(): ReactElement {
   const { t } = useTranslation("fees");
-  const csv = useOnlineCall(invoicesApi.csv);
-  const share = async (): Promise<void> =>
-    shareFile({ name: "invoices.csv", mimeType: "text/csv", content: await csv.mutateAsync({}) });
-  return (
-    <IconButton
-      icon="download"
-      label={t("list.export")}
-      disabled={csv.isPending}
-      onPress={() => void share().catch(toastFailure)}
-    />
-  );
+  const { share, busy } = useInvoicesExport();
+  return <IconButton icon="download" label={t("list.export")} disabled={busy} onPress={share} />;
 }
 
 export default function InvoicesScreen(props: ScreenProps<"Invoices">): ReactElement {
