@@ -1,0 +1,115 @@
+import { addDays } from "@shared/rules/calendar";
+import { expect, test, today } from "./harness";
+
+async function squadOfTwo(academy) {
+  const coach = await academy.coach();
+  const batch = await academy.batch({ coachUid: coach.uid });
+  const asha = await academy.swimmer(batch);
+  const kabir = await academy.swimmer(batch, { name: "Kabir Sample" });
+  const setGoal = ({ id }) =>
+    coach.post("/goals", {
+      swimmerId: id,
+      metric: "eventTime",
+      event: "50 free",
+      baseline: 32_000,
+      target: 30_000,
+      deadline: addDays(today(), 30),
+    });
+  return { coach, asha, kabir, setGoal };
+}
+
+const barOf = (page) => page.getByRole("progressbar", { name: /50.*free in 30\.00/i });
+
+async function addFromProgress(page, action) {
+  await page.getByRole("button", { name: "Add", exact: true }).click();
+  await page.getByRole("button", { name: new RegExp(`^${action}`) }).click();
+}
+
+async function chooseSwimmer(page, name) {
+  await page.getByRole("button", { name: /^Swimmer/ }).click();
+  await page.getByRole("dialog").getByText(name).click();
+}
+
+async function enterTrial(page, name, digits) {
+  await addFromProgress(page, "Time trial");
+  await chooseSwimmer(page, name);
+  await page.getByRole("textbox", { name: "Time" }).fill(digits);
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+}
+
+test("Acceptance 8: goal from trial", async ({ academy, open }) => {
+  const { coach, asha } = await squadOfTwo(academy);
+  const page = await open(coach, "/app/progress");
+  await addFromProgress(page, "Goal");
+  await chooseSwimmer(page, asha.name);
+  await page.getByRole("textbox", { name: "Baseline" }).fill("3200");
+  await page.getByRole("textbox", { name: "Target" }).fill("3000");
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(page.getByTestId("goal-card")).toContainText("Awaiting result");
+
+  await enterTrial(page, asha.name, "2980");
+  await expect(page.getByText("Goal achieved")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(page.getByTestId("goal-card")).toContainText("Achieved");
+  await expect(page.getByTestId("goal-card")).toContainText("29.80");
+});
+
+test("the swimmer's bar moves after the coach's entry, with no reload", async ({
+  academy,
+  open,
+}) => {
+  const { coach, asha, setGoal } = await squadOfTwo(academy);
+  await setGoal(asha);
+  const swimmers = await open(await academy.login(asha), "/app/progress");
+  await expect(barOf(swimmers)).toHaveAttribute("aria-valuenow", "0");
+  let loads = 0;
+  swimmers.on("load", () => (loads += 1));
+
+  const coachs = await open(coach, "/app/progress");
+  await enterTrial(coachs, asha.name, "3100");
+  await expect(barOf(coachs)).toHaveAttribute("aria-valuenow", "50");
+  await expect(barOf(swimmers)).toHaveAttribute("aria-valuenow", "50", { timeout: 30_000 });
+  expect(loads).toBe(0);
+});
+
+test("a batch trial taken offline moves the bar at once and syncs later", async ({
+  academy,
+  open,
+}) => {
+  const { coach, asha, setGoal } = await squadOfTwo(academy);
+  const goal = await setGoal(asha);
+  const page = await open(coach, "/app/progress");
+  await expect(barOf(page)).toBeVisible();
+  await addFromProgress(page, "Batch trial");
+  await page.getByRole("button", { name: asha.name }).click();
+  await page.context().setOffline(true);
+  for (const key of [..."3100", "Next", ..."4250", "Next"])
+    await page.getByRole("button", { name: key, exact: true }).click();
+  await page.getByRole("button", { name: "Save 2 times" }).click();
+  await expect(barOf(page)).toHaveAttribute("aria-valuenow", "50");
+  await expect(page.getByTestId("goal-card")).toContainText("Pending");
+
+  await page.context().setOffline(false);
+  await expect(page.getByTestId("goal-card")).not.toContainText("Pending");
+  expect((await coach.get(`/goals/${goal.id}`)).current).toBe(31_000);
+  expect((await coach.get("/trials")).items).toHaveLength(2);
+});
+
+test("Acceptance 10: privacy between academies and swimmers", async ({ server, academy, open }) => {
+  const { asha, kabir, setGoal } = await squadOfTwo(academy);
+  const elsewhere = await squadOfTwo(await server.academy());
+  const foreignGoals = [await setGoal(kabir), await elsewhere.setGoal(elsewhere.kabir)];
+  const login = await academy.login(asha);
+  const page = await open(login, "/app/progress");
+  await expect(page.getByText("Set a goal, and it moves by itself")).toBeVisible();
+
+  for (const { id, swimmerId } of foreignGoals) {
+    await page.goto(`/app/goals/${id}`);
+    await expect(page.getByText("Access denied")).toBeVisible();
+    await expect(page.getByText(kabir.name)).toHaveCount(0);
+    for (const path of ["/meals", "/goals", "/trials"]) {
+      const answer = await login.send("GET", `${path}?swimmerId=${swimmerId}`);
+      expect([answer.status, answer.body.error.message]).toEqual([403, "Access denied"]);
+    }
+  }
+});
