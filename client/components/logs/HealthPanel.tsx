@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { HealthMetric } from "@shared/contract/health";
 import { formatMonth, monthOf } from "@shared/rules/calendar";
-import { Card, FilterChips, ListRow, StatGrid, StatTile, TrendChart } from "@/components";
+import { Card, DetailRow, FilterChips, ListRow, TrendChart } from "@/components";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useHealthMetrics } from "@/hooks/logs";
 import { formatReading, type Reading, readingName, READINGS } from "@/lib/logs/readings";
@@ -20,6 +20,7 @@ function Readings({ records }: { records: HealthMetric[] }): ReactElement {
       value ? [{ day: `${month}-01`, value }] : [],
     ),
   }));
+  const newest = records[0]?.month;
   const trends = histories.filter(({ points }) => points.length > 1);
   const trend = trends.find(({ reading }) => reading === chosen) ?? trends[0];
   return (
@@ -41,19 +42,16 @@ function Readings({ records }: { records: HealthMetric[] }): ReactElement {
           </Card>
         </>
       )}
-      <StatGrid>
-        {histories.map(
-          ({ reading, points: [latest] }) =>
-            latest && (
-              <StatTile
-                key={reading}
-                label={readingName(reading)}
-                value={formatReading(reading, latest.value)}
-                hint={formatMonth(monthOf(latest.day))}
-              />
-            ),
-        )}
-      </StatGrid>
+      <Card title={t("health.latest")} meta={newest && formatMonth(newest)}>
+        {histories.map(({ reading, points: [latest] }) => {
+          if (!latest) return null;
+          const month = monthOf(latest.day);
+          const label = dotted(readingName(reading), month !== newest && formatMonth(month));
+          return (
+            <DetailRow key={reading} label={label} value={formatReading(reading, latest.value)} />
+          );
+        })}
+      </Card>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDay } from "@shared/rules/calendar";
-import { ListRow, StatusPill, Text } from "@/components";
+import { ListRow, Row, StatusPill, Text } from "@/components";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useInjuries } from "@/hooks/logs";
 import { dotted } from "@/lib/logs/wording";
@@ -39,19 +39,17 @@ export default function InjuriesPanel({ swimmerId }: { swimmerId: string }): Rea
             formatDay(date),
             staff === enteredBySwimmer && t(staff ? "injury.bySwimmer" : "injury.byStaff"),
           )}
-          trailing={<StatusPill {...LOOKS[status]} label={t(`injury.statuses.${status}`)} />}
           onPress={
             staff || enteredBySwimmer
               ? () => navigation.navigate("InjuryForm", { swimmerId, recordId: id })
               : undefined
           }
         >
-          {(!!notes || sync) && (
-            <>
-              {!!notes && <Text>{notes}</Text>}
-              <SyncPill sync={sync} />
-            </>
-          )}
+          {!!notes && <Text>{notes}</Text>}
+          <Row wrap>
+            <StatusPill {...LOOKS[status]} label={t(`injury.statuses.${status}`)} />
+            <SyncPill sync={sync} />
+          </Row>
         </ListRow>
       )}
     </LogSection>

@@ -37,14 +37,16 @@ export default function WatchSyncScreen({
   const { swimmerId } = route.params;
   const { t } = useTranslation("logs");
   const today = useToday();
+  const form = useZodForm(dateForm, { date: today });
   const flow = useImportFlow<Choices, WatchFile & { columns: Columns }>(async (file, choices) => {
     const readers = await import("@/components/imports/readers");
     const table = readers.openWatchFile(await file.bytes());
     const columns = choices.columns ?? readers.findWatchColumns(table);
+    // A half-typed date from an earlier file must not block one that brings its own.
+    if (columns.date !== undefined) form.reset();
     return { ...readers.readWatchFile(table, { ...choices, columns }), columns };
   });
   const { review } = flow;
-  const form = useZodForm(dateForm, { date: today });
   const typedDate = day.safeParse(useWatch({ control: form.control, name: "date" })).data ?? today;
   const dateTyped = review?.workouts[0]?.date === null;
   const found = (review?.workouts ?? []).map(({ date, laps }) => ({
@@ -167,8 +169,8 @@ export default function WatchSyncScreen({
             replacing={replacing}
             onToggle={(id) => setReplacing(toggled(replacing, id))}
           />
-          <SwimsFound swims={swims} />
           <RejectedRows groups={groupRejects(review.rejected)} />
+          <SwimsFound swims={swims} />
         </>
       )}
     </ImportFlowScreen>
