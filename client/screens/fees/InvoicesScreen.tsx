@@ -36,7 +36,10 @@ export default function InvoicesScreen(props: ScreenProps<"Invoices">): ReactEle
   // What is unpaid is all on the device, so it can be filtered and searched offline.
   const unpaid = useUnpaidInvoices();
   const local = status ? isUnpaid(status) : !online && !!(search ?? batchId);
-  const paged = useInvoices({ status, batchId, search }, { enabled: !local, keepPrevious: true });
+  const paged = useInvoices(
+    { status, batchId, search },
+    { enabled: !local, keepPrevious: !!search },
+  );
   const list = local ? unpaid : paged;
   const inBatch = (invoice: { batchId: string }): boolean =>
     !batchId || invoice.batchId === batchId;
