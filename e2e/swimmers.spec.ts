@@ -113,3 +113,18 @@ test("P5: an admin reissues a swimmer's invite and unlinks an email", async ({ a
   await expect(shown(page, "Nobody has used an invite code yet")).toBeVisible();
   expect((await parent.send("GET", "/academy")).status).toBe(401);
 });
+
+test("each dashboard card opens its list", async ({ academy, open }) => {
+  const page = await open(academy.admin);
+  for (const [card, path] of [
+    ["Active swimmers", /\/swimmers/],
+    ["Today's attendance", /\/attendance/],
+    ["Goals on track", /goal|progress/],
+    ["Open tickets", /tickets|maintenance/],
+    ["Fees overdue", /\/(invoices|fees)\?status=overdue/],
+  ]) {
+    await page.goto("/app/home");
+    await page.getByRole("button", { name: card }).click();
+    await expect(page).toHaveURL(path);
+  }
+});

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql } from "kysely";
 import sharp from "sharp";
 import { expect, test } from "vitest";
+import { readWorkout } from "@shared/formats/workout/read";
 import { seedDemo } from "../demo/seed";
 import { startServer } from "./harness";
 
@@ -133,6 +134,23 @@ test("M7: a coach's goal no longer counts the erased swims", async () => {
   await login.post("/me/deletion", await freshCode(login));
   expect((await admin.get(`/goals/${id}`)).status).toBe("active");
   expect((await admin.get("/notifications")).items).toEqual([]);
+});
+
+test("M7: a plan's completion goes with its note, and the plan stays", async () => {
+  const { admin, swimmer, login } = await family();
+  const plan = await admin.post("/plans", {
+    title: "Pace",
+    type: "swim",
+    date: swim.date,
+    sets: readWorkout("8x100 free").rows,
+    assignees: { swimmerIds: [swimmer.id] },
+  });
+  const done = { swimmerId: swimmer.id, note: "Felt dizzy", logDurationS: 1800 };
+  await login.post(`/plans/${plan.id}/completions`, done, keyed());
+  await login.post("/me/deletion", await freshCode(login));
+  expect(await rowsMentioning("Felt dizzy")).toEqual({});
+  expect((await login.get("/activities")).items).toEqual([]);
+  expect((await login.get(`/plans/${plan.id}`)).doneCount).toBe(0);
 });
 
 test("M7: a write replayed after the deletion does not bring its record back", async () => {
