@@ -5,10 +5,14 @@ import { copyLastWeekInto, markOpenPlanDone, openOwnPlan, pastePlanOnSession } f
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const addButton = (page) => page.getByTestId("add-button").filter({ visible: true });
 
-async function fillSlot(slot, day, start, end) {
-  await slot.getByRole("checkbox", { name: weekdayName(weekdayOf(day)) }).click();
+async function fillHours(slot, start, end) {
   await slot.getByLabel("Start", { exact: true }).fill(start);
   await slot.getByLabel("End", { exact: true }).fill(end);
+}
+
+async function fillSlot(slot, day, start, end) {
+  await slot.getByRole("checkbox", { name: weekdayName(weekdayOf(day)) }).click();
+  await fillHours(slot, start, end);
 }
 
 async function choose(page, field, name, role = "radio") {
@@ -105,11 +109,9 @@ test("a head coach runs a season", async ({ academy, open }) => {
       date: week0,
       timeMs: 68_000,
     });
-    const own = await open(await academy.login(swimmer), "/app/training");
-    await own.getByRole("tab", { name: "Sessions" }).click();
+    const own = await open(await academy.login(swimmer), "/app/notifications");
+    await own.getByText("Pool closed").click();
     await expect(own.getByText("Squad · Leela Nair")).toBeVisible();
-    await own.goto("/app/notifications");
-    await expect(own.getByText("Pool closed")).toHaveCount(1);
     await openOwnPlan(own, "Threshold");
     await expect(own.getByText(/1:20\.00/)).toBeVisible();
     await markOpenPlanDone(own, "Held every one");
@@ -136,4 +138,50 @@ test("the calendar opens and takes a cancellation with no signal", async ({ acad
   await expect
     .poll(async () => (await academy.admin.get(`/sessions?from=${monday}&to=${monday}`)).items)
     .toMatchObject([{ status: "cancelled", cancelReason: "Lightning" }]);
+});
+
+test("clashes and full batches are named before saving", async ({ academy, open }) => {
+  const weekdays = [0, 1, 2, 3, 4, 5, 6];
+  const tomorrow = addDays(today(), 1);
+  const squad = await academy.batch({ name: "Squad", weekdays });
+  const dryland = await academy.batch({
+    name: "Dryland",
+    weekdays,
+    start: "07:15",
+    end: "08:00",
+    capacity: 1,
+  });
+  await academy.swimmer(squad, { name: "Meera Iyer" });
+  await academy.swimmer(dryland, { name: "Kabir Khan" });
+
+  const page = await open(academy.admin, `/app/batches/${dryland.id}`);
+  await button(page, "Add or move").click();
+  await page.getByRole("button", { name: "Add from another batch" }).click();
+  await choose(page, "Swimmers", "Meera Iyer", "checkbox");
+  await button(page, "Save").click();
+  await expect(page.getByText("Dryland would have 2 swimmers; its capacity is 1.")).toBeVisible();
+  await button(page, "Save anyway").click();
+  await expect(page.getByText("Second batch")).toBeVisible();
+
+  await page.goto(`/app/schedule?date=${tomorrow}`);
+  await page
+    .getByRole("button", { name: /^7:15 am/ })
+    .first()
+    .click();
+  await page.getByRole("button", { name: "Move session" }).click();
+  await page.getByLabel("Start", { exact: true }).fill("06:30");
+  await button(page, "Save").click();
+  await expect(
+    page.getByText(/Ravi Menon also coaches Squad.*\sMeera Iyer also swims with Squad/),
+  ).toBeVisible();
+  await button(page, "Save anyway").click();
+  await expect(page.getByText("Session moved")).toBeVisible();
+
+  await page.goto(`/app/extra-session?date=${tomorrow}`);
+  await choose(page, "Batch", "Squad");
+  await fillHours(page, "17:00", "18:00");
+  await button(page, "Save").click();
+  await expect(page.getByText("Extra session added")).toBeVisible();
+  const { items } = await academy.admin.get(`/sessions?from=${tomorrow}&to=${tomorrow}`);
+  expect(items.map(({ start }) => start)).toEqual(["05:30", "06:30", "17:00"]);
 });

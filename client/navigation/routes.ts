@@ -19,7 +19,7 @@ export type TabParams = {
   Home: undefined;
   Schedule: { date?: string; batchId?: string } | undefined;
   Swimmers: { batchId?: string } | undefined;
-  Training: undefined;
+  Training: { view?: string } | undefined;
   Log: undefined;
   Progress: undefined;
   More: undefined;

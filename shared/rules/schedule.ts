@@ -133,7 +133,9 @@ export function reconcile<S extends Scheduled>(
   };
   const bySlotDate = groupBy(sessions, (session) => session.slotDate);
   const placedByHand = new Set(
-    sessions.filter((s) => s.pinned && s.cancelledBy !== "hand").map((s) => s.date + s.start),
+    sessions
+      .filter((s) => s.pinned && (s.status !== "cancelled" || s.closureId))
+      .map((s) => s.date + s.start),
   );
 
   for (const date of eachDay(from, to)) {

@@ -40,7 +40,9 @@ export default function NotificationsScreen({
     } else if (topic === "attendance" && item.topicId) {
       navigation.navigate("Register", { sessionId: item.topicId });
     } else if (topic === "invoice") navigation.navigate("Invoices");
-    else navigation.popTo("Tabs", { screen: swimmerId ? "Training" : "Schedule" });
+    else if (swimmerId)
+      navigation.popTo("Tabs", { screen: "Training", params: { view: "sessions" } });
+    else navigation.popTo("Tabs", { screen: "Schedule" });
   }
 
   return (

@@ -7,6 +7,7 @@ import { UpcomingSessionsPanel } from "@/components/schedule/UpcomingSessionsPan
 import { type ShownPlan, usePlansOfWeek } from "@/hooks/plans";
 import { useToday } from "@/lib/clock";
 import { useMember } from "@/lib/session";
+import type { TabProps } from "@/navigation/routes";
 
 function WeekProgress({ plans }: { plans: ShownPlan[] }): ReactElement | null {
   const { t } = useTranslation("plans");
@@ -45,16 +46,16 @@ function OwnPlans(): ReactElement {
   );
 }
 
-export default function TrainingScreen(): ReactElement {
+export default function TrainingScreen({ route, navigation }: TabProps<"Training">): ReactElement {
   const { t } = useTranslation("plans");
   const { swimmerId } = useMember();
-  const [view, setView] = useState("plans");
+  const view = route.params?.view === "sessions" ? "sessions" : "plans";
   return (
     <Screen title={t("training.title")} subtitle={t("training.subtitle")}>
       <Segmented
         label={t("week.view")}
         value={view}
-        onChange={setView}
+        onChange={(chosen) => navigation.setParams({ view: chosen })}
         options={[
           { value: "plans", label: t("title") },
           { value: "sessions", label: t("training.sessions") },

@@ -114,7 +114,7 @@ async function draftEdit(ctx: Context, before: BatchRow, edit: BatchEdit): Promi
   if (edit.coachUid && edit.coachUid !== before.coachUid)
     await requireCoach(ctx, edit.coachUid, "coachUid");
 
-  // The first period is never dated after the batch's first day, so that an edit can't reach back past its own date.
+  // A first day moved earlier takes the first period with it, so an edit stops at its own date.
   const opened = before.timetable.map((period, index) =>
     index === 0 ? { ...period, from: earlierDay(period.from, startsOn) } : period,
   );

@@ -7,14 +7,14 @@ import { paginate, type Row } from "../../db/queries";
 import type { Context } from "../context";
 import { announceClosure } from "./announce";
 import { bookingsFrom } from "./clashes";
-import { selectClosures, storeSessions } from "./generate";
+import { CLOSURE_FIELDS, closuresFrom, storeSessions } from "./generate";
 
 const datesOf = ({ from, to }: DayRange): string =>
   [...new Set([from, to])].map(formatWeekday).join(" to ");
 
 export const listClosures = (ctx: Context, page: PageQuery): Promise<Page<Closure>> =>
   paginate(
-    selectClosures(ctx).select("firstDay"),
+    ctx.db.selectFrom("closures").select([...CLOSURE_FIELDS, "firstDay"]),
     page,
     { by: ["firstDay", "id"], direction: "desc" },
     ({ firstDay, ...closure }) => closure,
@@ -40,7 +40,7 @@ export async function createClosure(ctx: Context, form: NewClosure): Promise<Clo
 
 export async function removeClosure(ctx: Context, row: Row<"closures">): Promise<Done> {
   const closure = { ...row, from: row.firstDay, to: row.lastDay };
-  const others = await selectClosures(ctx).where("id", "!=", row.id).execute();
+  const others = (await closuresFrom(ctx, row.firstDay)).filter(({ id }) => id !== row.id);
   const cancelled = await ctx.db
     .selectFrom("sessions")
     .selectAll()

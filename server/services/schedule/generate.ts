@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { addDays, type DayRange } from "@shared/rules/calendar";
+import type { Closure } from "@shared/contract/closures";
+import { addDays, type Day, type DayRange } from "@shared/rules/calendar";
 import { horizonOf, reconcile, type Reconciled, type Scheduled } from "@shared/rules/schedule";
 import { inChunks, type Row } from "../../db/queries";
 import type { Context } from "../context";
@@ -17,10 +18,16 @@ export const newSession = (batchId: string, terms: Scheduled): SessionRow => ({
   wasHeld: false,
 });
 
-export const selectClosures = ({ db }: Context) =>
-  db
-    .selectFrom("closures")
-    .select(["id", "firstDay as from", "lastDay as to", "reason", "batchIds"]);
+export const CLOSURE_FIELDS = [
+  "id",
+  "firstDay as from",
+  "lastDay as to",
+  "reason",
+  "batchIds",
+] as const;
+
+export const closuresFrom = ({ db }: Context, day: Day): Promise<Closure[]> =>
+  db.selectFrom("closures").select(CLOSURE_FIELDS).where("lastDay", ">=", day).execute();
 
 /** What the timetable would do to a batch's stored sessions over some days. */
 export async function planSessions(
@@ -35,7 +42,7 @@ export async function planSessions(
     .where((eb) => eb("date", ">=", range.from).or("slotDate", ">=", range.from))
     .orderBy("id")
     .execute();
-  const closures = await selectClosures(ctx).where("lastDay", ">=", range.from).execute();
+  const closures = await closuresFrom(ctx, range.from);
   return reconcile<SessionRow>(batch, sessions, closures, range);
 }
 
