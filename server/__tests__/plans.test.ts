@@ -1,6 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
 import { readWorkout } from "@shared/formats/workout/read";
-import { contextFor } from "../services/context";
 import { startServer } from "./harness";
 
 const server = await startServer();
@@ -91,20 +90,9 @@ test("N5: a best of 1:08.00 in the academy's pool gives 1:20.00 at 85%", async (
 });
 
 test("the squad flags injuries that are not cleared", async () => {
-  const injury = {
-    swimmerId: asha.swimmerId,
-    date: "2026-06-01",
-    severity: "minor",
-    notes: "",
-    enteredBySwimmer: false,
-  };
-  await contextFor(server.platform, academy.id)
-    .db.insertInto("injuries")
-    .values([
-      { ...injury, id: crypto.randomUUID(), bodyPart: "Shoulder", status: "active" },
-      { ...injury, id: crypto.randomUUID(), bodyPart: "Knee", status: "cleared" },
-    ])
-    .execute();
+  const injury = { swimmerId: asha.swimmerId, date: "2026-06-01", severity: "minor" };
+  await coach.post("/injuries", { ...injury, bodyPart: "Shoulder", status: "active" });
+  await coach.post("/injuries", { ...injury, bodyPart: "Knee", status: "cleared" });
   const { id } = await write({ sessionId: sessionOn("01") });
   expect((await coach.get(`/plans/${id}/squad`)).swimmers).toMatchObject([
     { injuries: [{ bodyPart: "Shoulder" }] },
@@ -125,6 +113,20 @@ test("metres are logged once, go with an undo and outlive the plan", async () =>
   expect(await loggedMetres()).toBe(0);
   await asha.post(path, done);
   await coach.delete(`/plans/${id}`);
+  expect(await loggedMetres()).toBe(800);
+});
+
+test("logged metres move a weekly goal, and can be logged again once deleted", async () => {
+  const { swimmerId } = asha;
+  const terms = { metric: "weeklyDistance", baseline: 0, target: 4000, deadline: "2026-07-01" };
+  const goal = await coach.post("/goals", { swimmerId, ...terms });
+  const { id } = await write({ sessionId: sessionOn("01") });
+  const markDone = () => asha.post(`/plans/${id}/completions`, { swimmerId, logDurationS: 1200 });
+  await markDone();
+  expect((await asha.get(`/goals/${goal.id}`)).current).toBe(800);
+  await asha.delete(`/activities/${(await asha.get("/activities")).items[0].id}`);
+  expect((await asha.get(`/plans/${id}`)).mine.completion.logged).toBe(false);
+  await markDone();
   expect(await loggedMetres()).toBe(800);
 });
 

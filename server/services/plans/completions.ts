@@ -1,11 +1,10 @@
-import { randomUUID } from "node:crypto";
 import type { BodyOf } from "@shared/contract/endpoint";
 import { DONE, type Done } from "@shared/contract/fields";
 import type { Completion, plansApi } from "@shared/contract/plans";
 import { formatWeekday, instantOf, toIso } from "@shared/rules/calendar";
 import { conflict, invalid } from "../../errors";
 import type { MemberContext } from "../context";
-import { recomputeGoals } from "../goals/recompute";
+import { deleteActivity, logActivity } from "../logs/activities";
 import { getPlan } from "./read";
 
 export async function completePlan(
@@ -24,24 +23,9 @@ export async function completePlan(
   const stamp = earlier?.doneAt ?? body.doneAt;
   const doneAt = Math.max(instantOf(date), Math.min(now, stamp ? Date.parse(stamp) : now));
   const note = body.note ?? earlier?.note ?? "";
-  let activityId: string | undefined;
-  if (durationS && !earlier?.logged) {
-    activityId = randomUUID();
-    await db
-      .insertInto("activities")
-      .values({
-        id: activityId,
-        swimmerId,
-        date,
-        distanceM,
-        durationS,
-        kind: "swim",
-        source: "manual",
-        laps: "[]",
-      })
-      .execute();
-    await recomputeGoals(ctx, "weeklyDistance", [swimmerId]);
-  }
+  const swim = { swimmerId, date, distanceM, kind: "swim" } as const;
+  const activityId =
+    durationS && !earlier?.logged ? (await logActivity(ctx, { ...swim, durationS })).id : undefined;
   await db
     .insertInto("planCompletions")
     .values({ planId, swimmerId, doneAt, note, activityId })
@@ -69,9 +53,12 @@ export async function undoCompletion(
     .where((eb) => eb.and({ planId, swimmerId }))
     .returning("activityId")
     .executeTakeFirst();
-  if (undone?.activityId) {
-    await ctx.db.deleteFrom("activities").where("id", "=", undone.activityId).execute();
-    await recomputeGoals(ctx, "weeklyDistance", [swimmerId]);
-  }
-  return DONE;
+  const activity =
+    undone?.activityId &&
+    (await ctx.db
+      .selectFrom("activities")
+      .selectAll()
+      .where("id", "=", undone.activityId)
+      .executeTakeFirst());
+  return activity ? deleteActivity(ctx, activity) : DONE;
 }
