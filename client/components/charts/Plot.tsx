@@ -29,7 +29,7 @@ export default function Plot(props: PlotProps): ReactElement {
     ...points.map(({ value }) => value),
     ...(reference === undefined ? [] : [reference]),
   ];
-  const { floor, step } = valueAxis(bars ? [0, ...values] : withMargin(values));
+  const { floor, step } = valueAxis(bars ? [0, ...values] : withMargin(values), props.ceiling);
   const ticks = Array.from({ length: SECTIONS + 1 }, (_, n) => formatValue(floor + n * step));
   const axisWidth = Math.max(...ticks.map(({ length }) => length)) * LETTER_WIDTH + SPACE.sm;
   const width = props.width - axisWidth;

@@ -21,6 +21,8 @@ interface Props {
   kind?: "line" | "bar";
   /** A dashed line, such as a goal's target. */
   reference?: { label: string; value: number };
+  /** The highest value that can occur, such as 100 for a percentage. */
+  ceiling?: number;
   formatValue?: (value: number) => string;
   formatDay?: (day: Day) => string;
 }
@@ -28,6 +30,7 @@ interface Props {
 export interface PlotProps extends Required<Pick<Props, "kind" | "formatValue" | "formatDay">> {
   series: Required<TrendSeries>[];
   reference?: number;
+  ceiling?: number;
   width: number;
 }
 
@@ -58,7 +61,11 @@ export function TrendChart(props: Props): ReactElement | null {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
-          <Plot {...{ series, kind, width, formatValue, formatDay }} reference={reference?.value} />
+          <Plot
+            {...{ series, kind, width, formatValue, formatDay }}
+            reference={reference?.value}
+            ceiling={props.ceiling}
+          />
         )}
       </View>
       {legend.length > 0 && <Legend entries={legend} />}

@@ -3,10 +3,10 @@ import { daysBetween, type Day } from "@shared/rules/calendar";
 export const SECTIONS = 3;
 const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 20];
 
-/** The lowest tick and the step of a round axis that holds every value. */
-export function valueAxis(values: number[]): { floor: number; step: number } {
+/** The lowest tick and the step of a round axis that holds every value, and ends by `ceiling`. */
+export function valueAxis(values: number[], ceiling = Infinity): { floor: number; step: number } {
   const low = Math.min(...values);
-  const high = Math.max(...values);
+  const high = Math.min(ceiling, Math.max(...values));
   const span = high - low || Math.abs(high) / 10 || SECTIONS;
   const unit = 10 ** Math.floor(Math.log10(span / SECTIONS));
   const axes = ROUND_STEPS.map((round) => round * unit).map((step) => ({
@@ -16,7 +16,10 @@ export function valueAxis(values: number[]): { floor: number; step: number } {
   const fits = axes.find(
     ({ floor, step }) => floor + step * SECTIONS >= Math.max(high, floor + span),
   );
-  return fits ?? { floor: low, step: span };
+  const { floor, step } = fits ?? { floor: low, step: span };
+  if (floor + step * SECTIONS <= ceiling) return { floor, step };
+  const capped = Math.min(step, ceiling / SECTIONS);
+  return { floor: ceiling - capped * SECTIONS, step: capped };
 }
 
 /** A little beyond the values, but not under zero, so that a line touches neither edge. */

@@ -38,6 +38,7 @@ export function GoalEvidence({ goal }: { goal: GoalPage }): ReactElement {
         <TrendChart
           label={t("page.chart")}
           formatValue={figure}
+          ceiling={metric === "attendancePct" ? 100 : undefined}
           series={[
             {
               label: t(metric === "attendancePct" ? "field.target" : "page.pace"),

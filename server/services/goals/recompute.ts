@@ -3,11 +3,37 @@ import type { GoalMetric, GoalOutcome } from "@shared/contract/goals";
 import { type Day, earlierDay, laterDay } from "@shared/rules/calendar";
 import { decideGoal } from "@shared/rules/goals";
 import type { Context } from "../context";
-import { inChunks } from "../../db/queries";
+import { inChunks, preparedRows } from "../../db/queries";
 import type { GoalRow } from "../../db/schema/goals";
 import { announceGoals } from "./announce";
 import { loadRecords } from "./records";
 import { outcomeOf, termsOf } from "./rows";
+
+const SET_ONCE = ["id", "swimmerId", "metric", "selfRecorded", "createdBy"] as const;
+const TERMS = ["event", "course", "baseline", "target", "startsOn", "deadline"] as const;
+const OUTCOME = [
+  "current",
+  "currentOn",
+  "lastResultOn",
+  "resultCount",
+  "achievedOn",
+  "onTrackUntil",
+] as const;
+
+const saveGoals = preparedRows([...SET_ONCE, ...TERMS, ...OUTCOME], (db, rows: GoalRow[]) =>
+  db
+    .insertInto("goals")
+    .values(rows)
+    .onConflict((clash) =>
+      clash
+        .columns(["academyId", "id"])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(
+            [...TERMS, ...OUTCOME].map((column) => [column, ref(`excluded.${column}`)]),
+          ),
+        ),
+    ),
+);
 
 /** Decides goals of one metric afresh from their swimmers' records. */
 export async function decideRows(
@@ -32,29 +58,8 @@ export async function decideRows(
 
 /** Inserts or replaces decided goals, and announces those that are newly achieved. */
 export async function storeGoals(ctx: Context, rows: readonly GoalRow[]): Promise<void> {
-  for (const chunk of inChunks(rows)) {
-    await ctx.db
-      .insertInto("goals")
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict.columns(["academyId", "id"]).doUpdateSet(({ ref }) => ({
-          event: ref("excluded.event"),
-          course: ref("excluded.course"),
-          baseline: ref("excluded.baseline"),
-          target: ref("excluded.target"),
-          startsOn: ref("excluded.startsOn"),
-          deadline: ref("excluded.deadline"),
-          current: ref("excluded.current"),
-          currentOn: ref("excluded.currentOn"),
-          lastResultOn: ref("excluded.lastResultOn"),
-          resultCount: ref("excluded.resultCount"),
-          achievedOn: ref("excluded.achievedOn"),
-          onTrackUntil: ref("excluded.onTrackUntil"),
-        })),
-      )
-      .execute();
-    await announceGoals(ctx, chunk);
-  }
+  await saveGoals(ctx, rows);
+  for (const chunk of inChunks(rows)) await announceGoals(ctx, chunk);
 }
 
 /**

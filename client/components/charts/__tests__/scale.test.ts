@@ -13,6 +13,11 @@ test("the axis holds every value and stays at or above zero", () => {
   );
 });
 
+test("a percentage's axis ends at 100", () => {
+  expect(valueAxis([78, 101], 100)).toEqual({ floor: 70, step: 10 });
+  expect(valueAxis([0, 105], 100)).toEqual({ floor: 0, step: 100 / 3 });
+});
+
 test("ticks are round", () => {
   expect(valueAxis([0, 11_400])).toEqual({ floor: 0, step: 4000 });
 });
