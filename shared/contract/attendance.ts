@@ -69,7 +69,8 @@ const registerSession = z.object({
   id,
   batchId: id,
   batchName: z.string(),
-  coachUid: id.nullable(),
+  /** The substitute, when there is one. */
+  coachUid: id,
   date: day,
   start: clockTime,
   end: clockTime,

@@ -40,7 +40,29 @@ export function signedInAs(role) {
   return { accessToken: "token", email: member.email, member, memberships: [member] };
 }
 
+const session = {
+  id: "00000000-0000-4000-8000-0000000000aa",
+  batchId: batch.id,
+  batchName: batch.name,
+  coachUid: "",
+  date: dayOf(Date.now()),
+  start: "00:00",
+  end: "23:59",
+  status: "planned",
+};
+const listed = { ...swimmer, injuries: [] };
+
 const READS = {
+  "/attendance/poolside": {
+    swimmers: [listed],
+    markers: [],
+    rosters: [[0]],
+    sessions: [{ ...session, roster: 0, marks: [] }],
+  },
+  [`/sessions/${session.id}/register`]: {
+    session,
+    rows: [{ ...listed, guest: false, mark: null }],
+  },
   "/academy": academy,
   "/batches": page(batch),
   "/swimmers": page(swimmer),
@@ -67,5 +89,6 @@ export async function answer({ method, url, body }) {
     throw new ApiError({ kind: "offline" });
   }
   writes.push({ method, url, body });
+  if (url === "/attendance") return { items: [], lost: [] };
   return { ...swimmer, ...body, code: "10002", inviteCode: "KXM4T7QP" };
 }

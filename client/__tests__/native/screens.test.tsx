@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import "@/locales";
 import { App } from "@/App";
 import { auth, latestAccount } from "@/lib/api/client";
@@ -58,6 +58,15 @@ test("a coach registers a swimmer", async () => {
     url: "/swimmers",
     body: { name: "Kabir Rao", dob: "2014-03-09", guardianContact: "+919876543210" },
   });
+});
+
+test("a coach takes the register from Home", async () => {
+  await openAs("coach");
+  fireEvent.press(await screen.findByTestId("session-at-hand"));
+  await press("Ananya Iyer, Not marked, Medical notes");
+  await waitFor(() =>
+    expect(writes.at(-1)).toMatchObject({ url: "/attendance", body: [{ status: "present" }] }),
+  );
 });
 
 test("a swimmer has their own tabs and no roster", async () => {

@@ -28,6 +28,7 @@ import { loadHistories, spanOf } from "./history";
 import type { Pair } from "./settle";
 
 const KEPT_DAYS = { back: 7, ahead: 14 };
+const COACH = sql<string>`coalesce(substitute_uid, sessions.coach_uid)`;
 const SWIMMER = ["swimmers.id", "swimmers.name", "code", "photoUrl", "medicalNotes"] as const;
 const MARK = [
   "attendance.status",
@@ -48,7 +49,7 @@ export const registerSessions = (
       "sessions.id",
       "batchId",
       "batches.name as batchName",
-      "batches.coachUid",
+      COACH.as("coachUid"),
       "date",
       "sessions.start",
       "sessions.end",
@@ -131,9 +132,7 @@ export async function readPoolside(ctx: MemberContext): Promise<Poolside> {
   const kept = registerSessions(db)
     .where("date", ">=", range.from)
     .where("date", "<=", range.to)
-    .where((eb) =>
-      eb("batches.coachUid", "=", member.uid).or("date", "in", [today, addDays(today, 1)]),
-    );
+    .where((eb) => eb(COACH, "=", member.uid).or("date", "in", [today, addDays(today, 1)]));
   const keptIds = kept.clearSelect().select("sessions.id");
   const rosterOf = await rostersIn(ctx, range);
   const toPack = new Map<string, SessionToPack>();

@@ -3,6 +3,7 @@ import type { ExtraSession, Session, SessionEdit } from "@shared/contract/sessio
 import { formatClockTime, formatWeekday } from "@shared/rules/calendar";
 import { periodOn, reconcile, standingUnder, type Timing } from "@shared/rules/schedule";
 import { conflict, invalid } from "../../errors";
+import { recountSession } from "../attendance/turnouts";
 import type { Context, MemberContext } from "../context";
 import { rosterIds } from "../enrolments";
 import { recomputeGoals } from "../goals/recompute";
@@ -172,14 +173,8 @@ export async function updateSession(
   const { id, ...columns } = after;
   await ctx.db.updateTable("sessions").set(columns).where("id", "=", id).execute();
   if (movesLater) await tell();
-  if (status === "held") {
-    // Started by hand, it stays held even if every mark is cleared.
-    await ctx.db
-      .updateTable("turnouts")
-      .set({ heldByMarks: false })
-      .where("sessionId", "=", id)
-      .execute();
-  }
+  // Its marks may have gone while it was cancelled, with an import that was undone.
+  if (restoring) await recountSession(ctx, id);
 
   if ((before.status === "held") !== (after.status === "held")) {
     const roster = await rosterIds(ctx, after.batchId, after.date);
