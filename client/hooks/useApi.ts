@@ -37,7 +37,7 @@ export interface ApiList<T> extends ApiQuery<T[]> {
 }
 
 /** A sheet in a portal has no screen of its own, and counts as in view. */
-function useInView(): boolean {
+export function useInView(): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (changed: () => void) => {

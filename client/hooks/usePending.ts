@@ -9,13 +9,17 @@ import {
 } from "@/lib/outbox/overlay";
 import type { Write } from "@/lib/outbox/write";
 import { useWorkspace } from "@/lib/session";
+import { useInView } from "./useApi";
+
+const listenToNothing = () => (): void => undefined;
 
 export type WriteTo<E extends Endpoint> = Omit<Write, "body"> & { body: BodyOf<E> };
 
 /** Every unsent write, oldest first; with `readAt`, also those sent since that read started. */
 export function useWrites(readAt: number = Infinity): Write[] {
   const { outbox } = useWorkspace();
-  const writes = useSyncExternalStore(outbox.subscribe, outbox.all);
+  // Screens beneath the register must not redraw at every tap. They catch up when back in view.
+  const writes = useSyncExternalStore(useInView() ? outbox.subscribe : listenToNothing, outbox.all);
   return useMemo(() => writes.filter((write) => isUnseen(write, readAt)), [writes, readAt]);
 }
 

@@ -119,6 +119,24 @@ test("A4 cancelling blocks marks, and keeps those made without counting them", a
   expect(await summary()).toMatchObject({ held: 3, present: 2 });
 });
 
+test("A13 a session whose only import was undone while cancelled is restored as planned", async () => {
+  const { admin, session, asha } = await firstDay();
+  const csv = `swimmerCode,timestamp\n${asha.code},2026-06-01 05:25\n`;
+  const { body } = await admin.upload("/attendance/imports", csv);
+  await admin.patch(`/sessions/${session.id}`, { status: "cancelled" });
+  await admin.delete(`/attendance/imports/${body.id}`);
+  expect((await admin.patch(`/sessions/${session.id}`, { status: "planned" })).status).toBe(
+    "planned",
+  );
+});
+
+test("a substitute's phone keeps the session that they cover", async () => {
+  const { admin, coach, sessions } = await firstDay();
+  await admin.patch(`/sessions/${sessions[8].id}`, { substituteUid: coach.uid });
+  const kept = (await coach.get("/attendance/poolside")).sessions;
+  expect(kept.at(-1)).toMatchObject({ id: sessions[8].id, coachUid: coach.uid });
+});
+
 test("bad marks are refused whole", async () => {
   const { academy, admin, coach, sessions, session, asha, kabir, mark, statuses } =
     await firstDay();

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import {
   Card,
   EmptyState,
@@ -7,6 +8,7 @@ import {
   ProgressBar,
   RowGroup,
   Section,
+  Text,
   TrendChart,
 } from "@/components";
 import type { Breakdown } from "@shared/contract/attendance";
@@ -60,7 +62,11 @@ export function BreakdownReport({ breakdown, onBatch }: Props): ReactElement {
                 late: batch.late,
                 absent: batch.absent,
               })}
-              value={formatPercent(batch.pct)}
+              trailing={
+                <Text variant="strong" align="right" style={styles.percent}>
+                  {formatPercent(batch.pct)}
+                </Text>
+              }
               onPress={() => onBatch(batch.batchId)}
             >
               <ProgressBar
@@ -75,3 +81,6 @@ export function BreakdownReport({ breakdown, onBatch }: Props): ReactElement {
     </>
   );
 }
+
+// One width for every figure, so that the bars beside them share a scale.
+const styles = StyleSheet.create({ percent: { minWidth: 56 } });

@@ -73,10 +73,16 @@ export function MarkSheet({ sessionId, row, onSet, onProfile, onClose }: Props):
               onPress={() => onSet(status)}
             />
           ))}
-          {row.mark && <Chip label={t("history.clear")} onPress={() => onSet("cleared")} />}
         </Row>
       )}
-      <Section title={t("history.title")}>
+      <Section
+        title={t("history.title")}
+        action={
+          onSet && row.mark
+            ? { label: t("history.clear"), onPress: () => onSet("cleared") }
+            : undefined
+        }
+      >
         <QueryState query={{ ...history, data }}>
           {({ items }) =>
             items.length === 0 ? (

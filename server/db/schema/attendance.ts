@@ -17,6 +17,8 @@ export interface AttendanceTables {
     present: number;
     late: number;
     extra: number;
+    /** The session became held by a mark, so it is planned again when none is left. */
+    heldByMarks: boolean;
   };
 }
 
@@ -49,7 +51,7 @@ export async function createAttendanceTables(schema: Schema): Promise<void> {
     indexes: [bySwimmer],
   });
   await academyTable(schema, "turnouts", {
-    columns: { sessionId: "text", present: "int", late: "int", extra: "int" },
+    columns: { sessionId: "text", present: "int", late: "int", extra: "int", heldByMarks: "bool" },
     key: ["sessionId"],
     references: { sessionId: "sessions" },
   });

@@ -3,15 +3,15 @@ import { inChunks, prepared, type NewRow, type Row } from "../../db/queries";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
 
-export type MarkedSession = Pick<
-  Row<"sessions">,
-  "id" | "batchId" | "date" | "status" | "startedByHand"
->;
+export type MarkedSession = Pick<Row<"sessions">, "id" | "batchId" | "date" | "status"> & {
+  heldByMarks: boolean | null;
+};
 
 export const findSession = prepared((db, { id }: { id: string }) =>
   db
     .selectFrom("sessions")
-    .select(["id", "batchId", "date", "status", "startedByHand"])
+    .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
+    .select(["id", "batchId", "date", "status", "heldByMarks"])
     .where("id", "=", id),
 );
 
@@ -24,8 +24,8 @@ const countMarks = prepared((db, { id }: { id: string }) =>
 );
 
 const saveTurnout = prepared((db, row: NewRow<"turnouts">) => {
-  const { sessionId, present, late, extra } = row;
-  const totals = { present, late, extra };
+  const { sessionId, present, late, extra, heldByMarks } = row;
+  const totals = { present, late, extra, heldByMarks };
   return db
     .insertInto("turnouts")
     .values({ sessionId, ...totals })
@@ -48,8 +48,10 @@ export async function recount(ctx: Context, session: MarkedSession): Promise<boo
   const marked = groups.length > 0;
   let { status } = session;
   if (status === "planned" && marked) status = "held";
-  if (status === "held" && !marked && !session.startedByHand) status = "planned";
-  await saveTurnout(ctx, { sessionId: id, ...totals });
+  if (status === "held" && !marked && session.heldByMarks) status = "planned";
+  const heldByMarks =
+    status !== "planned" && (session.status === "planned" || !!session.heldByMarks);
+  await saveTurnout(ctx, { sessionId: id, ...totals, heldByMarks });
   if (status !== session.status) await saveStatus(ctx, { id, status });
   return status !== session.status;
 }

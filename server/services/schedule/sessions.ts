@@ -173,6 +173,14 @@ export async function updateSession(
   const { id, ...columns } = after;
   await ctx.db.updateTable("sessions").set(columns).where("id", "=", id).execute();
   if (movesLater) await tell();
+  if (status === "held") {
+    // Started by hand, it stays held even if every mark is cleared.
+    await ctx.db
+      .updateTable("turnouts")
+      .set({ heldByMarks: false })
+      .where("sessionId", "=", id)
+      .execute();
+  }
   // Its marks may have gone while it was cancelled, with an import that was undone.
   if (restoring) await recountSession(ctx, id);
 
