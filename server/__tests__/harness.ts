@@ -8,6 +8,7 @@ import { Client } from "pg";
 import request from "supertest";
 import { dayOf, instantOf } from "@shared/rules/calendar";
 import { createApp } from "../app";
+import { startGatewayStandIn } from "../demo/gatewayStandIn";
 import { runJobs } from "../jobs/runner";
 import { openPlatform } from "../platform";
 import { signAccessToken } from "../services/unscoped/logins";
@@ -40,6 +41,7 @@ export async function startServer({ realClock = false, env = {}, ...options }: a
   const platform = await openPlatform(settings, {
     inMemory: true,
     checkAnswers: true,
+    gatewayUrl: options.gatewayUrl ?? (await startGatewayStandIn()).url,
     clock: () => time ?? Date.now(),
     ...options,
   });
