@@ -48,6 +48,12 @@ export const inBatch =
         .where(enrolledOn(today)),
     );
 
+/** The condition that the swimmer's name holds what was typed, wildcards taken as text. */
+export function nameContains(typed: string): Expression<SqlBool> {
+  const pattern = `%${foldName(typed).replace(/[!%_]/g, "!$&")}%`;
+  return sql<boolean>`${sql.ref("foldedName")} like ${pattern} escape '!'`;
+}
+
 export function listSwimmers(
   ctx: Context,
   query: QueryOf<typeof swimmersApi.list>,
@@ -55,13 +61,9 @@ export function listSwimmers(
   let swimmers = withBatchName(ctx).where("active", "=", query.active);
   if (query.batchId) swimmers = swimmers.where(inBatch(ctx, query.batchId));
   if (query.search) {
-    const typed = foldName(query.search);
-    const pattern = `%${typed.replace(/[!%_]/g, "!$&")}%`;
+    const { search } = query;
     swimmers = swimmers.where((eb) =>
-      eb.or([
-        sql<boolean>`${eb.ref("foldedName")} like ${pattern} escape '!'`,
-        eb("code", "=", typed),
-      ]),
+      eb.or([nameContains(search), eb("code", "=", search.trim())]),
     );
   }
   return paginate(swimmers, query, { by: ["foldedName", "swimmers.id"] }, present);

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { type InferResult, sql } from "kysely";
+import type { InferResult } from "kysely";
 import type { BodyOf, QueryOf } from "@shared/contract/endpoint";
 import type { Invoice, invoicesApi } from "@shared/contract/fees";
 import type { Page } from "@shared/contract/fields";
 import { toIsoOrNull } from "@shared/rules/calendar";
 import { formatReceiptNo, unpaidStatus } from "@shared/rules/fees";
-import { foldName } from "@shared/rules/people";
 import { paginate, type Row } from "../../db/queries";
 import { conflict } from "../../errors";
 import { type Context, type MemberContext, swimmerInView } from "../context";
+import { nameContains } from "../swimmers";
 import { UNPAID } from "./billing";
 
 const described = ({ db }: Context) =>
@@ -52,10 +52,7 @@ export function listInvoices(
   let invoices = described(ctx);
   if (swimmerId) invoices = invoices.where("swimmerId", "=", swimmerId);
   if (batchId) invoices = invoices.where("batchId", "=", batchId);
-  if (search) {
-    const pattern = `%${foldName(search).replace(/[!%_]/g, "!$&")}%`;
-    invoices = invoices.where(sql<boolean>`${sql.ref("foldedName")} like ${pattern} escape '!'`);
-  }
+  if (search) invoices = invoices.where(nameContains(search));
   if (status === "due" || status === "overdue") {
     invoices = invoices
       .where("state", "=", "unpaid")
