@@ -42,6 +42,8 @@ export function sqliteDialect(file: string): SqliteDialect {
     "synchronous = FULL",
     "foreign_keys = ON",
     "secure_delete = ON",
+    // A many-row insert would otherwise spill its statement journal to a file.
+    "temp_store = MEMORY",
   ]) {
     connection.pragma(pragma);
   }

@@ -20,6 +20,9 @@ export function spanOf(sessionId: string, swimmerIds: Iterable<string>): Span {
 export const withinSpan = ({ sessionId, first, last }: Span): ReturnType<typeof sql<boolean>> =>
   sql<boolean>`session_id = ${sessionId} and swimmer_id between ${first} and ${last}`;
 
+/** What makes a row of `punches` a mark. */
+export const PUNCH = { id: "punch", method: "biometric", fill: false } as const;
+
 const SHARED = ["swimmerId", "status", "markedAt", "markedBy"] as const;
 
 const marksIn = prepared((db, span: Span) =>
@@ -42,7 +45,7 @@ export async function loadHistories(ctx: Context, span: Span): Promise<Map<strin
   }
   (await marksIn(ctx, span)).forEach(add);
   for (const punch of await punchesIn(ctx, span)) {
-    add({ ...punch, id: "punch", method: "biometric", fill: false });
+    add({ ...PUNCH, ...punch });
   }
   return histories;
 }

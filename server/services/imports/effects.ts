@@ -1,11 +1,10 @@
 import { markInForce } from "@shared/rules/attendance";
-import { loadHistories, spanOf, type StoredMark } from "../attendance/history";
+import { loadHistories, PUNCH, spanOf, type StoredMark } from "../attendance/history";
 import type { MemberContext } from "../context";
 import { append } from "./append";
 import type { PunchEffect } from "./findings";
 import type { DecidingPunch, Rematch } from "./rematch";
 
-const PUNCH = { id: "punch", method: "biometric", fill: false } as const;
 const COMPARED = ["id", "status", "markedAt", "markedBy"] as const;
 
 function effectOf(
@@ -14,6 +13,7 @@ function effectOf(
   markedBy: string,
   stays: boolean,
 ): PunchEffect {
+  if (history.length === 0) return { punch, changesMark: true, tap: undefined, punchWins: true };
   const taps = history.filter(({ id }) => id !== PUNCH.id);
   const { swimmerId, status, markedAt } = punch;
   const before = markInForce(history);
