@@ -126,6 +126,8 @@ test("A11: a cancelled session takes no punch, and its old ones can still be und
   await a.undo(first);
   expect(await a.marks()).toEqual({});
   expect(await a.statuses()).toEqual(["cancelled", "planned"]);
+  await a.admin.patch(`/sessions/${a.monday.id}`, { status: "planned" });
+  expect(await a.statuses()).toEqual(["planned", "planned"]);
 });
 
 test("A12: a padded id, a code and a newly linked id all match", async () => {
@@ -189,4 +191,21 @@ test("bad files and other people's records are refused, and nothing is stored", 
       )
     ).rejectedCount,
   ).toBe(3);
+});
+
+test("an import and its undo move an attendance goal", async () => {
+  const a = await start();
+  const { id } = await a.admin.post("/goals", {
+    swimmerId: a.swimmers[101].id,
+    metric: "attendancePct",
+    baseline: 20,
+    target: 90,
+    startsOn: "2026-06-01",
+    deadline: "2026-08-01",
+  });
+  const current = async () => (await a.admin.get(`/goals/${id}`)).current;
+  const saved = await a.add(textFile("101,2026-06-01 05:25", "102,2026-06-03 05:25"));
+  expect(await current()).toBe(50);
+  await a.undo(saved);
+  expect(await current()).toBe(20);
 });
