@@ -44,6 +44,17 @@ test("the list pages by name, searches text as text and hides those who left", a
   expect((await admin.get("/dashboard")).activeSwimmers).toBe(3);
 });
 
+test("a swimmer cannot take a ticket's id, and with it the ticket's photos", async () => {
+  const { admin, swimmer, juniors } = await setUp();
+  const pump = await admin.post("/equipment", { name: "Pump", location: "Plant room" });
+  const ticket = await admin.post("/tickets", {
+    equipmentId: pump.id,
+    issue: "Leak",
+    priority: "high",
+  });
+  await expect(swimmer(juniors, { id: ticket.id })).rejects.toThrow("403");
+});
+
 test("P2: siblings on one email are separate memberships", async () => {
   const { swimmer, juniors, login } = await setUp();
   const [email, a, b] = [newEmail(), await swimmer(juniors), await swimmer(juniors)];

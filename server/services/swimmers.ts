@@ -7,7 +7,7 @@ import { addDays, laterDay, toIso, type Day } from "@shared/rules/calendar";
 import { foldName } from "@shared/rules/people";
 import { paginate, type Row } from "../db/queries";
 import type { AcademyTables } from "../db/schema";
-import { conflict, invalid } from "../errors";
+import { conflict, denied, invalid } from "../errors";
 import type { Context, MemberContext } from "./context";
 import { enrol, enrolledOn, enrolmentChanged, transfer, withdraw } from "./enrolments";
 import { issueInvite } from "./invites";
@@ -90,6 +90,9 @@ export async function registerSwimmer(
     ...details
   } = form;
   checkDates(ctx, form.dob, joinedOn);
+  // Photos are kept by their owner's id, so a swimmer cannot take a ticket's.
+  if (await ctx.db.selectFrom("tickets").select("id").where("id", "=", id).executeTakeFirst())
+    throw denied();
   if (terminalId) await requireFreeNumber(ctx, terminalId, id);
   const code = await takeSwimmerCode(ctx, reserved);
   await ctx.db
