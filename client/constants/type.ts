@@ -20,6 +20,7 @@ export const TYPE = {
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: "600", ...tabular },
   label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
+  tab: { fontSize: 11, lineHeight: 16, fontWeight: "600" },
   meta: { fontSize: 13, lineHeight: 18, ...tabular },
   section: {
     fontFamily: FONT.semibold,

@@ -52,7 +52,7 @@ export function TabNavigator(): ReactElement {
         tabBarActiveBackgroundColor: wide ? colors.tint.accent : undefined,
         tabBarStyle: wide ? styles.rail : [styles.bar, { height }],
         tabBarItemStyle: wide && styles.railItem,
-        tabBarLabelStyle: wide ? TYPE.button : TYPE.caption,
+        tabBarLabelStyle: wide ? TYPE.button : TYPE.tab,
         tabBarIcon: ({ focused }) => (
           <Icon name={ICONS[route.name]} size={22} tone={focused ? "accent" : "neutral"} />
         ),
