@@ -84,6 +84,28 @@ test("a swimmer registered offline arrives with their photo", async ({ academy, 
   expect((await academy.admin.send("GET", photoUrl)).type).toBe("image/jpeg");
 });
 
+test("a refused upload saves the swimmer without the photo, with a hint", async ({
+  academy,
+  open,
+}) => {
+  await academy.batch({ name: "Seniors" });
+  const page = await open(academy.admin, "/app/swimmers", { serviceWorkers: "block" });
+  await page.route("**/media", (route) =>
+    route.continue({ headers: { ...route.request().headers(), "content-type": "text/plain" } }),
+  );
+  await fillRegistration(page);
+  await press(page, "Add photo");
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose a photo" }).click();
+  await (await chooser).setFiles("assets/icon.png");
+  await expect(page.getByRole("button", { name: "Remove Photo 1" })).toBeVisible();
+  await press(page, "Register");
+  await expect(page.getByText("The photo could not be uploaded").first()).toBeVisible();
+  await expect
+    .poll(async () => (await academy.admin.get("/swimmers")).items)
+    .toMatchObject([{ name: "Kabir Rao", photoUrl: null }]);
+});
+
 test("an admin edits, deactivates and reactivates a swimmer", async ({ academy, open }) => {
   const { id } = await academy.swimmer(await academy.batch());
   const stored = () => academy.admin.get(`/swimmers/${id}`);
