@@ -15,6 +15,9 @@ async function firstDay() {
 test("a register shows the roster, its flags, and who marked whom, how and when", async () => {
   const { admin, coach, session, asha, kabir, mark, register } = await firstDay();
   await admin.patch(`/swimmers/${kabir.id}`, { medicalNotes: "Asthma" });
+  const injury = { swimmerId: kabir.id, date: "2026-06-01", severity: "minor", notes: "" };
+  await admin.post("/injuries", { ...injury, bodyPart: "Shoulder", status: "active" });
+  await admin.post("/injuries", { ...injury, bodyPart: "Knee", status: "cleared" });
   await coach.post("/attendance", mark(session, asha, "late", "05:45", { id: undefined }));
 
   const read = await register(session);
@@ -29,7 +32,7 @@ test("a register shows the roster, its flags, and who marked whom, how and when"
         markedAt: "2026-06-01T05:45:00.000+05:30",
       },
     },
-    { name: "Kabir", medicalNotes: "Asthma", mark: null },
+    { name: "Kabir", medicalNotes: "Asthma", injuries: ["Shoulder"], mark: null },
     { name: "Meera", guest: false, injuries: [] },
   ]);
   const { items } = await admin.get(`/attendance?sessionId=${session.id}`);

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { afterAll, expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { startServer } from "@server/__tests__/harness";
 import { registerScene } from "@server/__tests__/registerScene";
 import { markInForce } from "@shared/rules/attendance";
@@ -9,9 +9,6 @@ import { openPhone } from "./phone";
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 25);
 const RUNS_PER_ACADEMY = 25;
 const NAMES = ["Asha", "Kabir", "Meera", "Zoya"];
-
-const server = await startServer();
-afterAll(server.close);
 
 const step = fc.record({
   action: fc.constantFrom(
@@ -28,7 +25,7 @@ const step = fc.record({
 });
 const schedules = fc.sample(fc.array(step, { minLength: 25, maxLength: 50 }), RUNS);
 
-async function play(scene, coaches, session, steps) {
+async function play(server, scene, coaches, session, steps) {
   const { admin, swimmers } = scene;
   const opening = instantOf(session.date, "05:00");
   let now = instantOf(session.date, "05:25");
@@ -119,10 +116,13 @@ const firstRuns = schedules.map((_, n) => n).filter((n) => n % RUNS_PER_ACADEMY 
 test.each(firstRuns)(
   "no mark is lost or doubled, and three phones agree: from schedule %i",
   async (first) => {
+    // A server of its own, since one would soon reach its limit of uploads a minute.
+    const server = await startServer();
+    onTestFinished(server.close);
     const scene = await registerScene(server, NAMES);
     const coaches = [scene.admin, await scene.academy.coach(), await scene.academy.coach("Imran")];
     for (const [n, steps] of schedules.slice(first, first + RUNS_PER_ACADEMY).entries()) {
-      await play(scene, coaches, scene.sessions[n], steps);
+      await play(server, scene, coaches, scene.sessions[n], steps);
     }
   },
 );
