@@ -7,8 +7,8 @@ export interface ServerClock {
   restore(): Promise<void>;
   observe(serverTime: number): void;
   now(): number;
-  /** The time now, and always later than the stamp before, also across restarts. */
-  nextStamp(): number;
+  /** The time now, and always later than `after` and the stamp before, also across restarts. */
+  nextStamp(after?: number): number;
 }
 
 /** The server's clock as last seen, carried forward by the device's own. */
@@ -34,8 +34,8 @@ export function createServerClock(storage: KeyValueStore, deviceNow: () => numbe
       offset = serverTime - deviceNow();
       if (Math.abs(offset - savedOffset) > DRIFT_WORTH_SAVING_MS) save();
     },
-    nextStamp() {
-      lastStamp = Math.max(now(), lastStamp + 1);
+    nextStamp(after = 0) {
+      lastStamp = Math.max(now(), lastStamp + 1, after + 1);
       save();
       return lastStamp;
     },

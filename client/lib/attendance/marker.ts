@@ -13,7 +13,7 @@ export interface MarkerPorts {
   rows(storing: UnseenWrite[]): ShownRow[];
   enqueue(write: NewWrite): Promise<void>;
   label(marks: OwnMark[]): string;
-  nextStamp(): number;
+  nextStamp(after: number): number;
   newId(): string;
 }
 
@@ -38,13 +38,17 @@ export function createMarker(ports: MarkerPorts): Marker {
     rows.find(({ id }) => id === swimmerId)?.mark;
 
   function stamp(changes: Change[], rows: ShownRow[]): OwnMark[] {
-    const now = ports.nextStamp();
-    return changes.map((change) => {
-      // A tap comes after the mark that the coach is looking at, whatever this phone's clock says.
-      const seen = markOf(rows, change.swimmerId)?.markedAt;
-      const markedAt = toIso(Math.max(now, seen ? Date.parse(seen) + 1 : 0));
-      return { id: ports.newId(), sessionId: ports.sessionId, method: "tap", markedAt, ...change };
-    });
+    // A tap comes after the mark that the coach is looking at, whatever this phone's clock says.
+    const seen = changes.flatMap(({ swimmerId }) => markOf(rows, swimmerId)?.markedAt ?? []);
+    const markedAt = toIso(ports.nextStamp(Math.max(0, ...seen.map(Date.parse))));
+    const { sessionId, newId } = ports;
+    return changes.map((change) => ({
+      id: newId(),
+      sessionId,
+      method: "tap",
+      markedAt,
+      ...change,
+    }));
   }
 
   async function store(marks: OwnMark[]): Promise<void> {

@@ -57,6 +57,9 @@ test("a tap beats the mark on screen even when the phone's clock was put back", 
   phone.network = "offline";
   phone.skewMs = -3 * HOUR_MS;
   await phone.marker.tap(asha.id);
+  await phone.marker.set(asha.id, "cleared");
+  await phone.restart();
+  await phone.marker.set(asha.id, "late");
   expect((await settled())[0]).toBe("late");
 });
 
