@@ -52,6 +52,7 @@ export async function openWorkspace(uid: string): Promise<Workspace> {
     isOnline: () => onlineManager.isOnline(),
     makeRoom: dropStoredReads,
     now: () => Date.now(),
+    lastReadAt: reads.lastReadAt,
     after(delayMs, task) {
       const timer = setTimeout(task, delayMs);
       return () => clearTimeout(timer);

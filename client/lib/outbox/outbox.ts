@@ -22,6 +22,8 @@ export interface OutboxPorts {
   /** Frees storage that matters less than a write. */
   makeRoom(): Promise<void>;
   now(): number;
+  /** The tick of the newest stored read. Writes come after it even if the clock was put back. */
+  lastReadAt?: number;
   /** Runs a task later, and gives a way to call it off. */
   after(delayMs: number, task: () => void): () => void;
   newId(): string;
@@ -53,7 +55,7 @@ export async function openOutbox(ports: OutboxPorts): Promise<Outbox> {
   const store = createWriteStore(ports.storage, ports.uid);
   const listeners = new Set<(event: OutboxEvent) => void>();
   let closed = false;
-  let lastTick = 0;
+  let lastTick = ports.lastReadAt ?? 0;
   let cancelRetry: (() => void) | undefined;
   let nextFlush: Promise<void> | null = null;
 

@@ -12,8 +12,12 @@ const FRESH_MS = 5000;
 const SAVE_AFTER_MS = 300;
 const REFETCH_AFTER_MS = 100;
 
+type Started = { startedAt?: number };
+
 export interface ReadCache {
   client: QueryClient;
+  /** When the newest of the restored reads started. */
+  lastReadAt: number;
   /** Marks every read stale, and refetches those in view. */
   invalidate(): void;
   /** Drops every read, in memory and in storage. */
@@ -83,8 +87,14 @@ export async function openReadCache(uid: string): Promise<ReadCache> {
     await client.invalidateQueries();
   }
 
+  const starts = client
+    .getQueriesData<Started & { pages?: Started[] }>({})
+    .flatMap(([, data]) => data?.pages ?? data ?? [])
+    .map(({ startedAt = 0 }) => startedAt);
+
   return {
     client,
+    lastReadAt: Math.max(0, ...starts),
     invalidate() {
       void client.invalidateQueries({ refetchType: "none" });
       clearTimeout(refetchTimer);

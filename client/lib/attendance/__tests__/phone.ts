@@ -49,7 +49,7 @@ export async function openPhone(server, coach, sessionId, onArrival = (_marks) =
       rig?.outbox.close();
       clock = createServerClock(storage, deviceNow);
       await clock.restore();
-      rig = await outboxRig({ storage, send, now: deviceNow });
+      rig = await outboxRig({ storage, send, now: deviceNow, lastReadAt: read?.at });
       phone.marker = createMarker({
         sessionId,
         rows: phone.rows,
