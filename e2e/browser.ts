@@ -2,11 +2,11 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 
 /** The Chromium or Chrome that is installed, if any; otherwise Playwright uses its own. */
-export const installedBrowser =
+export const installedBrowser: string | undefined =
   process.env.CHROMIUM_PATH ??
   (process.env.PATH ?? "")
     .split(path.delimiter)
-    .flatMap((folder) =>
+    .flatMap((folder: string) =>
       ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(folder, name)),
     )
-    .find((file) => existsSync(file));
+    .find((file: string) => existsSync(file));
