@@ -7,7 +7,7 @@ import { seedDemo } from "../demo/seed";
 import { startServer } from "./harness";
 
 const server = await startServer();
-const db = server.platform.database.unscoped.withoutPlugins();
+const db = server.platform.database.unscoped;
 const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } })
   .png()
   .toBuffer();
@@ -88,10 +88,10 @@ test("M7: what the swimmer entered goes without trace, and the academy's records
 
   const left = await rowsMentioning(...gone.map(({ id }) => id), photoUrl.split("/").at(-1));
   // A receipt keeps the id as its key, so that a replay cannot bring the record back.
-  expect(Object.keys(left)).toEqual(["write_receipts"]);
-  for (const receipt of left.write_receipts) expect(JSON.parse(receipt).answer).toBe("");
+  expect(Object.keys(left)).toEqual(["writeReceipts"]);
+  for (const receipt of left.writeReceipts) expect(JSON.parse(receipt).answer).toBe("");
   for (const { id } of kept)
-    expect(Object.keys(await rowsMentioning(id))).not.toEqual(["write_receipts"]);
+    expect(Object.keys(await rowsMentioning(id))).not.toEqual(["writeReceipts"]);
   expect(await login.get(`/swimmers/${swimmer.id}`)).toMatchObject({
     photoUrl: null,
     medicalNotes: "Asthma",

@@ -45,7 +45,7 @@ export async function backUpDaily(settings: Settings, now: number): Promise<void
 function openBackup(file: string): Sqlite.Database {
   try {
     const backup = new Sqlite(file, { fileMustExist: true });
-    backup.prepare("select academy_id from academies").get();
+    backup.prepare("select academyId from academies").get();
     const verdict = backup.pragma("integrity_check", { simple: true });
     if (verdict !== "ok") throw new Error(String(verdict));
     return backup;

@@ -27,6 +27,8 @@ export interface TableDesign {
   key?: string[];
   /** Column to the table whose `id` it holds. Deleting that row deletes this one. */
   references?: Record<string, string>;
+  /** Small rows that are read in runs of their key, which SQLite then stores in that order. */
+  clustered?: boolean;
   indexes?: string[][];
   unique?: string[][];
 }
@@ -59,6 +61,7 @@ async function createTable(
       key.onDelete("cascade"),
     );
   }
+  if (design.clustered && engine === "sqlite") table = table.modifyEnd(sql`without rowid`);
   await table.execute();
   for (const columns of [...(design.indexes ?? []), ...(design.unique ?? [])]) {
     const index = db.schema

@@ -4,7 +4,7 @@ import type { Database } from "./database";
 
 const ROWS_PER_STEP = 500;
 type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
-const untyped = (db: unknown) => (db as AnyTables).withoutPlugins();
+const untyped = (db: unknown) => db as AnyTables;
 const storable = (value: unknown): unknown =>
   value && typeof value === "object" && !Buffer.isBuffer(value) ? JSON.stringify(value) : value;
 
@@ -24,25 +24,14 @@ export async function copyToPostgres(from: Database, to: Database): Promise<numb
     let copied = 0;
     for (const { name } of tables.rows) {
       await untyped(db).deleteFrom(name).execute();
-      for (let after = 0; ;) {
-        const rows = await source
-          .selectFrom(name)
-          .selectAll()
-          .select("rowid")
-          .where("rowid", ">", after)
-          .orderBy("rowid")
-          .limit(ROWS_PER_STEP)
-          .execute();
-        if (!rows.length) break;
-        after = Number(rows.at(-1)?.rowid);
-        const values = rows.map(({ rowid, ...row }) =>
-          Object.fromEntries(
-            Object.entries(row).map(([column, value]) => [column, storable(value)]),
-          ),
-        );
-        await untyped(db).insertInto(name).values(values).execute();
-        copied += rows.length;
+      const rows: Record<string, unknown>[] = [];
+      const flush = () => untyped(db).insertInto(name).values(rows.splice(0)).execute();
+      for await (const row of source.selectFrom(name).selectAll().stream()) {
+        const cells = Object.entries(row).map(([column, value]) => [column, storable(value)]);
+        if (rows.push(Object.fromEntries(cells)) === ROWS_PER_STEP) await flush();
+        copied += 1;
       }
+      if (rows.length) await flush();
     }
     return copied;
   });

@@ -1,6 +1,7 @@
 import path from "node:path";
-import { CamelCasePlugin, Kysely, sql } from "kysely";
+import { Kysely, sql } from "kysely";
 import type { Settings } from "../settings";
+import { groupCommit } from "./groupCommit";
 import { postgresDialect } from "./postgres";
 import type { AcademyDb, AcademyTables, AllTables } from "./schema";
 import { academyScope } from "./scope";
@@ -16,34 +17,33 @@ export interface Database {
   exclusively<T>(key: string, work: (db: UnscopedDb) => Promise<T>): Promise<T>;
 }
 
-// Keys inside JSON columns are data and keep their spelling.
-const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
-
 export const scopeTo = (db: UnscopedDb | AcademyDb, academyId: unknown): AcademyDb =>
-  (db as Kysely<AcademyTables>)
-    .withoutPlugins()
-    .withPlugin(academyScope(academyId))
-    .withPlugin(camelCase);
+  (db as Kysely<AcademyTables>).withoutPlugins().withPlugin(academyScope(academyId));
 
 export const sqliteFile = (settings: Settings): string =>
   path.join(settings.DATA_DIR, "academy.db");
 
-export function openDatabase(settings: Settings, inMemory = false): Database {
-  const url = settings.DATABASE_URL;
-  const unscoped = new Kysely<AllTables>({
-    dialect: url
-      ? postgresDialect(url)
-      : sqliteDialect(inMemory ? ":memory:" : sqliteFile(settings)),
-    plugins: [camelCase],
-  });
+function openPostgres(url: string): Database {
+  const unscoped = new Kysely<AllTables>({ dialect: postgresDialect(url) });
   return {
-    engine: url ? "postgres" : "sqlite",
+    engine: "postgres",
     unscoped,
     exclusively: (key, work) =>
       unscoped.transaction().execute(async (db) => {
-        // SQLite has one connection, so its transactions take turns already.
-        if (url) await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
+        await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(db);
         return work(db);
       }),
   };
 }
+
+function openSqlite(file: string): Database {
+  const unscoped = new Kysely<AllTables>({ dialect: sqliteDialect(file) });
+  // There is one connection, so all writes take turns, whatever their key.
+  const inTurn = groupCommit(unscoped);
+  return { engine: "sqlite", unscoped, exclusively: (_key, work) => inTurn(work) };
+}
+
+export const openDatabase = (settings: Settings, inMemory = false): Database =>
+  settings.DATABASE_URL
+    ? openPostgres(settings.DATABASE_URL)
+    : openSqlite(inMemory ? ":memory:" : sqliteFile(settings));

@@ -14,23 +14,28 @@ const READERS: Record<string, (stored: Cell) => unknown> = {
 const bindable = (values: readonly unknown[]): unknown[] =>
   values.map((value) => (typeof value === "boolean" ? Number(value) : value));
 
-function adapt(statement: Sqlite.Statement<unknown[], Record<string, unknown>>): SqliteStatement {
-  const converted = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
-    const read = READERS[type?.toLowerCase() ?? ""];
-    return read ? [{ name, read }] : [];
-  });
-  const all = (values: readonly unknown[]) => {
-    const rows = statement.all(bindable(values));
-    for (const { name, read } of converted) {
-      for (const row of rows) if (row[name] !== null) row[name] = read(row[name] as Cell);
-    }
-    return rows;
-  };
+function adapt(statement: Sqlite.Statement<unknown[], (Cell | null)[]>): SqliteStatement {
+  // Naming the cells here is a third quicker than having the addon make the objects.
+  const columns = (statement.reader ? statement.raw().columns() : []).map(({ name, type }) => ({
+    name,
+    read: READERS[type?.toLowerCase() ?? ""],
+  }));
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  function toRow(cells: (Cell | null)[]): object {
+    const row: Record<string, unknown> = { ...blank };
+    columns.forEach(({ name, read }, n) => {
+      const cell = cells[n] ?? null;
+      if (cell !== null) row[name] = read ? read(cell) : cell;
+    });
+    return row;
+  }
   return {
     reader: statement.reader,
-    all,
+    all: (values) => statement.all(bindable(values)).map(toRow),
     run: (values) => statement.run(bindable(values)),
-    iterate: (values) => all(values).values(),
+    *iterate(values) {
+      for (const cells of statement.iterate(bindable(values))) yield toRow(cells);
+    },
   };
 }
 

@@ -36,23 +36,28 @@ export async function createAttendanceTables(schema: Schema): Promise<void> {
   const bySwimmer = ["swimmerId", "guest"];
   await academyTable(schema, "marks", {
     columns: { ...made, stampedAt: "int", undoes: "text?" },
+    key: [...pair, "id"],
+    clustered: true,
     references: { sessionId: "sessions" },
-    indexes: [pair],
+    unique: [["id"]],
   });
   await academyTable(schema, "punches", {
     columns: { ...marked, punchedAt: "int" },
     key: pair,
+    clustered: true,
     references: { sessionId: "sessions" },
   });
   await academyTable(schema, "attendance", {
     columns: { ...made, guest: "bool" },
     key: pair,
+    clustered: true,
     references,
     indexes: [bySwimmer],
   });
   await academyTable(schema, "turnouts", {
     columns: { sessionId: "text", present: "int", late: "int", extra: "int", heldByMarks: "bool" },
     key: ["sessionId"],
+    clustered: true,
     references: { sessionId: "sessions" },
   });
 }

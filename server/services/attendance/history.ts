@@ -18,7 +18,7 @@ export function spanOf(sessionId: string, swimmerIds: Iterable<string>): Span {
 }
 
 export const withinSpan = ({ sessionId, first, last }: Span): ReturnType<typeof sql<boolean>> =>
-  sql<boolean>`session_id = ${sessionId} and swimmer_id between ${first} and ${last}`;
+  sql<boolean>`"sessionId" = ${sessionId} and "swimmerId" between ${first} and ${last}`;
 
 /** What makes a row of `punches` a mark. */
 export const PUNCH = { id: "punch", method: "biometric", fill: false } as const;

@@ -28,7 +28,7 @@ import { loadHistories, spanOf } from "./history";
 import type { Pair } from "./settle";
 
 const KEPT_DAYS = { back: 7, ahead: 14 };
-const COACH = sql<string>`coalesce(substitute_uid, sessions.coach_uid)`;
+const COACH = sql<string>`coalesce("substituteUid", sessions."coachUid")`;
 const SWIMMER = ["swimmers.id", "swimmers.name", "code", "photoUrl", "medicalNotes"] as const;
 const MARK = [
   "attendance.status",
@@ -61,7 +61,7 @@ const injuredParts = (
 ): AliasedExpression<string | null, "injured"> =>
   eb
     .selectFrom("injuries")
-    .select(sql<string>`string_agg(body_part, ${"\n"})`.as("parts"))
+    .select(sql<string>`string_agg("bodyPart", ${"\n"})`.as("parts"))
     .whereRef("injuries.swimmerId", "=", "swimmers.id")
     .where("injuries.status", "in", ["active", "recovering"])
     .$asScalar()

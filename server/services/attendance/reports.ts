@@ -91,7 +91,7 @@ async function eachPlace(
       eb
         .selectFrom("attendance")
         .select(
-          sql<string>`string_agg(substr(attendance.status, 1, 1) || swimmer_id, ',')`.as("marks"),
+          sql<string>`string_agg(substr(attendance.status, 1, 1) || "swimmerId", ',')`.as("marks"),
         )
         .whereRef("sessionId", "=", "sessions.id")
         .where("attendance.status", "!=", "absent")
