@@ -10,7 +10,7 @@ async function startMeal(page, food) {
 
 async function openDiet(academy, open) {
   const swimmer = await academy.swimmer(await academy.batch());
-  return open(await academy.login(swimmer), `/app/swimmers/${swimmer.id}/diet`);
+  return open(await academy.login(swimmer), `/app/swimmers/${swimmer.id}?tab=diet`);
 }
 
 test("Acceptance 7: nutrient totals", async ({ academy, open }) => {

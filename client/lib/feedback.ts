@@ -1,3 +1,4 @@
+import { t } from "i18next";
 import { create } from "zustand";
 import { failureMessage } from "./api/failure";
 import { haptics } from "./haptics";
@@ -30,6 +31,10 @@ export function toast(message: string, options?: Pick<Toast, "undo">): void {
   useFeedback.setState({ toast: { message, ...options } });
 }
 
+/** Says that a write went through, or that it waits for a connection. */
+export const toastSaved = ({ status }: { status: "saved" | "queued" }, message: string): void =>
+  toast(status === "saved" ? message : t("queued"));
+
 /** Shows a message, or why a call failed. */
 export function toastFailure(cause: unknown): void {
   haptics.failure();
@@ -47,4 +52,14 @@ export function confirm(question: Question): Promise<boolean> {
     };
     useFeedback.setState({ question: { ...question, answer } });
   });
+}
+
+/** Asks first, then acts, and shows a refusal. */
+export async function onceConfirmed(
+  question: Pick<Question, "title" | "message"> & Partial<Question>,
+  act: () => Promise<unknown>,
+): Promise<void> {
+  if (await confirm({ confirmLabel: t("delete"), destructive: true, ...question })) {
+    await act().catch(toastFailure);
+  }
 }

@@ -5,7 +5,7 @@ import { Button, SectionLabel } from "@/components";
 import { FieldPair, FormSheet, NumberField, TextField, useZodForm } from "@/components/form";
 import { useSave } from "@/hooks/useWrite";
 import { unitOf } from "@/lib/diet/wording";
-import { announce, onceConfirmed } from "@/lib/fees/outcomes";
+import { onceConfirmed, toastSaved } from "@/lib/feedback";
 
 const MACROS: Nutrient[][] = [
   ["kcal", "proteinG"],
@@ -50,7 +50,7 @@ export function FoodSheet({ food, onClose }: { food?: Food; onClose: () => void 
       }
       onSubmit={async (body) => {
         const request = { body, label: t("foods.label", { name: body.name }) };
-        announce(
+        toastSaved(
           await (food ? update({ id: food.id, ...request }) : create(request)),
           t("foods.saved"),
         );

@@ -7,7 +7,7 @@ import { useFeePlans } from "@/hooks/fees";
 import { useBatchOptions } from "@/hooks/batches";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { announce } from "@/lib/fees/outcomes";
+import { toastSaved } from "@/lib/feedback";
 import { priceOf } from "@/lib/fees/wording";
 
 interface Props {
@@ -35,7 +35,7 @@ export function AssignSheet({ feePlanId, swimmerId, onClose }: Props): ReactElem
         const plan = plans.find(({ id }) => id === body.feePlanId)?.name;
         const saved = await assign({ body, label: t("assign.label", { plan }) });
         const { assigned: count = 0, skipped = 0 } = saved.record ?? {};
-        announce(
+        toastSaved(
           saved,
           skipped ? t("assign.doneSkipping", { count, skipped }) : t("assign.done", { count }),
         );

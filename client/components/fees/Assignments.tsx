@@ -7,7 +7,7 @@ import { SyncPill } from "@/components/sync/SyncPill";
 import { useFeeAssignments } from "@/hooks/fees";
 import { usePendingWrites } from "@/hooks/usePending";
 import { useSave } from "@/hooks/useWrite";
-import { onceConfirmed } from "@/lib/fees/outcomes";
+import { onceConfirmed } from "@/lib/feedback";
 import { priceOf } from "@/lib/fees/wording";
 import { useMember } from "@/lib/session";
 import { AssignSheet } from "./AssignSheet";

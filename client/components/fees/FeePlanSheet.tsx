@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { feePeriod, type FeePlan, feePlanDetails, feePlansApi } from "@shared/contract/fees";
 import { ChoiceField, FormSheet, NumberField, TextField, useZodForm } from "@/components/form";
 import { useSave } from "@/hooks/useWrite";
-import { announce } from "@/lib/fees/outcomes";
+import { toastSaved } from "@/lib/feedback";
 
 interface Props {
   plan?: FeePlan;
@@ -25,7 +25,7 @@ export function FeePlanSheet({ plan, onClose, onCreated }: Props): ReactElement 
       onSubmit={async (body) => {
         const request = { body, label: t("plans.label", { name: body.name }) };
         const saved = await (plan ? update({ id: plan.id, ...request }) : create(request));
-        announce(saved, t("plans.saved"));
+        toastSaved(saved, t("plans.saved"));
         onClose();
         onCreated?.(saved.id);
       }}

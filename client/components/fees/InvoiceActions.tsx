@@ -8,8 +8,7 @@ import { Button, Stack } from "@/components";
 import { useApiQuery } from "@/hooks/useApi";
 import { useSave } from "@/hooks/useWrite";
 import { printPdf } from "@/lib/device/files";
-import { toastFailure } from "@/lib/feedback";
-import { announce } from "@/lib/fees/outcomes";
+import { toastFailure, toastSaved } from "@/lib/feedback";
 import { receiptHtml } from "@/lib/fees/receipt";
 import type { Overlaid } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
@@ -57,7 +56,7 @@ export function InvoiceActions({ invoice }: { invoice: Overlaid<Invoice> }): Rea
           label={t("void.reissue")}
           onPress={() =>
             void reissue({ id, label: t("void.reissueLabel", { name }) }).then(
-              (saved) => announce(saved, t("void.reissued")),
+              (saved) => toastSaved(saved, t("void.reissued")),
               toastFailure,
             )
           }

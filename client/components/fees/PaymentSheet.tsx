@@ -9,7 +9,7 @@ import { ChoiceField, DateField, FormSheet, TextField, useZodForm } from "@/comp
 import { useSave } from "@/hooks/useWrite";
 import { serverNow, useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
-import { announce } from "@/lib/fees/outcomes";
+import { toastSaved } from "@/lib/feedback";
 
 export interface InvoiceSheetProps {
   invoice: Invoice;
@@ -37,7 +37,7 @@ export function PaymentSheet({ invoice, onClose }: InvoiceSheetProps): ReactElem
         const paidAt = toIso(paidOn === today ? serverNow() : instantOf(paidOn, "12:00"));
         const body = { ...how, id, paidAt };
         const saved = await pay({ id: invoice.id, body, label: t("payment.label", words) });
-        announce(saved, t("payment.saved", { number: saved.record?.receiptNo }));
+        toastSaved(saved, t("payment.saved", { number: saved.record?.receiptNo }));
         onClose();
       }}
     >

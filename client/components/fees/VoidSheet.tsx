@@ -4,7 +4,7 @@ import { invoicesApi, voiding } from "@shared/contract/fees";
 import { Banner } from "@/components";
 import { CheckField, FormSheet, TextField, useZodForm } from "@/components/form";
 import { useSave } from "@/hooks/useWrite";
-import { announce } from "@/lib/fees/outcomes";
+import { toastSaved } from "@/lib/feedback";
 import type { InvoiceSheetProps } from "./PaymentSheet";
 
 export function VoidSheet({ invoice, onClose }: InvoiceSheetProps): ReactElement {
@@ -19,7 +19,7 @@ export function VoidSheet({ invoice, onClose }: InvoiceSheetProps): ReactElement
       onClose={onClose}
       onSubmit={async (body) => {
         const label = t("void.label", { name: invoice.swimmerName });
-        announce(await save({ id: invoice.id, body, label }), t("void.done"));
+        toastSaved(await save({ id: invoice.id, body, label }), t("void.done"));
         onClose();
       }}
     >

@@ -9,7 +9,7 @@ import { FieldPair, FormSheet, useZodForm } from "@/components/form";
 import { useBaselines } from "@/hooks/goals";
 import { useSave } from "@/hooks/useWrite";
 import { newId } from "@/lib/device/ids";
-import { toast, toastFailure } from "@/lib/feedback";
+import { toastFailure, toastSaved } from "@/lib/feedback";
 import { reportProblems } from "@/lib/goals/reportProblems";
 import { FigureField } from "./FigureField";
 
@@ -99,8 +99,8 @@ export function BatchGoalReview({ aim, onBack, onSaved }: Props): ReactElement {
     setBusy(true);
     const swimmers = chosen.map((one) => ({ ...one, id: newId() }));
     const label = t("batchGoal.label", { count: swimmers.length });
-    const { record } = await create({ body: { ...terms, swimmers }, label });
-    toast(record ? t("batchGoal.saved", { count: swimmers.length }) : t("queued"));
+    const saved = await create({ body: { ...terms, swimmers }, label });
+    toastSaved(saved, t("batchGoal.saved", { count: swimmers.length }));
     onSaved();
   }
 

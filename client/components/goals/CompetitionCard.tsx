@@ -6,7 +6,7 @@ import { formatDay } from "@shared/rules/calendar";
 import { formatSwimTime } from "@shared/rules/swimTimes";
 import { Button, Card, IconButton, Row, StatusPill, Text } from "@/components";
 import { useSave } from "@/hooks/useWrite";
-import { toast, toastFailure } from "@/lib/feedback";
+import { toastFailure, toastSaved } from "@/lib/feedback";
 import { medalMilestone, type Milestone, wonMedal } from "@/lib/goals/milestones";
 import { raceName } from "@/lib/goals/wording";
 import type { Overlaid } from "@/lib/outbox/overlay";
@@ -30,7 +30,7 @@ export function CompetitionCard({ race, named, onShare }: Props): ReactElement {
   const place = race.rank && t("competition.place", { rank: race.rank });
   const confirm = (): Promise<void> =>
     confirmResult({ id: race.id, label: t("competition.confirmNamed", { name }) }).then(
-      ({ record }) => toast(t(record ? "competition.confirmed" : "queued")),
+      (saved) => toastSaved(saved, t("competition.confirmed")),
       toastFailure,
     );
   return (

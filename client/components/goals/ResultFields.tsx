@@ -1,12 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { Result } from "@shared/contract/results";
-import { IconButton } from "@/components";
+import { DeleteButton } from "@/components";
 import { CheckField, DateField, FieldPair } from "@/components/form";
 import { useToday } from "@/lib/clock";
-import { confirm, toast, toastFailure } from "@/lib/feedback";
 import { SwimTimeField } from "./FigureField";
 import { RaceField } from "./RacePicker";
 
@@ -36,29 +34,9 @@ export function ResultFields(): ReactElement {
   );
 }
 
-interface DeleteProps {
-  what: "goal" | "result";
-  remove: (label: string) => Promise<unknown>;
-}
-
-/** Deletes the record that the screen shows, after asking, and leaves the screen. */
-export function DeleteButton({ what, remove }: DeleteProps): ReactElement {
-  const { t } = useTranslation(["goals", "common"]);
-  const navigation = useNavigation();
-  const label = t(`delete.${what}.action`);
-  async function askAndRemove(): Promise<void> {
-    const question = { title: t(`delete.${what}.title`), message: t(`delete.${what}.message`) };
-    if (!(await confirm({ ...question, confirmLabel: t("common:delete"), destructive: true })))
-      return;
-    await remove(label);
-    toast(t(`delete.${what}.done`));
-    navigation.goBack();
-  }
-  return (
-    <IconButton
-      icon="trash-2"
-      label={label}
-      onPress={() => void askAndRemove().catch(toastFailure)}
-    />
-  );
+export function DeleteResult(
+  props: Pick<ComponentProps<typeof DeleteButton>, "remove">,
+): ReactElement {
+  const { t } = useTranslation("goals");
+  return <DeleteButton label={t("delete.result")} message={t("delete.resultHint")} {...props} />;
 }

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { EmptyState, IconButton, Screen } from "@/components";
+import { DeleteButton, EmptyState, Screen, WhenLoaded } from "@/components";
 import { FormScreen } from "@/components/form";
-import { WhenLoaded } from "@/components/goals/WhenLoaded";
 import { useSwimmer } from "@/hooks/swimmers";
 import type { ApiList } from "@/hooks/useApi";
-import { confirm, toast, toastFailure } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import { useMember } from "@/lib/session";
 
 type Kind = "activity" | "health" | "injury";
@@ -39,38 +38,13 @@ export function Editing<Item extends { id: string }>(props: EditingProps<Item>):
   );
 }
 
-interface DeleteProps {
-  kind: Kind;
-  remove: (label: string) => Promise<unknown>;
-}
-
-export function DeleteRecord({ kind, remove }: DeleteProps): ReactElement {
-  const { t } = useTranslation(["logs", "common"]);
-  const navigation = useNavigation();
-  const label = t(`${kind}.delete`);
-  async function removeIfSure(): Promise<void> {
-    const question = { title: `${label}?`, message: t("deleteHint"), destructive: true };
-    if (!(await confirm({ ...question, confirmLabel: t("common:delete") }))) return;
-    await remove(label);
-    toast(t("deleted"));
-    navigation.goBack();
-  }
-  return (
-    <IconButton
-      icon="trash-2"
-      label={label}
-      onPress={() => void removeIfSure().catch(toastFailure)}
-    />
-  );
-}
-
 interface Props<Values extends FieldValues, Output> {
   kind: Kind;
   swimmerId: string;
   form: UseFormReturn<Values, unknown, Output>;
   save: (body: Output) => Promise<{ status: "saved" | "queued" }>;
   /** Given for a record that exists. */
-  remove?: DeleteProps["remove"];
+  remove?: ComponentProps<typeof DeleteButton>["remove"];
   children: ReactNode;
 }
 
@@ -86,9 +60,13 @@ export function RecordForm<Values extends FieldValues, Output>(
       title={t(remove ? `${kind}.edit` : `${kind}.new`)}
       subtitle={useMember().role === "swimmer" ? undefined : name}
       form={form}
-      actions={remove && <DeleteRecord kind={kind} remove={remove} />}
+      actions={
+        remove && (
+          <DeleteButton label={t(`${kind}.delete`)} message={t("deleteHint")} remove={remove} />
+        )
+      }
       onSubmit={async (body) => {
-        toast(t((await save(body)).status));
+        toastSaved(await save(body), t("saved"));
         navigation.goBack();
       }}
     >

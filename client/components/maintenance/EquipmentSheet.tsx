@@ -5,8 +5,7 @@ import { Button } from "@/components";
 import { DateField, FormSheet, TextField, useZodForm } from "@/components/form";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { toast } from "@/lib/feedback";
-import { askToDelete } from "./askToDelete";
+import { onceConfirmed, toastSaved } from "@/lib/feedback";
 
 interface Props {
   equipment?: Equipment;
@@ -21,13 +20,20 @@ export function EquipmentSheet({ equipment, onAdded, onClose }: Props): ReactEle
   const create = useSave(equipmentApi.create);
   const update = useSave(equipmentApi.update);
   const remove = useSave(equipmentApi.remove);
+  const deletion = { title: `${t("equipment.delete")}?`, message: t("equipment.deleteMessage") };
   const deleteButton = equipment && (
     <Button
       variant="text"
       tone="bad"
       label={t("equipment.delete")}
       onPress={() =>
-        void askToDelete("equipment", (label) => remove({ id: equipment.id, label }).then(onClose))
+        onceConfirmed(deletion, async () => {
+          toastSaved(
+            await remove({ id: equipment.id, label: t("equipment.delete") }),
+            t("equipment.deleted"),
+          );
+          onClose();
+        })
       }
     />
   );
@@ -42,7 +48,7 @@ export function EquipmentSheet({ equipment, onAdded, onClose }: Props): ReactEle
         const saved = await (equipment
           ? update({ id: equipment.id, body, label })
           : create({ body, label }));
-        toast(t(saved.record ? "equipment.saved" : "queued"));
+        toastSaved(saved, t("equipment.saved"));
         if (!equipment) onAdded?.(saved.id);
         onClose();
       }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Ticket } from "@shared/contract/maintenance";
-import { EmptyState, QueryState, Screen } from "@/components";
+import { EmptyState, Screen, WhenLoaded } from "@/components";
 import { useTickets } from "@/hooks/maintenance";
 import type { Overlaid } from "@/lib/outbox/overlay";
 
@@ -15,12 +15,14 @@ export function WithTicket({ ticketId, children }: Props): ReactElement {
   const { t } = useTranslation("upkeep");
   const tickets = useTickets();
   const ticket = tickets.items.find(({ id }) => id === ticketId);
-  if (ticket) return children(ticket);
-  return (
+  const gone = (
     <Screen title={t("ticket.title")}>
-      <QueryState query={tickets}>
-        {() => <EmptyState icon="tool" message={t("ticket.gone")} />}
-      </QueryState>
+      <EmptyState icon="tool" message={t("ticket.gone")} />
     </Screen>
+  );
+  return (
+    <WhenLoaded title={t("ticket.title")} query={tickets}>
+      {() => (ticket ? children(ticket) : gone)}
+    </WhenLoaded>
   );
 }

@@ -22,9 +22,9 @@ import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useApiList } from "@/hooks/useApi";
 import { useOnlineCall, useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
+import { toastSaved } from "@/lib/feedback";
 import { confirmChange } from "./confirmChange";
 import { BatchField } from "./fields";
-import { toastSaved } from "./wording";
 
 const CHANGES = { add: "user-plus", move: "corner-up-right", remove: "user-minus" } as const;
 type Kind = keyof typeof CHANGES;

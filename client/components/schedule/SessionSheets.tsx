@@ -11,9 +11,10 @@ import {
 } from "@shared/contract/sessions";
 import { DateField, FormSheet, TextField, useZodForm } from "@/components/form";
 import { useOnlineCall, useSave } from "@/hooks/useWrite";
+import { toastSaved } from "@/lib/feedback";
 import { confirmChange } from "./confirmChange";
 import { CoachField, HoursFields } from "./fields";
-import { toastSaved, whenOf } from "./wording";
+import { whenOf } from "./wording";
 
 interface Props {
   session: Session;

@@ -4,7 +4,6 @@ import { formatClockTime, formatWeekday, weekdayName } from "@shared/rules/calen
 import type { SessionState, Timing } from "@shared/rules/schedule";
 import type { IconName } from "@/components";
 import type { Tone } from "@/constants";
-import { toast } from "@/lib/feedback";
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
@@ -27,6 +26,3 @@ export const weekdaysOf = ({ weekdays }: Slot): string =>
     : WEEKDAYS.filter((day) => weekdays.includes(day))
         .map(weekdayName)
         .join(", ");
-
-export const toastSaved = ({ status }: { status: "saved" | "queued" }, message: string): void =>
-  toast(status === "saved" ? message : t("schedule:queued"));

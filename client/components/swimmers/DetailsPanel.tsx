@@ -5,7 +5,7 @@ import { Button, Card, DetailRow, ListRow, RowGroup, Section } from "@/component
 import { useSwimmer } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { ring } from "@/lib/device/links";
-import { confirm, toast, toastFailure } from "@/lib/feedback";
+import { confirm, toastFailure, toastSaved } from "@/lib/feedback";
 import { useMember } from "@/lib/session";
 import { swimmersApi, type Swimmer } from "@shared/contract/swimmers";
 import { dayOf, formatDay } from "@shared/rules/calendar";
@@ -26,8 +26,8 @@ function StaffActions({ swimmer }: { swimmer: Swimmer }): ReactElement {
       destructive: true,
     };
     if (active && !(await confirm(question))) return;
-    await update({ id, body: { active: !active }, label });
-    toast(t(active ? "profile.deactivated" : "profile.reactivated", { name }));
+    const saved = await update({ id, body: { active: !active }, label });
+    toastSaved(saved, t(active ? "profile.deactivated" : "profile.reactivated", { name }));
   }
 
   return (

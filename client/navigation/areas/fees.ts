@@ -9,7 +9,7 @@ export type FeesParams = {
   FeePlans: undefined;
   FeePlan: { feePlanId: string };
   Gateway: undefined;
-  Diet: { swimmerId: string };
+
   MealForm: { swimmerId: string; date?: string; mealId?: string };
   Foods: undefined;
 };
@@ -41,11 +41,7 @@ export const fees: Area<FeesParams> = {
       roles: ADMIN,
       load: () => import("@/screens/fees/GatewayScreen"),
     },
-    Diet: {
-      path: "swimmers/:swimmerId/diet",
-      roles: EVERYONE,
-      load: () => import("@/screens/diet/DietScreen"),
-    },
+
     MealForm: {
       path: "swimmers/:swimmerId/meal",
       roles: EVERYONE,

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { type Meal, mealDetails, mealsApi, mealSlot, type MealSlot } from "@shared/contract/diet";
 import { day } from "@shared/contract/fields";
 import { clockTimeOf, type Day, formatDayMonth } from "@shared/rules/calendar";
-import { EmptyState, IconButton, QueryState, Screen } from "@/components";
+import { DeleteButton, EmptyState, QueryState, Screen } from "@/components";
 import { HelpingFields } from "@/components/diet/HelpingFields";
 import { ChoiceField, DateField, FormScreen, useZodForm } from "@/components/form";
 import { useMealsOfWeek } from "@/hooks/diet";
 import { useSave } from "@/hooks/useWrite";
 import { serverNow, useToday } from "@/lib/clock";
-import { announce, onceConfirmed } from "@/lib/fees/outcomes";
+import { toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 type Props = ScreenProps<"MealForm">;
@@ -31,21 +31,16 @@ function MealForm(props: Props & { date: Day; meal?: Meal }): ReactElement {
   const update = useSave(mealsApi.update);
   const remove = useSave(mealsApi.remove);
 
-  const deleteMeal = ({ id }: Meal): Promise<void> =>
-    onceConfirmed({ title: t("meal.deleteTitle"), message: t("meal.deleteMessage") }, () =>
-      remove({ id, label: t("meal.delete") }).then(navigation.goBack),
-    );
-
   return (
     <FormScreen
       title={t(meal ? "meal.edit" : "meal.new")}
       form={form}
       actions={
         meal && (
-          <IconButton
-            icon="trash-2"
+          <DeleteButton
             label={t("meal.delete")}
-            onPress={() => void deleteMeal(meal)}
+            message={t("meal.deleteMessage")}
+            remove={(label) => remove({ id: meal.id, label })}
           />
         )
       }
@@ -57,7 +52,7 @@ function MealForm(props: Props & { date: Day; meal?: Meal }): ReactElement {
         const saved = meal
           ? await update({ id: meal.id, body, label })
           : await create({ body: { ...body, swimmerId: route.params.swimmerId }, label });
-        announce(saved, t("meal.saved"));
+        toastSaved(saved, t("meal.saved"));
         navigation.goBack();
       }}
     >

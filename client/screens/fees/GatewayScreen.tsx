@@ -5,8 +5,7 @@ import { Banner, Button, Card, QueryState, Text } from "@/components";
 import { FormScreen, TextField, useZodForm } from "@/components/form";
 import { useGateway } from "@/hooks/gateway";
 import { useOnlineCall } from "@/hooks/useWrite";
-import { toast } from "@/lib/feedback";
-import { onceConfirmed } from "@/lib/fees/outcomes";
+import { onceConfirmed, toast } from "@/lib/feedback";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" } as const;
 const SECRET = { ...AS_TYPED, secureTextEntry: true, autoComplete: "new-password" } as const;

@@ -27,7 +27,7 @@ import { useAllSwimmers, useSwimmerList } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
-import { toast, toastFailure } from "@/lib/feedback";
+import { toastFailure, toastSaved } from "@/lib/feedback";
 import { confirmTime } from "@/lib/goals/confirmTime";
 import { goalMilestone } from "@/lib/goals/milestones";
 import { type TrialDraft, useTrialDrafts } from "@/lib/goals/trialDraft";
@@ -89,10 +89,10 @@ export default function BatchTrialScreen({
     }
     setBusy(true);
     const label = t("batchTrial.label", { event: formatEvent(event), count: times.length });
-    const { record } = await create({ body: { event, course, date, times }, label });
+    const saved = await create({ body: { event, course, date, times }, label });
     useTrialDrafts.setState({ [uid]: {} });
-    toast(record ? t("batchTrial.saved", { count: times.length }) : t("queued"));
-    const achieved = record?.items.flatMap(({ achievedGoals }) => achievedGoals) ?? [];
+    toastSaved(saved, t("batchTrial.saved", { count: times.length }));
+    const achieved = saved.record?.items.flatMap(({ achievedGoals }) => achievedGoals) ?? [];
     await celebrate(achieved.map((goal) => goalMilestone(goal, today)));
     navigation.goBack();
   }

@@ -8,17 +8,16 @@ import {
   meetLevel,
   newCompetition,
 } from "@shared/contract/competitions";
-import { Banner } from "@/components";
+import { Banner, WhenLoaded } from "@/components";
 import { ChoiceField, FormScreen, NumberField, TextField, useZodForm } from "@/components/form";
 import { useCelebration } from "@/components/goals/Celebration";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";
-import { DeleteButton, ResultFields } from "@/components/goals/ResultFields";
-import { WhenLoaded } from "@/components/goals/WhenLoaded";
+import { DeleteResult, ResultFields } from "@/components/goals/ResultFields";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useCompetition } from "@/hooks/results";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { toast } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import { confirmTime } from "@/lib/goals/confirmTime";
 import { milestonesOf } from "@/lib/goals/milestones";
 import { resultLabel } from "@/lib/goals/wording";
@@ -54,16 +53,17 @@ function CompetitionForm({
         title={t(race ? "competition.edit" : "competition.new")}
         subtitle={race?.swimmerName}
         form={form}
-        actions={
-          race && <DeleteButton what="result" remove={(label) => remove({ id: race.id, label })} />
-        }
+        actions={race && <DeleteResult remove={(label) => remove({ id: race.id, label })} />}
         onSubmit={async (body) => {
           if (!(await confirmTime(body))) return;
           const label = resultLabel("competition", body);
-          const added = race ? undefined : await create({ body, label });
-          const saved = race ? await update({ id: race.id, body, label }) : added;
-          toast(t(saved?.record ? "competition.saved" : "queued"));
-          if (added?.record) await celebrate(milestonesOf(added.record, today));
+          if (race) {
+            toastSaved(await update({ id: race.id, body, label }), t("competition.saved"));
+          } else {
+            const added = await create({ body, label });
+            toastSaved(added, t("competition.saved"));
+            if (added.record) await celebrate(milestonesOf(added.record, today));
+          }
           navigation.goBack();
         }}
       >

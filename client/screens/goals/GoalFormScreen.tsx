@@ -4,17 +4,16 @@ import { useTranslation } from "react-i18next";
 import { type Goal, goalMetric, goalsApi, newGoal, type NewGoal } from "@shared/contract/goals";
 import { type Day, formatDay } from "@shared/rules/calendar";
 import { improvedBy, roundFigure } from "@shared/rules/goalTerms";
-import { Chip, Row, Text } from "@/components";
+import { Chip, Row, Text, WhenLoaded } from "@/components";
 import { FieldPair, FormScreen, useZodForm } from "@/components/form";
 import { FigureField } from "@/components/goals/FigureField";
 import { GoalDatesFields, MetricField, usualDates } from "@/components/goals/GoalTermsFields";
 import { RaceField, USUAL_EVENT } from "@/components/goals/RacePicker";
-import { WhenLoaded } from "@/components/goals/WhenLoaded";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useBaselines, useGoal } from "@/hooks/goals";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { toast } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import { reportProblems } from "@/lib/goals/reportProblems";
 import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
@@ -89,10 +88,10 @@ function GoalForm({ route, navigation, source }: Props): ReactElement {
         onSubmit={async (values) => {
           const body = metric === "eventTime" ? values : { ...values, event: null, course: null };
           const label = t("goal.label", { metric: t(`metric.${metric}`) });
-          const { record } = await (editing
+          const saved = await (editing
             ? update({ id: editing.id, body, label })
             : create({ body, label }));
-          toast(t(record ? "goal.saved" : "queued"));
+          toastSaved(saved, t("goal.saved"));
           navigation.goBack();
         }}
       >

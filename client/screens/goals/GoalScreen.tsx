@@ -4,16 +4,25 @@ import { type GoalPage, goalsApi } from "@shared/contract/goals";
 import { addDays, formatDay, laterDay } from "@shared/rules/calendar";
 import { isAchievedForGood, isShareable } from "@shared/rules/goalStanding";
 import { formatFigure } from "@shared/rules/goalTerms";
-import { ActionSheet, Button, Card, DetailRow, IconButton, Row, Screen } from "@/components";
+import {
+  ActionSheet,
+  Button,
+  Card,
+  DeleteButton,
+  DetailRow,
+  IconButton,
+  Row,
+  Screen,
+  WhenLoaded,
+} from "@/components";
 import { GoalProgress, STANDING_LOOK, StandingPill } from "@/components/goals/GoalCard";
 import { GoalEvidence } from "@/components/goals/GoalEvidence";
-import { DeleteButton } from "@/components/goals/ResultFields";
+
 import { ShareSheet } from "@/components/goals/ShareSheet";
-import { WhenLoaded } from "@/components/goals/WhenLoaded";
 import { useGoal } from "@/hooks/goals";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { toast, toastFailure } from "@/lib/feedback";
+import { toastFailure, toastSaved } from "@/lib/feedback";
 import { goalMilestone } from "@/lib/goals/milestones";
 import { goalTitle } from "@/lib/goals/wording";
 import type { Overlaid } from "@/lib/outbox/overlay";
@@ -49,8 +58,7 @@ function GoalView({
           body: { deadline },
           label: t("page.extendNamed", { name: goalTitle(goal) }),
         }).then(
-          ({ record }) =>
-            toast(record ? t("page.extended", { date: formatDay(deadline) }) : t("queued")),
+          (saved) => toastSaved(saved, t("page.extended", { date: formatDay(deadline) })),
           toastFailure,
         ),
     };
@@ -74,7 +82,11 @@ function GoalView({
               label={t("goal.edit")}
               onPress={() => navigation.navigate("GoalForm", { goalId: id })}
             />
-            <DeleteButton what="goal" remove={(label) => remove({ id, label })} />
+            <DeleteButton
+              label={t("delete.goal")}
+              message={t("delete.goalHint")}
+              remove={(label) => remove({ id, label })}
+            />
           </>
         )
       }

@@ -2,17 +2,17 @@ import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { newTrial, type Trial, trialsApi } from "@shared/contract/trials";
+import { WhenLoaded } from "@/components";
 import { FormScreen, useZodForm } from "@/components/form";
 import { useCelebration } from "@/components/goals/Celebration";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";
-import { DeleteButton, ResultFields } from "@/components/goals/ResultFields";
-import { WhenLoaded } from "@/components/goals/WhenLoaded";
+import { DeleteResult, ResultFields } from "@/components/goals/ResultFields";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useTrial } from "@/hooks/results";
 import { useAllSwimmers } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { toast } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import { confirmTime } from "@/lib/goals/confirmTime";
 import { milestonesOf } from "@/lib/goals/milestones";
 import { resultLabel } from "@/lib/goals/wording";
@@ -37,18 +37,17 @@ function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): Rea
         title={t(trial ? "trial.edit" : "trial.new")}
         subtitle={trial?.swimmerName ?? swimmer?.name}
         form={form}
-        actions={
-          trial && (
-            <DeleteButton what="result" remove={(label) => remove({ id: trial.id, label })} />
-          )
-        }
+        actions={trial && <DeleteResult remove={(label) => remove({ id: trial.id, label })} />}
         onSubmit={async (body) => {
           if (!(await confirmTime(body))) return;
           const label = resultLabel("trial", body);
-          const added = trial ? undefined : await create({ body, label });
-          const saved = trial ? await update({ id: trial.id, body, label }) : added;
-          toast(t(saved?.record ? "trial.saved" : "queued"));
-          if (added?.record) await celebrate(milestonesOf(added.record, today));
+          if (trial) {
+            toastSaved(await update({ id: trial.id, body, label }), t("trial.saved"));
+          } else {
+            const added = await create({ body, label });
+            toastSaved(added, t("trial.saved"));
+            if (added.record) await celebrate(milestonesOf(added.record, today));
+          }
           navigation.goBack();
         }}
       >

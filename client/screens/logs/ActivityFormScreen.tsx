@@ -9,9 +9,9 @@ import {
   newActivity,
 } from "@shared/contract/activities";
 import { formatDay } from "@shared/rules/calendar";
-import { Card, Screen } from "@/components";
+import { Card, DeleteButton, Screen } from "@/components";
 import { ChoiceField, DateField, FieldPair, NumberField, useZodForm } from "@/components/form";
-import { DeleteRecord, Editing, RecordForm } from "@/components/logs/RecordForm";
+import { Editing, RecordForm } from "@/components/logs/RecordForm";
 import { LapRows, SwimFigures } from "@/components/logs/SwimLaps";
 import { PLAN_ICONS } from "@/components/plans/wording";
 import { useActivities } from "@/hooks/logs";
@@ -98,7 +98,13 @@ function WatchSwim({ record: { id, date, laps } }: { record: Activity }): ReactE
     <Screen
       title={t("watch.swim")}
       subtitle={formatDay(date)}
-      actions={<DeleteRecord kind="activity" remove={(label) => remove({ id, label })} />}
+      actions={
+        <DeleteButton
+          label={t("activity.delete")}
+          message={t("deleteHint")}
+          remove={(label) => remove({ id, label })}
+        />
+      }
     >
       <Card edge="water">
         <SwimFigures laps={laps} />

@@ -20,7 +20,7 @@ import { useActivities } from "@/hooks/logs";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
-import { toast } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 const UNITS = ["m", "yd"] as const;
@@ -80,18 +80,12 @@ export default function WatchSyncScreen({
   const { submit, busy, problem } = useSubmit({
     form,
     async onSubmit() {
-      const { record } = await save({
+      const outcome = await save({
         body: { ...body, swims: body.swims.map((swim) => ({ ...swim, id: newId() })) },
         label: t("watch.label", { count: swims.length }),
       });
-      const count = record?.added.flatMap(({ laps }) => laps).length;
-      toast(
-        count === undefined
-          ? t("queued")
-          : count
-            ? t("watch.saved", { count })
-            : t("watch.nothingNew"),
-      );
+      const count = outcome.record?.added.flatMap(({ laps }) => laps).length;
+      toastSaved(outcome, count ? t("watch.saved", { count }) : t("watch.nothingNew"));
       navigation.goBack();
     },
   });

@@ -24,7 +24,7 @@ import { PhotosField } from "@/components/PhotoField";
 import { useEquipment } from "@/hooks/maintenance";
 import { useBatchNames } from "@/hooks/batches";
 import { useSave } from "@/hooks/useWrite";
-import { toast } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 type Props = ScreenProps<"TicketForm">;
@@ -61,7 +61,7 @@ function TicketForm({ route, navigation, ticket }: Props & { ticket?: Ticket }):
         const saved = await (ticket
           ? update({ id: ticket.id, body, label })
           : create({ body, label }));
-        toast(t(saved.record ? "ticket.saved" : "queued"));
+        toastSaved(saved, t("ticket.saved"));
         navigation.goBack();
       }}
     >

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { type Ticket, ticketsApi } from "@shared/contract/maintenance";
 import { formatInstant } from "@shared/rules/calendar";
 import { formatRupees } from "@shared/rules/numbers";
-import { Button, Card, DetailRow, IconButton, Screen } from "@/components";
-import { askToDelete } from "@/components/maintenance/askToDelete";
+import { Button, Card, DeleteButton, DetailRow, IconButton, Screen } from "@/components";
 import { TicketPhoto } from "@/components/maintenance/TicketPhoto";
 import { TicketPills } from "@/components/maintenance/TicketPills";
 import { WithTicket } from "@/components/maintenance/WithTicket";
@@ -49,14 +48,10 @@ export default function TicketScreen({ route, navigation }: ScreenProps<"Ticket"
         label={t("ticket.edit")}
         onPress={() => navigation.navigate("TicketForm", { ticketId })}
       />
-      <IconButton
-        icon="trash-2"
+      <DeleteButton
         label={t("ticket.delete")}
-        onPress={() =>
-          void askToDelete("ticket", (label) =>
-            remove({ id: ticketId, label }).then(() => navigation.goBack()),
-          )
-        }
+        message={t("ticket.deleteMessage")}
+        remove={(label) => remove({ id: ticketId, label })}
       />
     </>
   );

@@ -16,10 +16,11 @@ import {
 } from "@/components/form";
 import { confirmChange } from "@/components/schedule/confirmChange";
 import { CoachField, HoursFields } from "@/components/schedule/fields";
-import { toastSaved, WEEKDAYS } from "@/components/schedule/wording";
+import { WEEKDAYS } from "@/components/schedule/wording";
 import { useBatch } from "@/hooks/batches";
 import { useOnlineCall, useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
+import { toastSaved } from "@/lib/feedback";
 import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -18,11 +18,11 @@ import {
 } from "@/components";
 import { BatchSwimmers } from "@/components/schedule/BatchSwimmers";
 import { PlacesBar } from "@/components/schedule/PlacesBar";
-import { hoursOf, toastSaved, weekdaysOf } from "@/components/schedule/wording";
+import { hoursOf, weekdaysOf } from "@/components/schedule/wording";
 import { useBatch } from "@/hooks/batches";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
-import { confirm, toastFailure } from "@/lib/feedback";
+import { confirm, toastFailure, toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 /** The slots in force, then each change that is still to come. */

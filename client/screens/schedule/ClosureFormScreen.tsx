@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { closureForm, closuresApi, type NewClosure } from "@shared/contract/closures";
 import { DateField, FormScreen, TextField, useZodForm } from "@/components/form";
 import { BatchField } from "@/components/schedule/fields";
-import { toastSaved } from "@/components/schedule/wording";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
+import { toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function ClosureFormScreen({

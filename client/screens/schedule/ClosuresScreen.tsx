@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { type Closure, closuresApi } from "@shared/contract/closures";
 import { formatDay } from "@shared/rules/calendar";
 import { ListRow, ListScreen } from "@/components";
-import { toastSaved } from "@/components/schedule/wording";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useBatchNames } from "@/hooks/batches";
 import { useClosures } from "@/hooks/closures";
 import { useSave } from "@/hooks/useWrite";
-import { confirm, toastFailure } from "@/lib/feedback";
+import { confirm, toastFailure, toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function ClosuresScreen({ navigation }: ScreenProps<"Closures">): ReactElement {

@@ -4,9 +4,10 @@ import { type ExtraSession, extraSessionForm, sessionsApi } from "@shared/contra
 import { DateField, FormScreen, TextField, useZodForm } from "@/components/form";
 import { confirmChange } from "@/components/schedule/confirmChange";
 import { BatchField, CoachField, HoursFields } from "@/components/schedule/fields";
-import { toastSaved, whenOf } from "@/components/schedule/wording";
+import { whenOf } from "@/components/schedule/wording";
 import { useOnlineCall, useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
+import { toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function ExtraSessionScreen({

@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
+import { Screen, WhenLoaded } from "@/components";
 import { IdCardExport } from "@/components/swimmers/IdCardExport";
-import { SwimmerGate } from "@/components/swimmers/SwimmerGate";
+import { useSwimmer } from "@/hooks/swimmers";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function IdCardScreen({ route }: ScreenProps<"IdCard">): ReactElement {
   const { t } = useTranslation("swimmers");
   return (
-    <SwimmerGate swimmerId={route.params.swimmerId} title={t("card.title")}>
+    <WhenLoaded query={useSwimmer(route.params.swimmerId)} title={t("card.title")}>
       {(swimmer) => (
         <Screen title={t("card.title")} subtitle={t("card.hint")}>
           <IdCardExport swimmer={swimmer} />
         </Screen>
       )}
-    </SwimmerGate>
+    </WhenLoaded>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Row, Screen } from "@/components";
+import { Button, Row, Screen, WhenLoaded } from "@/components";
 import { IdCardExport } from "@/components/swimmers/IdCardExport";
 import { InviteCard } from "@/components/swimmers/InviteCard";
 import { SwimmerForm, type SwimmerValues } from "@/components/swimmers/SwimmerForm";
-import { SwimmerGate } from "@/components/swimmers/SwimmerGate";
+import { useSwimmer } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
-import { toast } from "@/lib/feedback";
+import { toast, toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 import { swimmersApi, type Swimmer } from "@shared/contract/swimmers";
 
@@ -66,21 +66,24 @@ function Editing(props: { swimmer: Swimmer }): ReactElement {
       Object.entries(values).filter(([key, value]) => value !== swimmer[key as keyof Swimmer]),
     );
     const body = "batchId" in changed ? { ...changed, effectiveOn } : changed;
-    await update({ id: swimmer.id, body, label: t("form.editing", { name: swimmer.name }) });
-    toast(t("common:saved"));
+    const label = t("form.editing", { name: swimmer.name });
+    toastSaved(await update({ id: swimmer.id, body, label }), t("common:saved"));
     navigation.goBack();
   }
 
   return <SwimmerForm swimmer={swimmer} onSubmit={submit} />;
 }
 
-export default function SwimmerFormScreen({ route }: ScreenProps<"SwimmerForm">): ReactElement {
+function Edit({ swimmerId }: { swimmerId: string }): ReactElement {
   const { t } = useTranslation("swimmers");
-  const { swimmerId, batchId } = route.params ?? {};
-  if (!swimmerId) return <Registration batchId={batchId} />;
   return (
-    <SwimmerGate swimmerId={swimmerId} title={t("form.editTitle")}>
+    <WhenLoaded title={t("form.editTitle")} query={useSwimmer(swimmerId)}>
       {(swimmer) => <Editing swimmer={swimmer} />}
-    </SwimmerGate>
+    </WhenLoaded>
   );
+}
+
+export default function SwimmerFormScreen({ route }: ScreenProps<"SwimmerForm">): ReactElement {
+  const { swimmerId, batchId } = route.params ?? {};
+  return swimmerId ? <Edit swimmerId={swimmerId} /> : <Registration batchId={batchId} />;
 }

@@ -9,9 +9,10 @@ import {
   Screen,
   Section,
   Text,
+  WhenLoaded,
 } from "@/components";
 import { InviteCard } from "@/components/swimmers/InviteCard";
-import { SwimmerGate } from "@/components/swimmers/SwimmerGate";
+import { useSwimmer } from "@/hooks/swimmers";
 import { useApiList } from "@/hooks/useApi";
 import { useOnlineCall } from "@/hooks/useWrite";
 import { confirm, toast, toastFailure } from "@/lib/feedback";
@@ -75,7 +76,7 @@ export default function SwimmerLoginScreen({ route }: ScreenProps<"SwimmerLogin"
   const { swimmerId } = route.params;
   const invite = useOnlineCall(swimmersApi.reissueInvite);
   return (
-    <SwimmerGate swimmerId={swimmerId} title={t("login.title")}>
+    <WhenLoaded query={useSwimmer(swimmerId)} title={t("login.title")}>
       {(swimmer) => (
         <Screen title={t("login.title")} subtitle={swimmer.name}>
           {invite.data && <InviteCard name={swimmer.name} code={invite.data.code} />}
@@ -92,6 +93,6 @@ export default function SwimmerLoginScreen({ route }: ScreenProps<"SwimmerLogin"
           </Section>
         </Screen>
       )}
-    </SwimmerGate>
+    </WhenLoaded>
   );
 }

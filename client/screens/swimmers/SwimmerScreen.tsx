@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, IconButton, Screen, ScrollTabs } from "@/components";
-import { SwimmerGate } from "@/components/swimmers/SwimmerGate";
+import { Avatar, IconButton, Screen, ScrollTabs, WhenLoaded } from "@/components";
+import { useSwimmer } from "@/hooks/swimmers";
 import { useToday } from "@/lib/clock";
 import { useMember } from "@/lib/session";
 import { PANEL_TABS } from "@/navigation/manifest";
@@ -18,7 +18,7 @@ export default function SwimmerScreen({ route, navigation }: ScreenProps<"Swimme
   const tab = PANEL_TABS.find((known) => known === route.params.tab) ?? "overview";
   const panels = placedFor(role, PANELS).filter((panel) => panel.tab === tab);
   return (
-    <SwimmerGate swimmerId={swimmerId} title={t("profile.title")}>
+    <WhenLoaded query={useSwimmer(swimmerId)} title={t("profile.title")}>
       {({ name, photoUrl, code, batchName, dob }) => (
         <Screen
           title={name}
@@ -52,6 +52,6 @@ export default function SwimmerScreen({ route, navigation }: ScreenProps<"Swimme
           ))}
         </Screen>
       )}
-    </SwimmerGate>
+    </WhenLoaded>
   );
 }
