@@ -1,3 +1,4 @@
+import { tidyReceipts } from "../middleware/idempotency";
 import type { Context } from "../services/context";
 import { announceEndedGoals } from "../services/goals/announce";
 import { rollSessionsOn } from "../services/schedule/generate";
@@ -15,6 +16,7 @@ export interface Job {
 export const jobs: Job[] = [
   { run: rollSessionsOn },
   { run: tidyAcademy },
+  { run: tidyReceipts },
   { run: announceEndedGoals },
   // Links first, so that nobody is reminded of a fee they have paid.
   { run: pollLinks, ownTransactions: true },

@@ -6,7 +6,6 @@ import { LOGIN_LIFETIME_MS } from "../services/unscoped/logins";
 export async function tidyAcademy({ db, now }: Context): Promise<void> {
   // A phone can stay away this long and still replay its outbox.
   const longAgo = now - LOGIN_LIFETIME_MS;
-  await db.deleteFrom("writeReceipts").where("at", "<", longAgo).execute();
   await db
     .deleteFrom("media")
     .where("ownerId", "is", null)

@@ -2,6 +2,7 @@ import { Router, type Request, type RequestHandler, type Response } from "expres
 import { rateLimit } from "express-rate-limit";
 import { IDEMPOTENCY_HEADER } from "@shared/contract/auth";
 import type { Endpoint } from "@shared/contract/endpoint";
+import { DONE } from "@shared/contract/fields";
 import { LIMITS } from "@shared/limits";
 import { MINUTE_MS } from "@shared/rules/calendar";
 import { denied, invalid, tooMany } from "../errors";
@@ -84,7 +85,7 @@ export function mountRoutes(platform: Platform, routes: Route[]): Router {
       ...limitFor(route),
       async (req, res) => {
         const body = await answer(platform, route, req, res);
-        if (platform.checkAnswers) checkAgainstContract(route.endpoint, body);
+        if (platform.checkAnswers && body !== DONE) checkAgainstContract(route.endpoint, body);
         res.set("Cache-Control", "no-store");
         if (typeof response === "string") res.type(response).send(body);
         else res.json(body);

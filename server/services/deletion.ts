@@ -7,7 +7,7 @@ import { recomputeGoals } from "./goals/recompute";
 import { attachPhotos } from "./media";
 
 /** Erased whoever entered them. */
-const PERSONAL_TABLES = ["meals", "activities", "healthMetrics", "planCompletions"] as const;
+export const PERSONAL_TABLES = ["meals", "activities", "healthMetrics", "planCompletions"] as const;
 
 async function eraseGoals({ db }: Context, swimmerId: string): Promise<void> {
   const theirs = db.selectFrom("goals").select("id").where("swimmerId", "=", swimmerId);

@@ -30,7 +30,14 @@ export interface CoreTables {
       userId: string;
       at: number;
     };
-  writeReceipts: Owned & { uid: string; key: string; request: string; answer: string; at: number };
+  /** At `expiresAt` the sealed answer goes, or, when it has gone already, the row. */
+  writeReceipts: Owned & {
+    uid: string;
+    key: string;
+    request: string;
+    answer: string | null;
+    expiresAt: number;
+  };
 }
 
 export async function createCoreTables(schema: Schema): Promise<void> {
@@ -76,8 +83,8 @@ export async function createCoreTables(schema: Schema): Promise<void> {
     indexes: [["userId", "at"]],
   });
   await academyTable(schema, "writeReceipts", {
-    columns: { uid: "text", key: "text", request: "text", answer: "text", at: "int" },
+    columns: { uid: "text", key: "text", request: "text", answer: "text?", expiresAt: "int" },
     key: ["uid", "key"],
-    indexes: [["at"]],
+    indexes: [["expiresAt"]],
   });
 }

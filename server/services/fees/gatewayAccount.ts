@@ -2,8 +2,8 @@ import { gatewayApi, type GatewayKeys, type GatewayStatus } from "@shared/contra
 import { pathOf } from "@shared/contract/endpoint";
 import type { PaymentGateway } from "../../gateway/paymentGateway";
 import { razorpay, RAZORPAY_API } from "../../gateway/razorpay";
-import { sealKeys, unsealKeys } from "../../gateway/sealedKeys";
 import type { Context } from "../context";
+import { seal, unseal } from "../seal";
 
 interface Account {
   gateway: PaymentGateway;
@@ -12,11 +12,12 @@ interface Account {
 }
 
 /** Null with no keys, or with keys sealed under another server secret, which must be entered again. */
-export async function loadAccount({ db, academyId, platform }: Context): Promise<Account | null> {
-  const row = await db.selectFrom("gatewayAccounts").selectAll().executeTakeFirst();
-  const keys = row && unsealKeys(platform.secret, academyId, row.sealedKeys);
-  if (!keys) return null;
-  const gateway = razorpay(platform.gatewayUrl ?? RAZORPAY_API)(keys);
+export async function loadAccount(ctx: Context): Promise<Account | null> {
+  const row = await ctx.db.selectFrom("gatewayAccounts").selectAll().executeTakeFirst();
+  const text = row && unseal(ctx, row.sealedKeys);
+  if (!text) return null;
+  const keys = JSON.parse(text) as GatewayKeys;
+  const gateway = razorpay(ctx.platform.gatewayUrl ?? RAZORPAY_API)(keys);
   return { gateway, keyId: keys.keyId, enabled: row.enabled };
 }
 
@@ -31,7 +32,7 @@ const withdrawLinks = ({ db }: Context): Promise<unknown> =>
 export async function setGatewayKeys(ctx: Context, keys: GatewayKeys): Promise<GatewayStatus> {
   // A link made with a test key must not be handed out once the academy is live.
   if ((await loadAccount(ctx))?.keyId !== keys.keyId) await withdrawLinks(ctx);
-  const sealedKeys = sealKeys(ctx.platform.secret, ctx.academyId, keys);
+  const sealedKeys = seal(ctx, JSON.stringify(keys));
   await ctx.db.deleteFrom("gatewayAccounts").execute();
   await ctx.db.insertInto("gatewayAccounts").values({ sealedKeys, enabled: true }).execute();
   return gatewayStatus(ctx);

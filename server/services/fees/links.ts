@@ -47,11 +47,25 @@ async function checkLink(ctx: Context, gateway: PaymentGateway, link: OpenLink):
 async function checkLinks(ctx: Context, links: OpenLink[]): Promise<void> {
   const account = links.length > 0 && (await loadAccount(ctx));
   if (!account) return;
-  try {
-    for (const link of links) await checkLink(ctx, account.gateway, link);
-  } catch (error) {
-    if (!(error instanceof GatewayError)) throw error;
-    ctx.platform.log.warn({ academyId: ctx.academyId, kind: error.kind }, "payment gateway failed");
+  for (const link of links) {
+    try {
+      await checkLink(ctx, account.gateway, link);
+    } catch (error) {
+      if (!(error instanceof GatewayError)) throw error;
+      ctx.platform.log.warn(
+        { academyId: ctx.academyId, kind: error.kind },
+        "payment gateway failed",
+      );
+      // It goes to the back of the queue, in case the fault is this link's alone.
+      await inTransaction(ctx, ({ db }) =>
+        db
+          .updateTable("paymentLinks")
+          .set({ checkedAt: ctx.now })
+          .where("id", "=", link.id)
+          .execute(),
+      );
+      return;
+    }
   }
 }
 

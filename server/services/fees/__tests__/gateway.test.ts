@@ -1,7 +1,7 @@
 import { createHmac, createSecretKey } from "node:crypto";
 import { afterAll, afterEach, expect, test } from "vitest";
 import { STAND_IN_KEYS } from "@server/demo/gatewayStandIn";
-import { unsealKeys } from "@server/gateway/sealedKeys";
+import { unseal } from "@server/services/seal";
 import { billedAcademy, gateway, runJobsOn, server } from "./rig";
 
 afterAll(server.close);
@@ -43,9 +43,11 @@ test("keys are stored encrypted and never sent back", async () => {
   });
   const [{ sealedKeys }] = await storedKeys(academy.id);
   expect(sealedKeys).not.toContain(STAND_IN_KEYS.keySecret);
-  expect(unsealKeys(server.platform.secret, academy.id, sealedKeys)).toEqual(STAND_IN_KEYS);
-  expect(unsealKeys(server.platform.secret, "another academy", sealedKeys)).toBeNull();
-  expect(unsealKeys(createSecretKey("another secret", "utf8"), academy.id, sealedKeys)).toBeNull();
+  const open = (academyId, secret = server.platform.secret) =>
+    unseal({ academyId, platform: { ...server.platform, secret } }, sealedKeys);
+  expect(JSON.parse(open(academy.id))).toEqual(STAND_IN_KEYS);
+  expect(open("another academy")).toBeNull();
+  expect(open(academy.id, createSecretKey("another secret", "utf8"))).toBeNull();
 });
 
 test("M4: the same webhook twice gives one receipt", async () => {
@@ -152,4 +154,15 @@ test("turning off cancels open links, keeps money already paid, then erases the 
   expect(gateway.links.get(unpaid).status).toBe("cancelled");
   expect((await current()).status).toBe("paid");
   expect(await storedKeys(academy.id)).toEqual([]);
+});
+
+test("one link that the gateway cannot describe does not hold up the others", async () => {
+  const { admin, link, enrol } = await online();
+  gateway.links.get(await link()).status = null as never;
+  server.setTime("2026-06-01", "13:00");
+  const { path } = await enrol();
+  gateway.pay((await admin.post(`${path}/payment-link`)).url);
+  await runJobsOn("2026-06-01", "14:00");
+  await runJobsOn("2026-06-01", "14:15");
+  expect((await admin.get(path)).status).toBe("paid");
 });
