@@ -81,3 +81,47 @@ test("P6: a photo is checked by content, loses its metadata and follows its reco
   const other = await setUp();
   await expect(other.swimmer(other.juniors, { photoUrl: url })).rejects.toThrow("403");
 });
+
+test("P1: only the admin deactivates or reactivates, since that stops and starts billing", async () => {
+  const { admin, coach, swimmer, juniors } = await setUp();
+  const [leela, path] = [await coach(), `/swimmers/${(await swimmer(juniors)).id}`];
+  await expect(leela.delete(path)).rejects.toThrow("403");
+  await expect(leela.patch(path, { active: false })).rejects.toThrow("403");
+  expect((await leela.patch(path, { active: true, name: "Asha Rao" })).name).toBe("Asha Rao");
+  await admin.delete(path);
+  await expect(leela.patch(path, { active: true })).rejects.toThrow("403");
+});
+
+test("P5: a removed coach cannot get back in with a swimmer's code that they saw", async () => {
+  const { admin, coach, swimmer, juniors } = await setUp();
+  const [leela, asha, kabir] = [await coach(), await swimmer(juniors), await swimmer(juniors)];
+  const { code } = await leela.post(`/swimmers/${asha.id}/invite`);
+  await admin.delete(`/members/${leela.uid}`);
+  const again = await server.signIn(leela.email);
+  await expect(again.post("/invites/redeem", { code })).rejects.toThrow("400");
+  expect((await again.post("/invites/redeem", { code: kabir.inviteCode })).role).toBe("swimmer");
+});
+
+test("a login made after a swimmer's name was corrected has the corrected name", async () => {
+  const { admin, swimmer, juniors } = await setUp();
+  const { id, inviteCode: code } = await swimmer(juniors, { name: "Ahsa" });
+  await admin.patch(`/swimmers/${id}`, { name: "Asha" });
+  const parent = await server.signIn();
+  expect((await parent.post("/invites/redeem", { code })).member.name).toBe("Asha");
+});
+
+test("a substitute has the session's register until they are removed", async () => {
+  const { admin, coach } = await setUp();
+  const leela = await coach();
+  const [{ id }] = (await admin.get("/sessions?from=2026-06-05")).items;
+  const coachOnPhoneOf = async (caller) =>
+    (await caller.get("/attendance/poolside")).sessions.find((kept) => kept.id === id)?.coachUid;
+  await admin.patch(`/sessions/${id}`, { substituteUid: leela.uid });
+  expect((await admin.get(`/sessions/${id}/register`)).session.coachUid).toBe(leela.uid);
+  expect([await coachOnPhoneOf(leela), await coachOnPhoneOf(admin)]).toEqual([
+    leela.uid,
+    undefined,
+  ]);
+  await admin.delete(`/members/${leela.uid}`);
+  expect(await coachOnPhoneOf(admin)).toBe(admin.uid);
+});

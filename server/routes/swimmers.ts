@@ -1,7 +1,7 @@
 import { swimmersApi } from "@shared/contract/swimmers";
 import { issueInvite } from "../services/invites";
 import { listSwimmers, loadSwimmer, registerSwimmer, updateSwimmer } from "../services/swimmers";
-import { EVERYONE, route, STAFF, type Route } from "./route";
+import { ADMIN, EVERYONE, route, STAFF, type Route } from "./route";
 
 const record = "swimmers";
 
@@ -14,7 +14,7 @@ export const swimmersRoutes: Route[] = [
   route(swimmersApi.update, { roles: STAFF, record }, ({ ctx, record, body }) =>
     updateSwimmer(ctx, record, body),
   ),
-  route(swimmersApi.deactivate, { roles: STAFF, record }, ({ ctx, record }) =>
+  route(swimmersApi.deactivate, { roles: ADMIN, record }, ({ ctx, record }) =>
     updateSwimmer(ctx, record, { active: false }),
   ),
   route(swimmersApi.reissueInvite, { roles: STAFF, record }, ({ ctx, record }) =>

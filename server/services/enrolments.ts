@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { sql, type Expression, type RawBuilder } from "kysely";
-import { addDays, earlierDay, type Day } from "@shared/rules/calendar";
+import { addDays, type Day } from "@shared/rules/calendar";
+import { conflict } from "../errors";
 import { reviewGuests } from "./attendance/turnouts";
 import type { Context } from "./context";
 import { recomputeGoals } from "./goals/recompute";
@@ -22,6 +23,15 @@ export async function rosterIds({ db }: Context, batchId: string, day: Day): Pro
     .where(enrolledOn(day))
     .execute();
   return rows.map(({ swimmerId }) => swimmerId);
+}
+
+export async function requireOpenBatch({ db }: Context, id: string): Promise<void> {
+  const { archivedOn } = await db
+    .selectFrom("batches")
+    .select("archivedOn")
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
+  if (archivedOn) throw conflict("Reopen the batch before adding swimmers to it.");
 }
 
 /** Enrolment decides which sessions count for a swimmer. Call this after changing it. */
@@ -57,18 +67,55 @@ export async function enrol(
   swimmerId: string,
   batchId: string,
   from: Day,
+  movedFrom: string | null = null,
 ): Promise<void> {
   const merged = await db
     .deleteFrom("enrolments")
     .where((eb) => eb.and({ swimmerId, batchId }))
     .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", addDays(from, -1)))
-    .returning("firstDay")
+    .returning(["firstDay", "movedFrom"])
     .execute();
-  const firstDay = merged.map((spell) => spell.firstDay).reduce(earlierDay, from);
+  const start = merged.reduce((a, b) => (b.firstDay < a.firstDay ? b : a), {
+    firstDay: from,
+    movedFrom,
+  });
   await db
     .insertInto("enrolments")
-    .values({ id: randomUUID(), swimmerId, batchId, firstDay, lastDay: null })
+    .values({ id: randomUUID(), swimmerId, batchId, ...start, lastDay: null })
     .execute();
+}
+
+/**
+ * A move out of a batch replaces the moves, dated `on` or later, that led the swimmer into it.
+ * Ends the spells that those moves left, and gives the batch that the swimmer really leaves.
+ */
+async function replaceLaterMoves(
+  { db }: Context,
+  swimmerId: string,
+  batchId: string,
+  on: Day,
+): Promise<string> {
+  const spells = await db
+    .selectFrom("enrolments")
+    .selectAll()
+    .where("swimmerId", "=", swimmerId)
+    .orderBy("firstDay", "desc")
+    .execute();
+  let left = spells.find((spell) => spell.batchId === batchId);
+  for (const spell of spells) {
+    if (!left || left.firstDay < on) break;
+    if (spell.batchId !== left.movedFrom || spell.lastDay !== addDays(left.firstDay, -1)) continue;
+    left = spell;
+    const ended =
+      spell.firstDay < on
+        ? db
+            .updateTable("enrolments")
+            .set({ lastDay: addDays(on, -1) })
+            .where("id", "=", spell.id)
+        : db.deleteFrom("enrolments").where("id", "=", spell.id);
+    await ended.execute();
+  }
+  return left?.batchId ?? batchId;
 }
 
 /** Moves a swimmer between batches; leaving their main batch makes the new one main. */
@@ -79,8 +126,9 @@ export async function transfer(
   toBatchId: string,
   on: Day,
 ): Promise<void> {
+  const left = await replaceLaterMoves(ctx, swimmerId, fromBatchId, on);
   await withdraw(ctx, swimmerId, on, fromBatchId);
-  await enrol(ctx, swimmerId, toBatchId, on);
+  await enrol(ctx, swimmerId, toBatchId, on, left);
   await ctx.db
     .updateTable("swimmers")
     .set({ batchId: toBatchId })

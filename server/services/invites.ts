@@ -4,7 +4,7 @@ import type { IssuedInvite, OpenInvite } from "@shared/contract/members";
 import { LIMITS } from "@shared/limits";
 import { DAY_MS, toIso } from "@shared/rules/calendar";
 import { paginate } from "../db/queries";
-import type { Context } from "./context";
+import type { Context, MemberContext } from "./context";
 import { digest } from "./digest";
 
 // No 0/O or 1/I/L, which people mistake for each other.
@@ -12,7 +12,7 @@ const ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789";
 
 /** A coach's invite, or with `swimmerId` that swimmer's, which ends their earlier one. */
 export async function issueInvite(
-  ctx: Context,
+  ctx: MemberContext,
   name: string,
   swimmerId: string | null = null,
 ): Promise<IssuedInvite> {
@@ -28,6 +28,7 @@ export async function issueInvite(
       role: swimmerId ? "swimmer" : "coach",
       swimmerId,
       name,
+      issuedBy: ctx.member.uid,
       expiresAt,
     })
     .execute();

@@ -25,8 +25,18 @@ export async function renameSelf({ db, member }: MemberContext, name: string): P
   return { ...member, name };
 }
 
-export async function removeMember({ db }: Context, member: Row<"members">): Promise<Done> {
+export async function removeMember({ db, today }: Context, member: Row<"members">): Promise<Done> {
   if (member.role === "admin") throw conflict("The academy's last admin cannot be removed.");
   await db.updateTable("members").set({ status: "removed" }).where("id", "=", member.id).execute();
+  // They saw these codes, each of which opens a child's records.
+  await db.deleteFrom("invites").where("issuedBy", "=", member.id).execute();
+  // A session that they were to cover is its own coach's again.
+  await db
+    .updateTable("sessions")
+    .set({ substituteUid: null })
+    .where("substituteUid", "=", member.id)
+    .where("date", ">=", today)
+    .where("status", "!=", "held")
+    .execute();
   return DONE;
 }

@@ -9,7 +9,14 @@ import { paginate, type Row } from "../db/queries";
 import type { AcademyTables } from "../db/schema";
 import { conflict, denied, invalid } from "../errors";
 import type { Context, MemberContext } from "./context";
-import { enrol, enrolledOn, enrolmentChanged, transfer, withdraw } from "./enrolments";
+import {
+  enrol,
+  enrolledOn,
+  enrolmentChanged,
+  requireOpenBatch,
+  transfer,
+  withdraw,
+} from "./enrolments";
 import { issueInvite } from "./invites";
 import { attachPhotos } from "./media";
 import { requireFreeNumber, takeSwimmerCode } from "./swimmerNumbers";
@@ -90,6 +97,7 @@ export async function registerSwimmer(
     ...details
   } = form;
   checkDates(ctx, form.dob, joinedOn);
+  await requireOpenBatch(ctx, form.batchId);
   // Photos are kept by their owner's id, so a swimmer cannot take a ticket's.
   if (await ctx.db.selectFrom("tickets").select("id").where("id", "=", id).executeTakeFirst())
     throw denied();
@@ -137,7 +145,7 @@ async function moveJoiningDate(
 }
 
 export async function updateSwimmer(
-  ctx: Context,
+  ctx: MemberContext,
   swimmer: Row<"swimmers">,
   changes: BodyOf<typeof swimmersApi.update>,
 ): Promise<Swimmer> {
@@ -149,6 +157,9 @@ export async function updateSwimmer(
     name = swimmer.name,
     ...details
   } = changes;
+  // Leaving and returning stop and start billing, which is the admin's.
+  if (active !== swimmer.active && ctx.member.role !== "admin") throw denied();
+  if (batchId !== swimmer.batchId) await requireOpenBatch(ctx, batchId);
   const joinedOn = details.joinedOn ?? swimmer.joinedOn;
   const from = laterDay(effectiveOn ?? ctx.today, joinedOn);
   checkDates(ctx, details.dob ?? swimmer.dob, joinedOn);
@@ -175,8 +186,10 @@ export async function updateSwimmer(
     .set({ ...details, name, foldedName: foldName(name), batchId, active, leftOn })
     .where("id", "=", id)
     .execute();
-  if (name !== swimmer.name)
-    await ctx.db.updateTable("members").set({ name }).where("swimmerId", "=", id).execute();
+  if (name !== swimmer.name) {
+    for (const table of ["members", "invites"] as const)
+      await ctx.db.updateTable(table).set({ name }).where("swimmerId", "=", id).execute();
+  }
   await enrolmentChanged(ctx, [id]);
   return loadSwimmer(ctx, id);
 }

@@ -31,6 +31,7 @@ export interface IdentityTables {
     swimmerId: string | null;
     name: string;
     expiresAt: number;
+    issuedBy: string;
     usedBy: Generated<string | null>;
   };
 }
@@ -88,6 +89,7 @@ export async function createIdentityTables(schema: Schema): Promise<void> {
       swimmerId: "text?",
       name: "text",
       expiresAt: "int",
+      issuedBy: "text",
       usedBy: "text?",
     },
     indexes: [["swimmerId"]],

@@ -23,6 +23,8 @@ export interface ScheduleTables {
     batchId: string;
     firstDay: string;
     lastDay: string | null;
+    /** The batch that they left for this one, when the spell began with a move. */
+    movedFrom: string | null;
   };
   sessions: Owned &
     Scheduled & {
@@ -59,7 +61,14 @@ export async function createScheduleTables(schema: Schema): Promise<void> {
     },
   });
   await academyTable(schema, "enrolments", {
-    columns: { id: "text", swimmerId: "text", batchId: "text", firstDay: "text", lastDay: "text?" },
+    columns: {
+      id: "text",
+      swimmerId: "text",
+      batchId: "text",
+      firstDay: "text",
+      lastDay: "text?",
+      movedFrom: "text?",
+    },
     references: { swimmerId: "swimmers", batchId: "batches" },
     indexes: [
       ["swimmerId", "batchId"],

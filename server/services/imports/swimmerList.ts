@@ -93,6 +93,7 @@ export async function importSwimmerList(
   const batches = await ctx.db
     .selectFrom("batches")
     .select(["id", "name", "capacity", "endsOn"])
+    .where("archivedOn", "is", null)
     .orderBy("name")
     .execute();
   const plan = await planFor(ctx, list.swimmers, batches, options);

@@ -5,7 +5,14 @@ import { laterDay } from "@shared/rules/calendar";
 import { paginate } from "../../db/queries";
 import { conflict } from "../../errors";
 import type { Context } from "../context";
-import { enrol, enrolmentChanged, rosterIds, transfer, withdraw } from "../enrolments";
+import {
+  enrol,
+  enrolmentChanged,
+  requireOpenBatch,
+  rosterIds,
+  transfer,
+  withdraw,
+} from "../enrolments";
 import { loadBatch } from "./batches";
 import { bookingsFrom, findOverlaps, fullWarning, swimmerClashes } from "./clashes";
 
@@ -40,8 +47,7 @@ export function listEnrolments(
 
 export async function changeEnrolments(ctx: Context, change: EnrolmentChange): Promise<Done> {
   const { swimmerIds, fromBatchId, toBatchId, effectiveOn = ctx.today } = change;
-  if (toBatchId && (await loadBatch(ctx, toBatchId)).archived)
-    throw conflict("Reopen the batch before adding swimmers to it.");
+  if (toBatchId) await requireOpenBatch(ctx, toBatchId);
   const swimmers = await ctx.db
     .selectFrom("swimmers")
     .select(["id", "name", "active", "batchId", "joinedOn"])
