@@ -105,3 +105,12 @@ test("P1: a swimmer's own result counts for the coach's goal once it is confirme
   expect((await ranking()).ranking).toMatchObject([{ bestMs: 29_500 }]);
   await expectDenied([() => swimmer.patch(path, { timeMs: 25_000 })]);
 });
+
+test("P1: a medal that a swimmer entered joins the batch's tally once it is confirmed", async () => {
+  const { coach, swimmer, batchId, race } = await openPool();
+  const { id } = await race(31_000, { medal: "gold" }, swimmer);
+  const golds = async (caller, query = "") => (await caller.get(`/medals${query}`)).gold;
+  expect([await golds(swimmer), await golds(coach, `?batchId=${batchId}`)]).toEqual([1, 0]);
+  await coach.post(`/competitions/${id}/confirm`);
+  expect(await golds(coach, `?batchId=${batchId}`)).toBe(1);
+});

@@ -63,6 +63,16 @@ describe("an attendance goal", () => {
     expect(await announced()).toHaveLength(1);
   });
 
+  test("G6: extended with a new target, it is announced again", async () => {
+    const { coach, swimmer, setGoal, mark, sessionsUpTo } = await openPool();
+    await mark((await sessionsUpTo("2026-06-01"))[0].id, "present");
+    const { id } = await setGoal({ ...ATTENDANCE, deadline: "2026-06-09" });
+    await coach.patch(`/goals/${id}`, { target: 99, deadline: "2026-06-12" });
+    server.setTime("2026-06-13");
+    await server.runJobs();
+    expect((await swimmer.get("/notifications")).items).toHaveLength(2);
+  });
+
   test("G1: follows a cancelled session and a backdated transfer", async () => {
     const { academy, coach, swimmerId, setGoal, mark, sessionsUpTo, read } = await openPool();
     const goal = await setGoal(ATTENDANCE);

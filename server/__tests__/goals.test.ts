@@ -71,6 +71,15 @@ describe("a time goal", () => {
     await expect(setGoal(terms)).rejects.toThrow(/400/);
   });
 
+  test("G2: a goal needs no start, even when its deadline has passed", async () => {
+    const { setGoal } = await openPool();
+    expect((await setGoal({ startsOn: undefined })).startsOn).toBe("2026-06-10");
+    expect(await setGoal({ startsOn: undefined, deadline: "2026-06-09" })).toMatchObject({
+      startsOn: "2026-06-09",
+      status: "missed",
+    });
+  });
+
   test("G4: ignores the other pool and disqualified swims, and says so", async () => {
     const { setGoal, trial, race, read } = await openPool();
     const goal = await setGoal();

@@ -105,3 +105,11 @@ test.each([
   const { status, body: answer } = await admin.send("POST", "/tickets", body);
   expect([status, Object.keys(answer.error.fields)]).toEqual([400, [field]]);
 });
+
+test("a purchase is a date, or an instant that falls on one in India", async () => {
+  const bought = async (purchasedAt) =>
+    (await admin.patch(`/equipment/${pump.id}`, { purchasedAt })).purchasedAt;
+  expect(await bought("2026-04-30")).toBe("2026-04-30");
+  expect(await bought("2026-04-30T23:45:00Z")).toBe("2026-05-01");
+  await expect(bought("9999-12-31T23:45:00Z")).rejects.toThrow("400");
+});

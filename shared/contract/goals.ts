@@ -102,7 +102,7 @@ export const goalDetails = goalFigures.extend({
   event: swimEvent.nullish(),
   /** The academy's pool when left out. */
   course: course.nullish(),
-  /** Today when left out. */
+  /** When left out, today, or the deadline if that has passed. */
   startsOn: day.optional(),
   deadline: day,
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { dayOf } from "../rules/calendar";
 import { endpoint } from "./endpoint";
 import {
   clientId,
@@ -22,10 +23,12 @@ export const equipment = z.object({
 });
 export type Equipment = z.infer<typeof equipment>;
 
+const dayOfInstant = instant.transform((text) => dayOf(Date.parse(text))).pipe(day);
+
 export const equipmentDetails = z.object({
   name: requiredText("Name the equipment."),
   location: requiredText("Say where it is kept."),
-  purchasedAt: day.nullish(),
+  purchasedAt: z.union([day, dayOfInstant], "Choose a date.").nullish(),
 });
 
 export const ticketPriority = z.enum(["low", "med", "high"], "Choose a priority.");

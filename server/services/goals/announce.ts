@@ -58,7 +58,7 @@ export async function announceEndedGoals(ctx: Context): Promise<void> {
     .where("metric", "=", "attendancePct")
     .where("deadline", "<", ctx.today)
     .where("achievedOn", "is not", null)
-    .where("announcedTarget", "is", null)
+    .where((eb) => eb("announcedTarget", "is", null).or("announcedTarget", "!=", eb.ref("target")))
     .execute();
   await announceGoals(ctx, ended);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { BodyOf } from "@shared/contract/endpoint";
 import { DONE, type Done } from "@shared/contract/fields";
 import type { BatchGoal, Goal, GoalOutcome, goalsApi, NewGoal } from "@shared/contract/goals";
+import { earlierDay } from "@shared/rules/calendar";
 import { goalProblems } from "@shared/rules/goalTerms";
 import { loadAcademy } from "../academy";
 import type { MemberContext } from "../context";
@@ -34,7 +35,7 @@ export async function createGoals(
       id: one.id ?? randomUUID(),
       event: terms.event ?? null,
       course,
-      startsOn: terms.startsOn ?? ctx.today,
+      startsOn: terms.startsOn ?? earlierDay(ctx.today, terms.deadline),
       selfRecorded: selfSet,
       createdBy: ctx.member.uid,
       announcedTarget: null,

@@ -4,7 +4,7 @@ import type { Page } from "@shared/contract/fields";
 import type { BestTime, ResultFilter, resultsApi } from "@shared/contract/results";
 import { rankSwimmers } from "@shared/rules/ranking";
 import { loadAcademy } from "../academy";
-import type { MemberContext } from "../context";
+import { type MemberContext, swimmerInView } from "../context";
 import type { ResultRow } from "../../db/schema/goals";
 import { denied, invalid } from "../../errors";
 import { paginate } from "../../db/queries";
@@ -55,6 +55,8 @@ export async function countMedals(ctx: MemberContext, whose: Whose): Promise<Med
     .where("source", "=", "competition")
     .where("disqualified", "=", false)
     .where("swimmerId", "in", audienceOf(ctx, whose))
+    // A swimmer's own tally shows what they entered; a group's waits for staff to confirm it.
+    .$if(!swimmerInView(ctx, whose.swimmerId), (all) => all.where("confirmed", "=", true))
     .groupBy("medal")
     .execute();
   const count = (medal: keyof MedalTally): number =>
