@@ -2,6 +2,7 @@ import { Migrator, type Kysely } from "kysely";
 import { SetupError } from "../errors";
 import type { Schema } from "./columns";
 import type { Database } from "./database";
+import { fixStatistics } from "./statistics";
 import { createIdentityTables } from "./schema/identity";
 import { createCoreTables } from "./schema/core";
 import { createScheduleTables } from "./schema/schedule";
@@ -36,7 +37,10 @@ export async function migrate(
   beforeUpgrade: () => Promise<unknown>,
 ): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, change]) => {
-    const apply = (db: Kysely<unknown>) => change({ db, engine });
+    const apply = async (db: Kysely<unknown>) => {
+      await change({ db, engine });
+      if (engine === "sqlite") await fixStatistics(db);
+    };
     // Kysely gives only PostgreSQL's migrations a transaction, and a crash must not leave half.
     const up = (db: Kysely<unknown>) =>
       db.isTransaction ? apply(db) : db.transaction().execute(apply);

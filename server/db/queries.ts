@@ -1,8 +1,10 @@
 import {
+  PostgresAdapter,
   sql,
   type Compilable,
   type CompiledQuery,
   type Insertable,
+  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
 } from "kysely";
@@ -24,6 +26,16 @@ export function inChunks<T>(items: readonly T[], size = ROWS_PER_STATEMENT): T[]
     items.slice(n * size, (n + 1) * size),
   );
 }
+
+/** The condition `column in values`, as one parameter: the statement is the same for any number. */
+export const among = (
+  db: AcademyDb,
+  column: string,
+  values: readonly string[],
+): RawBuilder<boolean> =>
+  db.getExecutor().adapter instanceof PostgresAdapter
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 
 export async function insertAll<T extends TableName>(
   db: AcademyDb,
@@ -73,7 +85,28 @@ export async function paginate<DB, TB extends keyof DB, R, Item>(
   };
 }
 
-const SLOT = "\0";
+type Scoped = { db: AcademyDb; academyId: string };
+
+/** Stands for a value in a query that is built before the value is known. */
+class Slot<Given> {
+  constructor(readonly read: (given: Given, academyId: string) => unknown) {}
+}
+
+function builtOnce<Given, R>(
+  build: (db: AcademyDb) => Compilable<R>,
+): (ctx: Scoped, given: Given) => Promise<R[]> {
+  const compiled = new Map<unknown, CompiledQuery<R>>();
+  const academy = new Slot((_given, academyId) => academyId);
+  return async ({ db, academyId }, given) => {
+    const dialect = db.getExecutor().adapter.constructor;
+    const query = compiled.get(dialect) ?? build(scopeTo(db, academy)).compile();
+    compiled.set(dialect, query);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? value.read(given, academyId) : value,
+    );
+    return (await db.executeQuery<R>({ ...query, parameters })).rows;
+  };
+}
 
 /**
  * A hot query, built once: building costs more than running it. `build` gets stand-ins for its
@@ -81,54 +114,34 @@ const SLOT = "\0";
  */
 export function prepared<Values extends object, R>(
   build: (db: AcademyDb, values: Values) => Compilable<R>,
-): (ctx: { db: AcademyDb; academyId: string }, values: Values) => Promise<R[]> {
-  const compiled = new Map<unknown, CompiledQuery<R>>();
-  const slots = new Proxy({} as Values, { get: (_, name) => SLOT + String(name) });
-  return async ({ db, academyId }, values) => {
-    const dialect = db.getExecutor().adapter.constructor;
-    const query = compiled.get(dialect) ?? build(scopeTo(db, `${SLOT}academyId`), slots).compile();
-    compiled.set(dialect, query);
-    const given: Record<string, unknown> = { ...values, academyId };
-    const parameters = query.parameters.map((value) =>
-      typeof value === "string" && value.startsWith(SLOT) ? given[value.slice(1)] : value,
-    );
-    return (await db.executeQuery<R>({ ...query, parameters })).rows;
-  };
+): (ctx: Scoped, values: Values) => Promise<R[]> {
+  const slots = new Proxy({} as Values, {
+    get: (_, name) => new Slot<Values>((values) => values[name as keyof Values]),
+  });
+  return builtOnce((db) => build(db, slots));
 }
 
-const PREPARED_SIZES = [16, 4, 1];
+const PREPARED_SIZES = [32, 16, 8, 4, 2, 1];
 
 /** `prepared` for a statement over any number of rows, which go in runs of a few fixed sizes. */
 export function preparedRows<Values extends object, R>(
   columns: readonly (keyof Values & string)[],
   build: (db: AcademyDb, rows: Values[]) => Compilable<R>,
-): (ctx: { db: AcademyDb; academyId: string }, rows: readonly Values[]) => Promise<R[]> {
-  const runs = PREPARED_SIZES.map((size) => {
-    const slots = Array.from({ length: size }, (_, n) =>
-      columns.map((column) => [column, `${column}${n}`] as const),
-    );
-    const run = prepared((db, cells: Record<string, unknown>) =>
-      build(
-        db,
-        slots.map(
-          (row) => Object.fromEntries(row.map(([column, slot]) => [column, cells[slot]])) as Values,
-        ),
-      ),
-    );
-    return { size, slots, run };
-  });
+): (ctx: Scoped, rows: readonly Values[]) => Promise<R[]> {
+  const slotsOfRow = (_: unknown, n: number) =>
+    Object.fromEntries(
+      columns.map((column) => [column, new Slot<Values[]>((rows) => rows[n]?.[column])]),
+    ) as Values;
+  const runs = PREPARED_SIZES.map((size) => ({
+    size,
+    run: builtOnce<Values[], R>((db) => build(db, Array.from({ length: size }, slotsOfRow))),
+  }));
   return async (ctx, rows) => {
     const results: R[] = [];
     let done = 0;
-    for (const { size, slots, run } of runs) {
-      while (rows.length - done >= size) {
-        const cells: Record<string, unknown> = {};
-        for (const row of slots) {
-          for (const [column, slot] of row) cells[slot] = rows[done]?.[column];
-          done++;
-        }
-        results.push(...(await run(ctx, cells)));
-      }
+    for (const { size, run } of runs) {
+      while (rows.length - done >= size)
+        results.push(...(await run(ctx, rows.slice(done, (done += size)))));
     }
     return results;
   };

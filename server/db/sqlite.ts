@@ -11,8 +11,11 @@ const READERS: Record<string, (stored: Cell) => unknown> = {
   boolean: (stored) => stored === 1,
   json: (stored) => JSON.parse(String(stored)),
 };
-const bindable = (values: readonly unknown[]): unknown[] =>
-  values.map((value) => (typeof value === "boolean" ? Number(value) : value));
+function toCell(value: unknown): unknown {
+  if (typeof value === "boolean") return Number(value);
+  return Array.isArray(value) ? JSON.stringify(value) : value;
+}
+const bindable = (values: readonly unknown[]): unknown[] => values.map(toCell);
 
 function adapt(statement: Sqlite.Statement<unknown[], (Cell | null)[]>): SqliteStatement {
   // Naming the cells here is a third quicker than having the addon make the objects.
@@ -49,6 +52,8 @@ export function sqliteDialect(file: string): SqliteDialect {
     "secure_delete = ON",
     // A many-row insert would otherwise spill its statement journal to a file.
     "temp_store = MEMORY",
+    // A page that many commits change is copied to the database once in each checkpoint.
+    "wal_autocheckpoint = 4000",
   ]) {
     connection.pragma(pragma);
   }

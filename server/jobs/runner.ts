@@ -10,20 +10,26 @@ import { tidySignIns } from "./tidy";
 // Divides the +05:30 offset, so that a round starts at midnight in India.
 const ROUND_MS = 15 * MINUTE_MS;
 
-/** Runs every job for every academy. One that fails does not stop the others. */
-export async function runJobs(
+type OnFailure = (error: Error) => void;
+
+/** Runs every job. One that fails does not stop the others. */
+export async function runJobsOf(
   platform: Platform,
-  onFailure: (error: Error) => void,
+  academyId: string,
+  onFailure: OnFailure,
 ): Promise<void> {
+  for (const { run, ownTransactions } of jobs) {
+    const ctx = contextFor(platform, academyId);
+    await (ownTransactions ? run(ctx) : inTransaction(ctx, run)).catch(onFailure);
+    await giveWay();
+  }
+}
+
+export async function runJobs(platform: Platform, onFailure: OnFailure): Promise<void> {
   const db = platform.database.unscoped;
   await tidySignIns(db, platform.clock());
-  for (const { academyId } of await db.selectFrom("academies").select("academyId").execute()) {
-    for (const { run, ownTransactions } of jobs) {
-      const ctx = contextFor(platform, academyId);
-      await (ownTransactions ? run(ctx) : inTransaction(ctx, run)).catch(onFailure);
-      await giveWay();
-    }
-  }
+  for (const { academyId } of await db.selectFrom("academies").select("academyId").execute())
+    await runJobsOf(platform, academyId, onFailure);
 }
 
 /** True for the one process that asks first in each round. */

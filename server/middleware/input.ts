@@ -18,8 +18,8 @@ export function eachText(
     visit(key, value);
   } else if (value && typeof value === "object") {
     if (depth > LIMITS.jsonDepth) throw invalid("The request is nested too deeply.");
-    for (const [name, inner] of Object.entries(value))
-      eachText(inner, visit, Array.isArray(value) ? key : name, depth + 1);
+    if (Array.isArray(value)) for (const inner of value) eachText(inner, visit, key, depth + 1);
+    else for (const name in value) eachText(value[name as keyof object], visit, name, depth + 1);
   }
 }
 

@@ -74,12 +74,17 @@ function limitFor({ endpoint, roles }: Route): RequestHandler[] {
     : [];
 }
 
-export function mountRoutes(platform: Platform, routes: Route[]): Router {
-  const router = Router();
+const firstSegment = (path: string): string => path.split("/", 2)[1]?.toLowerCase() ?? "";
+
+export function mountRoutes(platform: Platform, routes: Route[]): RequestHandler {
+  // A router tries its paths one by one, so each first segment has its own.
+  const routers = new Map<string, Router>();
   // `/goals/board` must be tried before `/goals/:id`.
   const hasId = ({ endpoint }: Route) => Number(endpoint.path.includes(":"));
   for (const route of [...routes].sort((a, b) => hasId(a) - hasId(b))) {
     const { method, path, response } = route.endpoint;
+    const router = routers.get(firstSegment(path)) ?? Router();
+    routers.set(firstSegment(path), router);
     router[method.toLowerCase() as Lowercase<typeof method>](
       path,
       ...limitFor(route),
@@ -92,5 +97,8 @@ export function mountRoutes(platform: Platform, routes: Route[]): Router {
       },
     );
   }
-  return router;
+  return (req, res, next) => {
+    const router = routers.get(firstSegment(req.path));
+    return router ? router(req, res, next) : next();
+  };
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from "@shared/limits";
-import { prepared, type TableName } from "../db/queries";
+import { among, prepared, type TableName } from "../db/queries";
 import { denied, tooLarge } from "../errors";
 import type { MemberContext } from "../services/context";
 import { eachText } from "./input";
@@ -19,12 +19,24 @@ const REFERENCES = new Map<string, TableName>([
 ]);
 
 // Every table that an id can name has an `id`, so one of them stands for all in the types.
-const anyTable = (table: TableName) => table as "swimmers";
-const lookUp = (table: TableName) =>
-  prepared((db, { id }: { id: string }) =>
-    db.selectFrom(anyTable(table)).selectAll().where("id", "=", id),
-  );
-const lookUps = new Map<TableName, ReturnType<typeof lookUp>>();
+const queriesFor = (table: "swimmers") => ({
+  find: prepared((db, { id }: { id: string }) =>
+    db.selectFrom(table).selectAll().where("id", "=", id),
+  ),
+  count: prepared((db, { ids }: { ids: string[] }) =>
+    db
+      .selectFrom(table)
+      .select(db.fn.countAll<number>().as("found"))
+      .where(among(db, "id", ids)),
+  ),
+});
+const queries = new Map<TableName, ReturnType<typeof queriesFor>>();
+
+function queriesOf(table: TableName): ReturnType<typeof queriesFor> {
+  const known = queries.get(table) ?? queriesFor(table as "swimmers");
+  queries.set(table, known);
+  return known;
+}
 
 function ownerOf(
   table: TableName,
@@ -40,9 +52,7 @@ export async function loadRecord(
   table: TableName,
   id: string,
 ): Promise<object> {
-  const find = lookUps.get(table) ?? lookUp(table);
-  lookUps.set(table, find);
-  const [row] = id.includes("\0") ? [] : await find(ctx, { id });
+  const [row] = id.includes("\0") ? [] : await queriesOf(table).find(ctx, { id });
   if (!row) throw denied();
   const owner = ownerOf(table, row);
   if (ctx.member.swimmerId && owner !== undefined && owner !== ctx.member.swimmerId) throw denied();
@@ -52,7 +62,7 @@ export async function loadRecord(
 export async function checkReferences(ctx: MemberContext, input: unknown): Promise<void> {
   const named = new Map<TableName, Set<string>>();
   eachText(input, (key, text) => {
-    const table = REFERENCES.get(key.replace(/s$/, ""));
+    const table = REFERENCES.get(key.endsWith("s") ? key.slice(0, -1) : key);
     if (!table || !text) return;
     // A query string lists several ids with commas.
     for (const id of key.endsWith("s") ? text.split(",") : [text])
@@ -61,16 +71,12 @@ export async function checkReferences(ctx: MemberContext, input: unknown): Promi
   for (const [table, ids] of named) {
     if (ids.size > LIMITS.idsPerRequest)
       throw tooLarge(`A request may name ${LIMITS.idsPerRequest} records.`);
-    if (ids.size === 1 || ctx.member.swimmerId) {
+    if (ctx.member.swimmerId) {
       for (const id of ids) await loadRecord(ctx, table, id);
     } else {
       // Staff may name any of the academy's rows, so one query checks a whole squad.
-      const found = await ctx.db
-        .selectFrom(anyTable(table))
-        .select("id")
-        .where("id", "in", [...ids])
-        .execute();
-      if (found.length < ids.size) throw denied();
+      const [count] = await queriesOf(table).count(ctx, { ids: [...ids] });
+      if (count?.found !== ids.size) throw denied();
     }
   }
 }

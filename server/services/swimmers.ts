@@ -45,14 +45,20 @@ export async function loadSwimmer(ctx: Context, id: string): Promise<Swimmer> {
 export const inBatch =
   ({ today }: Context, batchId: string) =>
   (eb: ExpressionBuilder<AcademyTables, "swimmers">): Expression<SqlBool> =>
-    eb("swimmers.batchId", "=", batchId).or(
+    eb(
       "swimmers.id",
       "in",
       eb
         .selectFrom("enrolments")
         .select("swimmerId")
         .where("enrolments.batchId", "=", batchId)
-        .where(enrolledOn(today)),
+        .where(enrolledOn(today))
+        .unionAll(
+          eb
+            .selectFrom("swimmers as main")
+            .select("main.id as swimmerId")
+            .where("main.batchId", "=", batchId),
+        ),
     );
 
 /** The condition that the swimmer's name holds what was typed, wildcards taken as text. */

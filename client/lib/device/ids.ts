@@ -1,1 +1,4 @@
-export { randomUUID as newId } from "expo-crypto";
+import { randomUUID } from "expo-crypto";
+import { timeOrdered } from "@shared/rules/ids";
+
+export const newId = (): string => timeOrdered(randomUUID(), Date.now());

@@ -61,7 +61,8 @@ export async function createCoreTables(schema: Schema): Promise<void> {
       leftOn: "text?",
       active: "bool",
     },
-    indexes: [["active", "foldedName", "id"]],
+    clustered: true,
+    indexes: [["active", "foldedName", "id"], ["batchId"]],
     unique: [["code"], ["terminalId"]],
   });
   await academyTable(schema, "media", {

@@ -79,6 +79,7 @@ export async function createIdentityTables(schema: Schema): Promise<void> {
       status: "text",
       lastUsedAt: "int",
     },
+    clustered: true,
     indexes: [["swimmerId"]],
   });
   await academyTable(schema, "invites", {

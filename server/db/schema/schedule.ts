@@ -71,7 +71,7 @@ export async function createScheduleTables(schema: Schema): Promise<void> {
     },
     references: { swimmerId: "swimmers", batchId: "batches" },
     indexes: [
-      ["swimmerId", "batchId"],
+      ["swimmerId", "batchId", "firstDay", "lastDay"],
       ["batchId", "firstDay", "lastDay", "swimmerId"],
     ],
   });
@@ -94,10 +94,11 @@ export async function createScheduleTables(schema: Schema): Promise<void> {
       closureId: "text?",
       wasHeld: "bool",
     },
+    clustered: true,
     references: { batchId: "batches" },
     indexes: [
-      ["date", "start", "id"],
-      ["batchId", "date"],
+      ["date", "start", "id", "status", "batchId"],
+      ["batchId", "date", "status"],
     ],
   });
   await academyTable(schema, "closures", {

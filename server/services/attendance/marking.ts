@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { MarksAnswer, NewMark } from "@shared/contract/attendance";
 import { attended, markInForce, oldestFirst } from "@shared/rules/attendance";
 import { formatWeekday, toIso } from "@shared/rules/calendar";
+import { timeOrdered } from "@shared/rules/ids";
 import { preparedRows, type Row } from "../../db/queries";
 import { conflict, denied } from "../../errors";
 import type { MemberContext } from "../context";
@@ -40,12 +41,16 @@ const addNewMarks = preparedRows(
 );
 
 function toRow({ member, now }: MemberContext, mark: NewMark): MarkRow {
+  const { sessionId, swimmerId, status, method, fill = false, undoes = null } = mark;
   const stampedAt = Math.max(0, Date.parse(mark.markedAt));
   return {
-    ...mark,
-    id: mark.id ?? randomUUID(),
-    fill: mark.fill ?? false,
-    undoes: mark.undoes ?? null,
+    id: mark.id ?? timeOrdered(randomUUID(), now),
+    sessionId,
+    swimmerId,
+    status,
+    method,
+    fill,
+    undoes,
     stampedAt,
     markedAt: Math.min(stampedAt, now),
     markedBy: member.uid,
@@ -61,6 +66,7 @@ function requireOpen({ today }: MemberContext, { status, date }: MarkedSession):
 
 /** Whether the caller's last word on a swimmer, sent just now, gave way to someone else's. */
 function lossIn(history: StoredMark[], sent: ReadonlySet<string>, uid: string): Loss | null {
+  if (history.length === 1) return null;
   const undone = new Set(history.map(({ undoes }) => undoes));
   const live = history.filter(({ id, undoes }) => !undoes && !undone.has(id)).sort(oldestFirst);
   const isOwn = ({ markedBy, id }: StoredMark): boolean => markedBy === uid && id !== "punch";
@@ -145,8 +151,13 @@ export async function saveMarks(ctx: MemberContext, marks: NewMark[]): Promise<M
   const items = settled
     .flatMap((history) => markInForce(history) ?? [])
     .map(({ id, swimmerId, status, method, fill, markedAt, markedBy }) => ({
-      ...{ id, swimmerId, status, method, fill, markedBy },
+      id,
       sessionId: session.id,
+      swimmerId,
+      status,
+      method,
+      fill,
+      markedBy,
       markedAt: toIso(markedAt),
     }));
   const losses = settled.flatMap((history) => lossIn(history, sent, uid) ?? []);

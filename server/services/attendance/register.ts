@@ -24,7 +24,7 @@ import { denied, invalid } from "../../errors";
 import { swimmerInView, type Context, type MemberContext } from "../context";
 import { enrolledOn } from "../enrolments";
 import { rostersIn } from "./counts";
-import { loadHistories, spanOf } from "./history";
+import { loadHistories } from "./history";
 import type { Pair } from "./settle";
 
 const KEPT_DAYS = { back: 7, ahead: 14 };
@@ -63,7 +63,7 @@ const injuredParts = (
     .selectFrom("injuries")
     .select(sql<string>`string_agg("bodyPart", ${"\n"})`.as("parts"))
     .whereRef("injuries.swimmerId", "=", "swimmers.id")
-    .where("injuries.status", "in", ["active", "recovering"])
+    .where("injuries.status", "!=", "cleared")
     .$asScalar()
     .as("injured");
 
@@ -79,7 +79,7 @@ const rowsOf = prepared((db, { id, batchId, date }: RegisterSession) =>
       join.on("attendance.sessionId", "=", id).onRef("attendance.swimmerId", "=", "swimmers.id"),
     )
     .leftJoin("members", "members.id", "attendance.markedBy")
-    .select([...MARK, "attendance.id as markId", "guest", "foldedName"])
+    .select([...MARK, "attendance.id as markId", "guest"])
     .where(
       "swimmers.id",
       "in",
@@ -182,7 +182,8 @@ export async function readHistory(
   ctx: Context,
   { sessionId, swimmerId }: Pair,
 ): Promise<Page<PastMark>> {
-  const history = (await loadHistories(ctx, spanOf(sessionId, [swimmerId]))).get(swimmerId) ?? [];
+  const history =
+    (await loadHistories(ctx, { sessionId, swimmerIds: [swimmerId] })).get(swimmerId) ?? [];
   const staff = await ctx.db
     .selectFrom("members")
     .select(["id", "name"])

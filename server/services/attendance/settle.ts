@@ -1,10 +1,10 @@
-import { markInForce } from "@shared/rules/attendance";
+import { attended, markInForce } from "@shared/rules/attendance";
 import { earlierDay } from "@shared/rules/calendar";
 import { prepared, preparedRows, type Row } from "../../db/queries";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
 import { recomputeGoals } from "../goals/recompute";
-import { loadHistories, spanOf, withinSpan, type Span, type StoredMark } from "./history";
+import { atPlaces, loadHistories, type Places, type StoredMark } from "./history";
 import { findSession, recount, type MarkedSession } from "./turnouts";
 
 type InForceRow = Omit<Row<"attendance">, "academyId">;
@@ -12,11 +12,11 @@ export type Pair = Pick<InForceRow, "sessionId" | "swimmerId">;
 
 const DECIDED = ["id", "status", "method", "fill", "markedAt", "markedBy", "guest"] as const;
 
-const inForceIn = prepared((db, span: Span) =>
+const inForceIn = prepared((db, places: Places) =>
   db
     .selectFrom("attendance")
     .select(["swimmerId", ...DECIDED])
-    .where(withinSpan(span)),
+    .where(atPlaces(db, places)),
 );
 const rosterOn = prepared((db, { batchId, date }: Pick<MarkedSession, "batchId" | "date">) =>
   db
@@ -55,25 +55,27 @@ async function settle(
   swimmerIds: ReadonlySet<string>,
 ): Promise<Settled> {
   const sessionId = session.id;
-  const span = spanOf(sessionId, swimmerIds);
-  const histories = await loadHistories(ctx, span);
-  const before = new Map((await inForceIn(ctx, span)).map((row) => [row.swimmerId, row]));
+  const places = { sessionId, swimmerIds: [...swimmerIds] };
+  const histories = await loadHistories(ctx, places);
+  const before = new Map((await inForceIn(ctx, places)).map((row) => [row.swimmerId, row]));
   const roster = new Set((await rosterOn(ctx, session)).map(({ swimmerId }) => swimmerId));
 
   const saved: InForceRow[] = [];
-  const changed: string[] = [];
+  const affected: string[] = [];
+  let changed = 0;
   for (const swimmerId of swimmerIds) {
     const mark = markInForce(histories.get(swimmerId) ?? []);
     const row = mark && { ...mark, sessionId, guest: !roster.has(swimmerId) };
     const old = before.get(swimmerId);
     if (DECIDED.every((column) => row?.[column] === old?.[column])) continue;
-    changed.push(swimmerId);
+    changed += 1;
+    if (attended(row?.status) !== attended(old?.status)) affected.push(swimmerId);
     if (row) saved.push(row);
     else await removeInForce(ctx, { sessionId, swimmerId });
   }
   await saveInForce(ctx, saved);
   const statusChanged = await recount(ctx, session);
-  return { histories, changed: changed.length, affected: statusChanged ? [...roster] : changed };
+  return { histories, changed, affected: statusChanged ? [...roster] : affected };
 }
 
 /** Turns some swimmers' marks and punches into their marks in force, the session's status and goals. */

@@ -3,7 +3,7 @@ import type { GoalMetric, GoalOutcome } from "@shared/contract/goals";
 import { type Day, earlierDay, laterDay } from "@shared/rules/calendar";
 import { decideGoal } from "@shared/rules/goals";
 import type { Context } from "../context";
-import { inChunks, preparedRows } from "../../db/queries";
+import { among, inChunks, prepared, preparedRows } from "../../db/queries";
 import type { GoalRow } from "../../db/schema/goals";
 import { announceGoals } from "./announce";
 import { loadRecords } from "./records";
@@ -33,6 +33,16 @@ const saveGoals = preparedRows([...SET_ONCE, ...TERMS, ...OUTCOME], (db, rows: G
           ),
         ),
     ),
+);
+
+const goalsOf = prepared(
+  (db, of: { metric: GoalMetric; swimmerIds: readonly string[]; since: Day }) =>
+    db
+      .selectFrom("goals")
+      .selectAll()
+      .where(among(db, "swimmerId", of.swimmerIds))
+      .where("metric", "=", of.metric)
+      .where("deadline", ">=", of.since),
 );
 
 /** Decides goals of one metric afresh from their swimmers' records. */
@@ -73,13 +83,7 @@ export async function recomputeGoals(
   since: Day = "",
 ): Promise<void> {
   if (swimmerIds.length === 0) return;
-  const before = await ctx.db
-    .selectFrom("goals")
-    .selectAll()
-    .where("swimmerId", "in", [...new Set(swimmerIds)])
-    .where("metric", "=", metric)
-    .where("deadline", ">=", since)
-    .execute();
+  const before = await goalsOf(ctx, { metric, swimmerIds, since });
   if (before.length === 0) return;
   const stored = before.map(outcomeOf);
   const after = await decideRows(ctx, metric, before);

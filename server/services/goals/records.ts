@@ -1,6 +1,8 @@
+import { sql } from "kysely";
 import type { GoalMetric } from "@shared/contract/goals";
 import { type DayRange, monthOf } from "@shared/rules/calendar";
 import type { GoalRecords } from "@shared/rules/goals";
+import { among, prepared } from "../../db/queries";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
 
@@ -17,14 +19,41 @@ function bySwimmer<Row extends { swimmerId: string }>(
   return new Map([...groups].map(([swimmerId, own]) => [swimmerId, asRecords(own)]));
 }
 
+const CAME = sql`case when attendance.status <> 'absent' then 'y' else 'n' end`;
+
+// Every register runs this, and one text a spell is far quicker to read than one row a session.
+const heldInSpells = prepared((db, { ids, from, to }: DayRange & { ids: string[] }) =>
+  db
+    .selectFrom("enrolments")
+    .select((eb) => [
+      "swimmerId" as const,
+      eb
+        .selectFrom("sessions")
+        .leftJoin("attendance", (join) =>
+          join
+            .onRef("attendance.sessionId", "=", "sessions.id")
+            .onRef("attendance.swimmerId", "=", "enrolments.swimmerId"),
+        )
+        .select(sql<string>`string_agg(${CAME} || sessions.date, ',')`.as("held"))
+        .whereRef("sessions.batchId", "=", "enrolments.batchId")
+        .where("sessions.status", "=", "held")
+        .where("sessions.date", ">=", from)
+        .where("sessions.date", "<=", to)
+        .where(enrolledOn(sql.ref("sessions.date")))
+        .as("held"),
+    ])
+    .where(among(db, "swimmerId", ids)),
+);
+
 /** The records behind one metric, for many swimmers in one query. */
 export async function loadRecords(
-  { db }: Context,
+  ctx: Context,
   metric: GoalMetric,
   swimmerIds: readonly string[],
   { from, to }: DayRange,
 ): Promise<Map<string, GoalRecords>> {
   if (swimmerIds.length === 0) return new Map();
+  const { db } = ctx;
   const ids = [...new Set(swimmerIds)];
   switch (metric) {
     case "eventTime": {
@@ -41,7 +70,7 @@ export async function loadRecords(
           "confirmed",
           "meet",
         ])
-        .where("swimmerId", "in", ids)
+        .where(among(db, "swimmerId", ids))
         .where("date", ">=", from)
         .where("date", "<=", to)
         .execute();
@@ -51,7 +80,7 @@ export async function loadRecords(
       const rows = await db
         .selectFrom("activities")
         .select(["swimmerId", "date", "distanceM"])
-        .where("swimmerId", "in", ids)
+        .where(among(db, "swimmerId", ids))
         .where("kind", "=", "swim")
         .where("date", ">=", from)
         .where("date", "<=", to)
@@ -59,33 +88,18 @@ export async function loadRecords(
       return bySwimmer(rows, (distances) => ({ distances }));
     }
     case "attendancePct": {
-      const rows = await db
-        .selectFrom("enrolments")
-        .innerJoin("sessions", "sessions.batchId", "enrolments.batchId")
-        .leftJoin("attendance", (join) =>
-          join
-            .onRef("attendance.sessionId", "=", "sessions.id")
-            .onRef("attendance.swimmerId", "=", "enrolments.swimmerId"),
-        )
-        .select(["enrolments.swimmerId", "sessions.date", "attendance.status"])
-        .where("enrolments.swimmerId", "in", ids)
-        .where("sessions.status", "=", "held")
-        .where("sessions.date", ">=", from)
-        .where("sessions.date", "<=", to)
-        .where((eb) => enrolledOn(eb.ref("sessions.date")))
-        .execute();
-      return bySwimmer(rows, (own) => ({
-        sessions: own.map(({ date, status }) => ({
-          date,
-          attended: status === "present" || status === "late",
-        })),
+      const spells = await heldInSpells(ctx, { ids, from, to });
+      return bySwimmer(spells, (own) => ({
+        sessions: own
+          .flatMap(({ held }) => held?.split(",") ?? [])
+          .map((session) => ({ date: session.slice(1), attended: session[0] === "y" })),
       }));
     }
     case "weight": {
       const rows = await db
         .selectFrom("healthMetrics")
         .select(["swimmerId", "month", "weightKg"])
-        .where("swimmerId", "in", ids)
+        .where(among(db, "swimmerId", ids))
         .where("month", ">=", monthOf(from))
         .where("month", "<=", monthOf(to))
         .execute();

@@ -1,5 +1,5 @@
 import { markInForce } from "@shared/rules/attendance";
-import { loadHistories, PUNCH, spanOf, type StoredMark } from "../attendance/history";
+import { loadHistories, PUNCH, type StoredMark } from "../attendance/history";
 import type { MemberContext } from "../context";
 import { append } from "./append";
 import type { PunchEffect } from "./findings";
@@ -43,13 +43,8 @@ export async function effectsOf(
   for (const punch of [...written, ...removed]) append(bySession, punch.sessionId, punch);
   const effects: PunchEffect[] = [];
   for (const [sessionId, punches] of bySession) {
-    const histories = await loadHistories(
-      ctx,
-      spanOf(
-        sessionId,
-        punches.map(({ swimmerId }) => swimmerId),
-      ),
-    );
+    const swimmerIds = punches.map(({ swimmerId }) => swimmerId);
+    const histories = await loadHistories(ctx, { sessionId, swimmerIds });
     for (const punch of punches) {
       effects.push(
         effectOf(punch, histories.get(punch.swimmerId) ?? [], ctx.member.uid, !going.has(punch)),
