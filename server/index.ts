@@ -1,4 +1,6 @@
 import { existsSync } from "node:fs";
+import path from "node:path";
+import { version } from "../package.json";
 import { backUp, restore } from "./db/backups";
 import { copyToPostgres } from "./db/copy";
 import { sqliteFile } from "./db/database";
@@ -7,16 +9,51 @@ import { openPlatform } from "./platform";
 import { exitWith, serve } from "./serve";
 import { prepareDataDir, readSettings, type Settings } from "./settings";
 
-const USAGE = `Usage: swim-academy [command]
+const HELP = `Usage: swim-academy [command]
 
   serve              Serve the app and the API (the default)
-  backup             Copy the SQLite database into DATA_DIR/backups
+  backup             Copy the SQLite database into DATA_DIR/backups and print the path
   restore FILE       Replace the SQLite database with a backup; stop the server first
-  move-to-postgres   Copy the SQLite database into the empty one at DATABASE_URL`;
+  move-to-postgres   Copy the SQLite database into the empty one at DATABASE_URL; likewise
+  --help, --version
+
+Settings are environment variables:
+
+  DATA_DIR           The database, its backups and the secret (./data)
+  HOST, PORT         Where to listen (127.0.0.1, 5000)
+  SMTP_URL           The mail server; without one, sign-in codes are printed here
+  MAIL_FROM          The sender of that mail
+  TRUST_PROXY        The number of proxies in front (0)
+  DATABASE_URL       PostgreSQL instead of SQLite
+  APP_SECRET         Instead of the secret in DATA_DIR
+  LOG_LEVEL          debug, info, warn, error or silent (info)
+
+Exit codes: 0 done, 1 failed, 2 not a valid command.
+Manual: ${path.resolve(__dirname, "../docs/running.md")}`;
 
 function requireSqliteFile(settings: Settings): void {
   if (!existsSync(sqliteFile(settings)))
-    throw new SetupError(`There is no database in ${settings.DATA_DIR}. Set DATA_DIR.`);
+    throw new SetupError(
+      `There is no database in ${path.resolve(settings.DATA_DIR)}. Set DATA_DIR.`,
+    );
+}
+
+function refusePostgres({ DATABASE_URL }: Settings): void {
+  if (DATABASE_URL)
+    throw new SetupError("With DATABASE_URL set, use PostgreSQL's pg_dump and pg_restore.");
+}
+
+async function backUpNow(settings: Settings): Promise<void> {
+  refusePostgres(settings);
+  requireSqliteFile(settings);
+  console.log(await backUp(settings, "manual", Date.now()));
+}
+
+async function restoreFrom(settings: Settings, file: string): Promise<void> {
+  refusePostgres(settings);
+  prepareDataDir(settings);
+  await restore(settings, file, Date.now());
+  console.log(`Restored into ${path.resolve(settings.DATA_DIR)}.`);
 }
 
 async function moveToPostgres(settings: Settings): Promise<void> {
@@ -29,24 +66,35 @@ async function moveToPostgres(settings: Settings): Promise<void> {
   await Promise.all([from.unscoped.destroy(), to.unscoped.destroy()]);
 }
 
-async function main([command = "serve", file]: string[]): Promise<void> {
-  if (command === "--help") return console.log(USAGE);
+type Command = (settings: Settings) => Promise<void>;
+
+function commandFor([name = "serve", file, ...extra]: string[]): Command | undefined {
+  if (name === "restore" && file && !extra.length) return (settings) => restoreFrom(settings, file);
+  if (file !== undefined) return undefined;
+  if (name === "serve") return async (settings) => serve(await openPlatform(settings));
+  if (name === "backup") return backUpNow;
+  return name === "move-to-postgres" ? moveToPostgres : undefined;
+}
+
+/** An error with a code comes from the disk or a database, so it points at a setting, not a bug. */
+function explain(error: NodeJS.ErrnoException, { DATA_DIR, DATABASE_URL }: Settings): never {
+  if (!error.code) throw error;
+  const places = `DATA_DIR (${path.resolve(DATA_DIR)})${DATABASE_URL ? " and DATABASE_URL" : ""}`;
+  throw new SetupError(`Cannot use the database: ${error.message || error.code}. Check ${places}.`);
+}
+
+async function main(args: string[]): Promise<void> {
+  if (args.some((arg) => ["--help", "-h", "help"].includes(arg))) return console.log(HELP);
+  if (args[0] === "--version") return console.log(version);
+  const command = commandFor(args);
+  if (!command) {
+    process.exitCode = 2;
+    return console.error(`Not a valid command: ${args.join(" ")}\n\n${HELP}`);
+  }
   // Whatever this process writes is for its owner's eyes only.
   process.umask(0o077);
   const settings = readSettings(process.env);
-  if (command === "serve") return serve(await openPlatform(settings));
-  if (command === "move-to-postgres") return moveToPostgres(settings);
-  if (settings.DATABASE_URL && ["backup", "restore"].includes(command)) {
-    throw new SetupError("With DATABASE_URL set, use PostgreSQL's pg_dump and pg_restore.");
-  }
-  if (command === "backup") {
-    requireSqliteFile(settings);
-    return console.log(await backUp(settings, "manual", Date.now()));
-  }
-  if (command !== "restore" || !file) throw new SetupError(USAGE);
-  prepareDataDir(settings);
-  await restore(settings, file, Date.now());
-  console.log("Restored.");
+  await command(settings).catch((error) => explain(error, settings));
 }
 
 main(process.argv.slice(2)).catch(exitWith);
