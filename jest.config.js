@@ -5,8 +5,6 @@ const ALSO_TRANSFORMED = "color|gifted-charts-core|@shopify|@exodus|react-error-
 
 module.exports = {
   testTimeout: 120_000,
-  // The read cache keeps timers for as long as the app runs.
-  forceExit: true,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/client"],

@@ -34,7 +34,8 @@ export const createQueryClient = (): QueryClient =>
         networkMode: "always",
         refetchOnReconnect: true,
         staleTime: FRESH_MS,
-        gcTime: KEPT_MS,
+        // Saving drops old reads; a timer for each would outlive the membership.
+        gcTime: Infinity,
         retry: (failures, error) => failures < 1 && failureOf(error).kind === "server",
       },
     },
