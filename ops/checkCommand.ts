@@ -62,13 +62,13 @@ async function openApp(url: string, cwd: string): Promise<void> {
 export async function checkCommand(command: string, cwd: string): Promise<void> {
   const run = (...args: string[]) => String(execFileSync(command, args, { cwd, env })).trim();
 
-  async function whileServing(use: (url: string) => Promise<void>): Promise<void> {
+  async function whileServing(visit: (url: string) => Promise<void>): Promise<void> {
     const server = spawn(command, { cwd, env, stdio: ["ignore", "pipe", "inherit"] });
     const exited = once(server, "exit");
     const [printed] = await Promise.race([once(server.stdout, "data"), exited]);
     const url = /http\S+/.exec(String(printed))?.[0];
     assert(url, "The server did not start");
-    await use(url).finally(() => server.kill());
+    await visit(url).finally(() => server.kill());
     assert.deepEqual(await exited, [0, null]);
   }
 

@@ -16,7 +16,7 @@ const scratch = mkdtempSync(path.join(tmpdir(), "swim-package-"));
 function npm(cwd: string, ...args: string[]): void {
   // npx puts the checkout's tools on the path, where an install must not find them.
   const PATH = process.env.PATH?.split(path.delimiter)
-    .filter((folder) => !folder.startsWith(ROOT))
+    .filter((folder: string) => !folder.startsWith(ROOT))
     .join(path.delimiter);
   const env = { ...process.env, PATH, npm_config_better_sqlite3_local_prebuilds: scratch };
   execFileSync("npm", [...args, "--no-audit", "--no-fund", "--loglevel=error"], {
