@@ -1,5 +1,5 @@
-import { lazy, Suspense, type ComponentType, type ReactElement, type ReactNode } from "react";
-import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { useEffect, useState, type ComponentType, type ReactElement, type ReactNode } from "react";
+import { ErrorBoundary, useErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "./EmptyState";
 import { Loading } from "./QueryState";
@@ -27,16 +27,26 @@ export function deferred<Props extends object>(
   load: Loader<Props>,
   fallback: ReactNode = <Loading />,
 ): ComponentType<Props> {
-  let Loaded = lazy(load);
-  // React remembers a failed download, so trying again needs a new lazy component.
-  const reload = (): void => void (Loaded = lazy(load));
-  const Current = (props: Props): ReactElement => <Loaded {...props} />;
+  let loaded: ComponentType<Props> | undefined;
+
+  // Not React.lazy: Suspense holds its fallback for 300 ms, even when the code is already stored.
+  function Current(props: Props): ReactNode {
+    const [Loaded, setLoaded] = useState(() => loaded);
+    const { showBoundary } = useErrorBoundary();
+    useEffect(() => {
+      if (Loaded) return;
+      load().then((module) => {
+        loaded = module.default;
+        setLoaded(() => loaded);
+      }, showBoundary);
+    }, [Loaded, showBoundary]);
+    return Loaded ? <Loaded {...props} /> : fallback;
+  }
+
   return function Deferred(props: Props): ReactElement {
     return (
-      <ErrorBoundary FallbackComponent={CrashNotice} onReset={reload}>
-        <Suspense fallback={fallback}>
-          <Current {...props} />
-        </Suspense>
+      <ErrorBoundary FallbackComponent={CrashNotice}>
+        <Current {...props} />
       </ErrorBoundary>
     );
   };
