@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { DONE, type Done, type Page, type PageQuery } from "@shared/contract/fields";
 import type { AppNotification } from "@shared/contract/notifications";
 import { toIso } from "@shared/rules/calendar";
-import { inChunks, paginate } from "../db/queries";
+import { paginate, preparedRows, type NewRow } from "../db/queries";
 import type { Context, MemberContext } from "./context";
 
 export interface Notifier {
@@ -17,7 +17,16 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
 }
 
-export const notifierFor = ({ db }: Context): Notifier => ({
+const addNotifications = preparedRows(
+  ["id", "userId", "title", "body", "at", "read", "topic", "topicId"],
+  (db, rows: NewRow<"notifications">[]) =>
+    db
+      .insertInto("notifications")
+      .values(rows)
+      .onConflict((clash) => clash.doNothing()),
+);
+
+export const notifierFor = (ctx: Context): Notifier => ({
   async schedule(
     userIds,
     title,
@@ -28,15 +37,10 @@ export const notifierFor = ({ db }: Context): Notifier => ({
     const rows = [userIds]
       .flat()
       .map((userId) => ({ id, userId, title, body, at, read: false, topic, topicId }));
-    for (const chunk of inChunks(rows))
-      await db
-        .insertInto("notifications")
-        .values(chunk)
-        .onConflict((clash) => clash.doNothing())
-        .execute();
+    await addNotifications(ctx, rows);
   },
   async cancel(id) {
-    await db.deleteFrom("notifications").where("id", "=", id).execute();
+    await ctx.db.deleteFrom("notifications").where("id", "=", id).execute();
   },
 });
 

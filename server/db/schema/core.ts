@@ -81,7 +81,7 @@ export async function createCoreTables(schema: Schema): Promise<void> {
       topicId: "text?",
     },
     key: ["id", "userId"],
-    indexes: [["userId", "at"]],
+    indexes: [["userId", "at"], ["topicId"]],
   });
   await academyTable(schema, "writeReceipts", {
     columns: { uid: "text", key: "text", request: "text", answer: "text?", expiresAt: "int" },

@@ -100,7 +100,7 @@ export async function createFeesTables(schema: Schema): Promise<void> {
     },
     references: billed,
     indexes: [
-      ["dueDate", "id"],
+      ["dueDate", "id", "swimmerId"],
       ["state", "dueDate", "id"],
       ["swimmerId", "dueDate", "id"],
       ["feePlanId", "periodEnd"],

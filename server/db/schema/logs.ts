@@ -50,7 +50,11 @@ export async function createLogsTables(schema: Schema): Promise<void> {
       laps: "json",
     },
     references,
-    indexes: [["swimmerId", "date"], ["date"]],
+    indexes: [
+      ["swimmerId", "date"],
+      ["date", "id"],
+      ["kind", "date", "distanceM"],
+    ],
   });
   await academyTable(schema, "healthMetrics", {
     columns: {

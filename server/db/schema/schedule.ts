@@ -99,6 +99,7 @@ export async function createScheduleTables(schema: Schema): Promise<void> {
     indexes: [
       ["date", "start", "id", "status", "batchId"],
       ["batchId", "date", "status"],
+      ["closureId"],
     ],
   });
   await academyTable(schema, "closures", {

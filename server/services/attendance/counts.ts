@@ -2,10 +2,10 @@ import type { SelectQueryBuilder } from "kysely";
 import type { CalendarEntry, Summary } from "@shared/contract/attendance";
 import { countsOf, type Tally } from "@shared/rules/attendance";
 import type { Day, DayRange } from "@shared/rules/calendar";
-import { groupBy } from "@shared/rules/schedule";
 import type { AcademyTables } from "../../db/schema";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
+import { headcountsIn } from "./rosters";
 
 export type Scope = DayRange & { batchId?: string };
 export type SessionTally = Tally & { batchId: string; date: Day; extra: number };
@@ -23,24 +23,22 @@ export function heldSessions(
 }
 
 /** One tally for each held session. It reads stored totals, and no marks. */
-export const sessionTallies = (ctx: Context, scope: Scope): Promise<SessionTally[]> =>
-  heldSessions(ctx, scope)
+export async function sessionTallies(ctx: Context, scope: Scope): Promise<SessionTally[]> {
+  const sessions = await heldSessions(ctx, scope)
     .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
-    .select((eb) => [
-      "batchId" as const,
-      "date" as const,
-      eb.fn.coalesce("present", eb.lit(0)).as("present"),
-      eb.fn.coalesce("late", eb.lit(0)).as("late"),
-      eb.fn.coalesce("extra", eb.lit(0)).as("extra"),
-      eb
-        .selectFrom("enrolments")
-        .select(eb.fn.countAll<number>().as("count"))
-        .whereRef("enrolments.batchId", "=", "sessions.batchId")
-        .where(enrolledOn(eb.ref("sessions.date")))
-        .$asScalar()
-        .as("held"),
-    ])
+    .select(["batchId", "date", "present", "late", "extra"])
     .execute();
+  if (sessions.length === 0) return [];
+  const headcountOf = await headcountsIn(ctx, scope);
+  return sessions.map((session) => ({
+    batchId: session.batchId,
+    date: session.date,
+    held: headcountOf(session),
+    present: session.present ?? 0,
+    late: session.late ?? 0,
+    extra: session.extra ?? 0,
+  }));
+}
 
 export const summaryOf = (tallies: (Tally & { extra: number })[]): Summary => ({
   ...countsOf(tallies),
@@ -109,23 +107,4 @@ export async function summarise(ctx: Context, scope: Scope, swimmerId?: string):
       ? (await swimmerSessions(ctx, swimmerId, scope)).map(tallyOf)
       : await sessionTallies(ctx, scope),
   );
-}
-
-/** Gives the roster of any session in the scope, from one read of the enrolments. */
-export async function rostersIn(
-  { db }: Context,
-  { from, to, batchId }: Scope,
-): Promise<(session: { batchId: string; date: Day }) => string[]> {
-  const spells = await db
-    .selectFrom("enrolments")
-    .select(["swimmerId", "batchId", "firstDay", "lastDay"])
-    .where("firstDay", "<=", to)
-    .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", from))
-    .$if(!!batchId, (all) => all.where("batchId", "=", batchId ?? ""))
-    .execute();
-  const byBatch = groupBy(spells, (spell) => spell.batchId);
-  return ({ batchId, date }) =>
-    (byBatch.get(batchId) ?? [])
-      .filter(({ firstDay, lastDay }) => firstDay <= date && date <= (lastDay ?? date))
-      .map(({ swimmerId }) => swimmerId);
 }

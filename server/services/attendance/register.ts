@@ -23,7 +23,7 @@ import type { AcademyDb, AcademyTables } from "../../db/schema";
 import { denied, invalid } from "../../errors";
 import { swimmerInView, type Context, type MemberContext } from "../context";
 import { enrolledOn } from "../enrolments";
-import { rostersIn } from "./counts";
+import { rostersIn } from "./rosters";
 import { loadHistories } from "./history";
 import type { Pair } from "./settle";
 

@@ -29,8 +29,9 @@ import { groupBy } from "@shared/rules/schedule";
 import { inChunks, paginate } from "../../db/queries";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
-import { heldSessions, rostersIn, sessionTallies, summaryOf, tallyOf, type Scope } from "./counts";
+import { heldSessions, sessionTallies, summaryOf, tallyOf, type Scope } from "./counts";
 import { registerSessions } from "./register";
+import { rostersIn } from "./rosters";
 
 const batchesByName = ({ db }: Context): Promise<{ id: string; name: string }[]> =>
   db.selectFrom("batches").select(["id", "name"]).orderBy("name").orderBy("id").execute();

@@ -1,6 +1,6 @@
 import { setImmediate as giveWay } from "node:timers/promises";
 import type { Invoice } from "@shared/contract/fees";
-import { type CsvCell, toSpreadsheetCsv } from "@shared/formats/csvExport";
+import { type CsvCell, csvLines, toSpreadsheetCsv } from "@shared/formats/csvExport";
 import { LIMITS } from "@shared/limits";
 import { dayOf } from "@shared/rules/calendar";
 import type { MemberContext } from "../context";
@@ -23,13 +23,14 @@ const COLUMNS: Record<string, (invoice: Invoice) => CsvCell> = {
 };
 
 export async function invoicesCsv(ctx: MemberContext): Promise<Uint8Array> {
-  const rows: CsvCell[][] = [Object.keys(COLUMNS)];
+  const parts = [Buffer.from(toSpreadsheetCsv([Object.keys(COLUMNS)]))];
   let cursor: string | undefined;
   do {
     const { items, next } = await listInvoices(ctx, { cursor, limit: LIMITS.maxPageSize });
-    rows.push(...items.map((invoice) => Object.values(COLUMNS).map((cell) => cell(invoice))));
+    const rows = items.map((invoice) => Object.values(COLUMNS).map((cell) => cell(invoice)));
+    parts.push(Buffer.from(csvLines(rows)));
     cursor = next ?? undefined;
     await giveWay();
   } while (cursor);
-  return Buffer.from(toSpreadsheetCsv(rows));
+  return Buffer.concat(parts);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { InferResult } from "kysely";
+import { sql, type InferResult } from "kysely";
 import type { BodyOf, QueryOf } from "@shared/contract/endpoint";
 import type { Invoice, invoicesApi } from "@shared/contract/fees";
 import type { Page } from "@shared/contract/fields";
@@ -52,7 +52,11 @@ export function listInvoices(
   let invoices = described(ctx);
   if (swimmerId) invoices = invoices.where("swimmerId", "=", swimmerId);
   if (batchId) invoices = invoices.where("batchId", "=", batchId);
-  if (search) invoices = invoices.where(nameContains(search));
+  if (search) {
+    const named = ctx.db.selectFrom("swimmers").select("id").where(nameContains(search));
+    // As an expression, it lets the list be read in order and not sorted from every match.
+    invoices = invoices.where(sql<boolean>`("swimmerId" || '') in ${named}`);
+  }
   if (status === "due" || status === "overdue") {
     invoices = invoices
       .where("state", "=", "unpaid")

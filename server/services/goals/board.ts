@@ -3,8 +3,9 @@ import type { GoalBoard, goalsApi } from "@shared/contract/goals";
 import { addDays } from "@shared/rules/calendar";
 import { boardGrouper } from "@shared/rules/goalStanding";
 import type { Context } from "../context";
+import { among } from "../../db/queries";
 import { invalid } from "../../errors";
-import { activeSwimmersOf } from "../results/audience";
+import { ofActiveSwimmer } from "../results/audience";
 import { presentGoals } from "./rows";
 
 const ENDED_GOALS_STAY_DAYS = 30;
@@ -15,7 +16,7 @@ export async function countGoalsOnTrack(ctx: Context, batchId?: string): Promise
     .selectFrom("goals")
     .select(({ fn }) => fn.countAll<number>().as("count"))
     .where("onTrackUntil", ">=", ctx.today)
-    .where("swimmerId", "in", activeSwimmersOf(ctx, batchId))
+    .where(ofActiveSwimmer(ctx, batchId))
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -26,18 +27,14 @@ export async function readBoard(
 ): Promise<GoalBoard> {
   const { db, today } = ctx;
   if (!/^\d{1,9}$/.test(cursor)) throw invalid("Start again from the first page.", "cursor");
-  // Filtering here lets the query walk one covering index in order, with no sort.
-  const audience = activeSwimmersOf(ctx, batchId);
-  const swimmerIds = new Set((await audience.execute()).map(({ id }) => id));
-  const recent = await db
+  const facts = await db
     .selectFrom("goals")
-    .select(["id", "swimmerId", "metric", "startsOn", "deadline"])
-    .select(["achievedOn", "lastResultOn", "onTrackUntil"])
+    .select(["id", "metric", "startsOn", "deadline", "achievedOn", "lastResultOn", "onTrackUntil"])
+    .where(ofActiveSwimmer(ctx, batchId))
     .where("deadline", ">=", addDays(today, -ENDED_GOALS_STAY_DAYS))
     .orderBy("deadline")
     .orderBy("id")
     .execute();
-  const facts = recent.filter(({ swimmerId }) => swimmerIds.has(swimmerId));
 
   const groupsOf = boardGrouper(today);
   const counts = { achieved: 0, onTrack: 0, behind: 0, dueSoon: 0, quiet: 0, missed: 0 };
@@ -48,8 +45,11 @@ export async function readBoard(
 
   const end = Number(cursor) + limit;
   const ids = listed.slice(Number(cursor), end).map(({ id }) => id);
-  const rows =
-    ids.length > 0 ? await db.selectFrom("goals").selectAll().where("id", "in", ids).execute() : [];
+  const rows = await db
+    .selectFrom("goals")
+    .selectAll()
+    .where(among(db, "id", ids))
+    .execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
   return {
     items: await presentGoals(

@@ -5,7 +5,7 @@ import { goalPoints, nearMisses, nearMissRange } from "@shared/rules/goals";
 import type { MemberContext } from "../context";
 import type { GoalRow } from "../../db/schema/goals";
 import { paginate } from "../../db/queries";
-import { audienceOf, onlyOne } from "../results/audience";
+import { inAudience, onlyOne } from "../results/audience";
 import { loadRecords } from "./records";
 import { presentGoals } from "./rows";
 
@@ -13,10 +13,7 @@ export async function listGoals(
   ctx: MemberContext,
   query: QueryOf<typeof goalsApi.list>,
 ): Promise<Page<Goal>> {
-  const goals = ctx.db
-    .selectFrom("goals")
-    .selectAll()
-    .where("swimmerId", "in", audienceOf(ctx, query));
+  const goals = ctx.db.selectFrom("goals").selectAll().where(inAudience(ctx, query));
   const { items, next } = await paginate(
     goals,
     query,

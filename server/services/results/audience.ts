@@ -1,4 +1,5 @@
-import type { SelectQueryBuilder } from "kysely";
+import { sql, type Expression, type SelectQueryBuilder } from "kysely";
+import { among } from "../../db/queries";
 import type { AcademyTables } from "../../db/schema";
 import { denied } from "../../errors";
 import { type Context, type MemberContext, swimmerInView } from "../context";
@@ -22,6 +23,18 @@ export function audienceOf(ctx: MemberContext, { swimmerId, batchId }: Whose): S
   return swimmersOf(ctx, { swimmerId: swimmerInView(ctx, swimmerId), batchId });
 }
 
+/** The same as a condition on `swimmerId`, which is none at all for the whole academy. */
+export function inAudience(ctx: MemberContext, whose: Whose): Expression<boolean> {
+  const narrowed = whose.batchId || swimmerInView(ctx, whose.swimmerId);
+  return narrowed ? sql`"swimmerId" in ${audienceOf(ctx, whose)}` : sql`true`;
+}
+
+/** The condition that `swimmerId` is active. Academy-wide, those who left are the shorter list. */
+export const ofActiveSwimmer = (ctx: Context, batchId?: string): Expression<boolean> =>
+  batchId
+    ? sql`"swimmerId" in ${activeSwimmersOf(ctx, batchId)}`
+    : sql`"swimmerId" not in ${swimmersOf(ctx, {}).where("active", "=", false)}`;
+
 export const activeSwimmersOf = (ctx: Context, batchId?: string): SwimmerIds =>
   swimmersOf(ctx, { batchId }).where("active", "=", true);
 
@@ -33,7 +46,7 @@ export async function swimmerNames(
   const rows = await ctx.db
     .selectFrom("swimmers")
     .select(["id", "name"])
-    .where("id", "in", [...new Set(ids)])
+    .where(among(ctx.db, "id", ids))
     .execute();
   return new Map(rows.map(({ id, name }) => [id, name]));
 }

@@ -1,6 +1,7 @@
 import type { BestTime, ResultFilter } from "@shared/contract/results";
 import { compareEvents } from "@shared/rules/swimTimes";
 import type { Context } from "../context";
+import { among } from "../../db/queries";
 import type { ResultRow } from "../../db/schema/goals";
 
 export type CountedSwim = Omit<BestTime, "swims">;
@@ -22,7 +23,7 @@ export async function countedSwims(
   let swims = ctx.db
     .selectFrom("results")
     .select(["id", "swimmerId", "event", "course", "date", "timeMs"])
-    .where("swimmerId", "in", [...new Set(swimmerIds)])
+    .where(among(ctx.db, "swimmerId", swimmerIds))
     .where("confirmed", "=", true)
     .where("disqualified", "=", false)
     .where("date", ">=", from);

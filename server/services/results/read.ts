@@ -8,7 +8,14 @@ import { type MemberContext, swimmerInView } from "../context";
 import type { ResultRow } from "../../db/schema/goals";
 import { denied, invalid } from "../../errors";
 import { paginate } from "../../db/queries";
-import { activeSwimmersOf, audienceOf, onlyOne, swimmerNames, type Whose } from "./audience";
+import {
+  activeSwimmersOf,
+  audienceOf,
+  inAudience,
+  onlyOne,
+  swimmerNames,
+  type Whose,
+} from "./audience";
 import { bestTimes, countedSwims } from "./bests";
 import { type PresentedResult, presentResults } from "./present";
 
@@ -35,7 +42,7 @@ export async function listResults(
     .selectFrom("results")
     .selectAll()
     .where("source", "=", source)
-    .where("swimmerId", "in", audienceOf(ctx, query));
+    .where(inAudience(ctx, query));
   if (event) results = results.where("event", "=", event);
   if (course) results = results.where("course", "=", course);
   if (confirmed !== undefined) results = results.where("confirmed", "=", confirmed);
@@ -54,7 +61,7 @@ export async function countMedals(ctx: MemberContext, whose: Whose): Promise<Med
     .select(({ fn }) => ["medal", fn.countAll<number>().as("count")])
     .where("source", "=", "competition")
     .where("disqualified", "=", false)
-    .where("swimmerId", "in", audienceOf(ctx, whose))
+    .where(inAudience(ctx, whose))
     // A swimmer's own tally shows what they entered; a group's waits for staff to confirm it.
     .$if(!swimmerInView(ctx, whose.swimmerId), (all) => all.where("confirmed", "=", true))
     .groupBy("medal")
