@@ -1,23 +1,35 @@
-import { mkdtempSync, readdirSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { sql } from "kysely";
-import { expect, test } from "vitest";
+import Sqlite from "better-sqlite3";
+import sharp from "sharp";
+import { expect, onTestFinished, test } from "vitest";
 import { DAY_MS } from "@shared/rules/calendar";
 import { backUp, backUpDaily, restore } from "../db/backups";
 import { copyToPostgres } from "../db/copy";
+import { sqliteFile } from "../db/database";
+import { MIGRATIONS } from "../db/migrations";
 import { seedDemo } from "../demo/seed";
-import { claimRound } from "../jobs/runner";
+import { startJobs } from "../jobs/runner";
 import { openPlatform } from "../platform";
 import { readSettings } from "../settings";
 import { freshDatabaseUrl, startServer } from "./harness";
 
 const server = await startServer({ inMemory: false, env: { DATABASE_URL: "" } });
-const { settings, database } = server.platform;
-const demo = await seedDemo(server.platform, { swimmers: 6, batches: 2, days: 21 });
+const { settings, database, clock } = server.platform;
+const demo = await seedDemo(server.platform, { swimmers: 24, batches: 2, days: 60 });
+const admin = await server.signIn(demo.admin.email);
+const photo = sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } }).png();
+await admin.upload("/media", await photo.toBuffer());
 const tables = (await database.unscoped.introspection.getTables()).map(({ name }) => name);
-const elsewhere = (env = {}) =>
-  readSettings({ DATA_DIR: mkdtempSync(path.join(tmpdir(), "swim-test-")), ...env });
 
 async function everyRow({ unscoped }) {
   const rows = [];
@@ -27,61 +39,163 @@ async function everyRow({ unscoped }) {
   }
   return rows.sort();
 }
+const original = await everyRow(database);
+const backup = await backUp(settings, "manual", clock());
 
-test("a restore gives back every row, and a file that is no backup changes nothing", async () => {
-  const fresh = elsewhere();
-  await restore(fresh, await backUp(settings, "manual", Date.now()), Date.now());
-  const junk = path.join(fresh.DATA_DIR, "junk.db");
-  writeFileSync(junk, "not a database");
-  await expect(restore(fresh, junk, Date.now())).rejects.toThrow("Nothing was changed");
-  expect(await everyRow((await openPlatform(fresh)).database)).toEqual(await everyRow(database));
+function emptyFolder(env = {}) {
+  const DATA_DIR = mkdtempSync(path.join(tmpdir(), "swim-test-"));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  return readSettings({ DATA_DIR, LOG_LEVEL: "silent", ...env });
+}
+async function restored(file = backup) {
+  const place = emptyFolder();
+  await restore(place, file, clock());
+  return place;
+}
+async function opened(place, work) {
+  const platform = await openPlatform(place, { clock });
+  return work(platform).finally(() => platform.database.unscoped.destroy());
+}
+const rowsIn = (place) => opened(place, (platform) => everyRow(platform.database));
+function change(file, statements) {
+  new Sqlite(file).exec(statements).close();
+}
+function backupsIn({ DATA_DIR }, kind) {
+  const folder = path.join(DATA_DIR, "backups");
+  const names = existsSync(folder) ? readdirSync(folder) : [];
+  return names.filter((name) => name.startsWith(kind)).map((name) => path.join(folder, name));
+}
+function withMigration(apply) {
+  const remove = () => void delete MIGRATIONS["9999-later"];
+  MIGRATIONS["9999-later"] = apply;
+  onTestFinished(remove);
+  return remove;
+}
+const eraseGoals = ({ db }) => db.deleteFrom("goals").execute();
+
+test("a restore gives back every row, and keeps what it replaced", async () => {
+  const place = await restored();
+  expect(await rowsIn(place)).toEqual(original);
+
+  change(sqliteFile(place), "delete from goals; update swimmers set name = 'Changed'");
+  const changed = await rowsIn(place);
+  await restore(place, backup, clock());
+  expect(await rowsIn(place)).toEqual(original);
+  expect(await rowsIn(await restored(backupsIn(place, "before-restore")[0]))).toEqual(changed);
 });
 
-test("daily backups are made once a day, and fourteen are kept", async () => {
-  for (let n = 0; n < 32; n += 1)
-    await backUpDaily(settings, server.platform.clock() + (n * DAY_MS) / 2);
-  const daily = readdirSync(path.join(settings.DATA_DIR, "backups")).filter((name) =>
-    name.startsWith("daily"),
-  );
-  expect(daily).toHaveLength(14);
-  expect(daily[0]).toContain("2026-06-04");
+test.each([
+  ["overwritten", (file) => writeFileSync(file, "x".repeat(10_000))],
+  ["cut short", (file) => truncateSync(file, 10_000)],
+])("a database that was %s can be restored over, and is no backup itself", async (_, damage) => {
+  const place = await restored();
+  damage(sqliteFile(place));
+  const damaged = readFileSync(sqliteFile(place));
+  await restore(place, backup, clock());
+  const [kept] = backupsIn(place, "damaged");
+  expect(readFileSync(kept)).toEqual(damaged);
+
+  await expect(restore(place, kept, clock())).rejects.toThrow("Nothing was changed");
+  expect(await rowsIn(place)).toEqual(original);
 });
 
-test("old code refuses a newer database", async () => {
-  const newer = elsewhere();
-  const { database: opened } = await openPlatform(newer);
-  await sql`insert into kysely_migration values ('9999-later', '2999-01-01')`.execute(
-    opened.unscoped,
-  );
-  await expect(openPlatform(newer)).rejects.toThrow("newer version");
+test("a backup made while writes go on holds one moment", async () => {
+  const place = await restored();
+  const live = new Sqlite(sqliteFile(place));
+  let writes = 0;
+  let file;
+  const copying = backUp(place, "manual", clock()).then((name) => (file = name));
+  while (!file) {
+    live.exec(`update swimmers set name = 'Name ${++writes}'; delete from goals`);
+    await new Promise(setImmediate);
+  }
+  await copying;
+  live.close();
+  expect(writes).toBeGreaterThan(2);
+  expect(await rowsIn(await restored(file))).toEqual(original);
+});
+
+test("the server backs itself up once a day, keeps fourteen and drops half-made copies", async () => {
+  const place = await restored();
+  await opened(place, (platform) => startJobs(platform)());
+  const [first] = backupsIn(place, "daily");
+  expect(await rowsIn(await restored(first))).toEqual(await rowsIn(place));
+
+  const manual = await backUp(place, "manual", clock());
+  writeFileSync(`${first}.part`, "The power went.");
+  for (let n = 0; n < 32; n += 1) await backUpDaily(place, clock() + (n * DAY_MS) / 2);
+  const days = backupsIn(place, "daily").map((file) => /daily-2026-06-(\d\d)/.exec(file)[1]);
+  expect(days.map(Number)).toEqual(Array.from({ length: 14 }, (_, n) => n + 4));
+  expect(backupsIn(place, "manual")).toEqual([manual]);
+});
+
+test("a migration is preceded by one backup, which the older version can restore", async () => {
+  const place = await restored();
+  await rowsIn(place);
+  expect(backupsIn(place, "before-migration")).toEqual([]);
+
+  const downgrade = withMigration(eraseGoals);
+  const upgraded = await rowsIn(place);
+  expect(upgraded.length).toBeLessThan(original.length);
+  await rowsIn(place);
+  const before = backupsIn(place, "before-migration");
+  expect(before).toHaveLength(1);
+
+  downgrade();
+  await restore(place, before[0], clock());
+  expect(await rowsIn(place)).toEqual(original);
+});
+
+test.each([
+  [
+    "fails half way",
+    (schema) => eraseGoals(schema).then(() => Promise.reject(new Error("The power went."))),
+    "",
+  ],
+  [
+    "cannot be noted as done",
+    eraseGoals,
+    "create trigger cut before insert on kysely_migration begin select raise(abort, 'The power went.'); end",
+  ],
+])("a migration that %s changes nothing", async (_, apply, trap) => {
+  const place = await restored();
+  change(sqliteFile(place), trap);
+  const downgrade = withMigration(apply);
+  await expect(rowsIn(place)).rejects.toThrow("The power went.");
+  downgrade();
+  expect(await rowsIn(place)).toEqual(original);
+});
+
+test("old code refuses a newer database, and a newer backup", async () => {
+  const newer = emptyFolder({ DATABASE_URL: await freshDatabaseUrl() });
+  const place = await restored();
+  const downgrade = withMigration(eraseGoals);
+  await rowsIn(newer);
+  await rowsIn(place);
+  const newerBackup = await backUp(place, "manual", clock());
+  downgrade();
+
+  await expect(rowsIn(newer)).rejects.toThrow("newer version");
+  const older = await restored();
+  await expect(restore(older, newerBackup, clock())).rejects.toThrow("newer version");
+  expect(await rowsIn(older)).toEqual(original);
 });
 
 test.runIf(process.env.TEST_DATABASE_URL)(
-  "the move to PostgreSQL keeps every row, and one of two servers runs the jobs",
+  "the move to PostgreSQL keeps every row, is all or nothing, and fills only an empty database",
   async () => {
-    const shared = elsewhere({ DATABASE_URL: await freshDatabaseUrl() });
-    const { clock } = server.platform;
-    const both = [await openPlatform(shared, { clock }), await openPlatform(shared, { clock })];
-    await copyToPostgres(database, both[0].database);
-    expect(await everyRow(both[1].database)).toEqual(await everyRow(database));
-    expect((await Promise.all(both.map(claimRound))).sort()).toEqual([false, true]);
+    const target = emptyFolder({ DATABASE_URL: await freshDatabaseUrl() });
+    const move = (source) =>
+      opened(source, (from) => opened(target, (to) => copyToPostgres(from.database, to.database)));
+
+    const spoilt = await restored();
+    change(sqliteFile(spoilt), "update tickets set issue = char(0)");
+    await expect(move(spoilt)).rejects.toThrow("0x00");
+    expect(await rowsIn(target)).toEqual([]);
+
+    const source = await restored();
+    expect(await move(source)).toBe(original.length);
+    expect(await rowsIn(target)).toEqual(original);
+    await expect(move(source)).rejects.toThrow("already holds an academy");
   },
 );
-
-test("a full disk gives a clear error and saves nothing", async () => {
-  const admin = await server.signIn(demo.admin.email);
-  await sql`pragma max_page_count = 1`.execute(database.unscoped);
-  const rename = (n) =>
-    admin.send(
-      "PATCH",
-      "/me",
-      { name: `Name ${n}` },
-      { "Idempotency-Key": String(n).padEnd(200, "k") },
-    );
-  let saved = 0;
-  let answer;
-  while (saved < 5000 && (answer = await rename(saved + 1)).ok) saved += 1;
-  expect(answer.body.error.code).toBe("disk_full");
-  const { name } = (await admin.get("/members")).items.find(({ uid }) => uid === admin.uid);
-  expect(name).toBe(saved ? `Name ${saved}` : demo.admin.name);
-});

@@ -5,47 +5,61 @@ import { toIso } from "@shared/rules/calendar";
 import { SetupError } from "../errors";
 import type { Settings } from "../settings";
 import { sqliteFile } from "./database";
+import { MIGRATIONS } from "./migrations";
 
 const KEPT_OF_EACH_KIND = 14;
 type BackupKind = "daily" | "manual" | "before-migration" | "before-restore";
 
 const folderOf = (settings: Settings): string => path.join(settings.DATA_DIR, "backups");
 
-function backupsOf(settings: Settings, kind: BackupKind): string[] {
+function filesOf(settings: Settings, kind: BackupKind): string[] {
   mkdirSync(folderOf(settings), { recursive: true, mode: 0o700 });
   return readdirSync(folderOf(settings))
-    .filter((name) => name.startsWith(kind) && name.endsWith(".db"))
-    .sort();
+    .filter((name) => name.startsWith(kind))
+    .sort()
+    .map((name) => path.join(folderOf(settings), name));
+}
+
+const backupsOf = (settings: Settings, kind: BackupKind): string[] =>
+  filesOf(settings, kind).filter((file) => file.endsWith(".db"));
+
+const nameFor = (settings: Settings, kind: BackupKind | "damaged", now: number): string =>
+  path.join(folderOf(settings), `${kind}-${toIso(now).slice(0, 19).replaceAll(":", "")}.db`);
+
+/** What a copy that failed or was killed left behind would otherwise fill the disk. */
+function dropUnfinished(settings: Settings, kind: BackupKind): void {
+  for (const file of filesOf(settings, kind)) if (file.includes(".db.part")) rmSync(file);
 }
 
 /** Copies the live database, which may be in use, and drops the oldest copies of that kind. */
 export async function backUp(settings: Settings, kind: BackupKind, now: number): Promise<string> {
-  const earlier = backupsOf(settings, kind);
-  const file = path.join(
-    folderOf(settings),
-    `${kind}-${toIso(now).slice(0, 19).replaceAll(":", "")}.db`,
-  );
+  dropUnfinished(settings, kind);
+  const file = nameFor(settings, kind, now);
   const live = new Sqlite(sqliteFile(settings), { fileMustExist: true });
-  // One step, since a copy in several starts over at every write. Named only once it is whole.
-  await live
-    .backup(`${file}.part`, { progress: ({ totalPages }) => totalPages })
-    .finally(() => live.close());
-  renameSync(`${file}.part`, file);
-  for (const name of earlier.slice(0, -(KEPT_OF_EACH_KIND - 1)))
-    rmSync(path.join(folderOf(settings), name));
+  try {
+    // An open read holds one moment still, so the copy goes in short steps and never starts over.
+    live.exec("begin; select 1 from sqlite_master");
+    await live.backup(`${file}.part`);
+    renameSync(`${file}.part`, file);
+  } finally {
+    live.close();
+    dropUnfinished(settings, kind);
+  }
+  const others = backupsOf(settings, kind).filter((other) => other !== file);
+  for (const old of others.slice(0, -(KEPT_OF_EACH_KIND - 1))) rmSync(old);
   return file;
 }
 
 export async function backUpDaily(settings: Settings, now: number): Promise<void> {
   const today = toIso(now).slice(0, 10);
-  if (!backupsOf(settings, "daily").some((name) => name.includes(today)))
+  if (!backupsOf(settings, "daily").some((file) => path.basename(file).includes(today)))
     await backUp(settings, "daily", now);
 }
 
-function openBackup(file: string): Sqlite.Database {
+function requireWhole(file: string): Sqlite.Database {
   try {
     const backup = new Sqlite(file, { fileMustExist: true });
-    backup.prepare("select academyId from academies").get();
+    backup.prepare("select 1 from academies").get();
     const verdict = backup.pragma("integrity_check", { simple: true });
     if (verdict !== "ok") throw new Error(String(verdict));
     return backup;
@@ -56,9 +70,32 @@ function openBackup(file: string): Sqlite.Database {
   }
 }
 
-/** Replaces the database with a backup, keeping a copy of what it replaces. */
+function openBackup(file: string): Sqlite.Database {
+  const backup = requireWhole(file);
+  const applied = backup.prepare<[], string>("select name from kysely_migration").pluck().all();
+  if (applied.every((name) => name in MIGRATIONS)) return backup;
+  backup.close();
+  throw new SetupError(`${file} was written by a newer version. Nothing was changed.`);
+}
+
+/** A database too damaged to copy is moved, since that is just when a restore is needed. */
+async function keepPresent(settings: Settings, now: number): Promise<void> {
+  await backUp(settings, "before-restore", now).catch((error: Error & { code?: string }) => {
+    if (!/^SQLITE_(CORRUPT|NOTADB)/.test(error.code ?? "")) throw error;
+    for (const suffix of ["", "-wal", "-shm"]) {
+      const file = sqliteFile(settings) + suffix;
+      if (existsSync(file)) renameSync(file, nameFor(settings, "damaged", now) + suffix);
+    }
+  });
+}
+
+/** Replaces the database with a backup, keeping what it replaces. */
 export async function restore(settings: Settings, file: string, now: number): Promise<void> {
   const backup = openBackup(file);
-  if (existsSync(sqliteFile(settings))) await backUp(settings, "before-restore", now);
-  await backup.backup(sqliteFile(settings)).finally(() => backup.close());
+  try {
+    if (existsSync(sqliteFile(settings))) await keepPresent(settings, now);
+    await backup.backup(sqliteFile(settings));
+  } finally {
+    backup.close();
+  }
 }

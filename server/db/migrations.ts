@@ -16,7 +16,7 @@ import { createDietTables } from "./schema/diet";
 import { createMaintenanceTables } from "./schema/maintenance";
 
 /** Run in the order of their names. One that has been released is never edited. */
-const MIGRATIONS: Record<string, (schema: Schema) => Promise<void>> = {
+export const MIGRATIONS: Record<string, (schema: Schema) => Promise<void>> = {
   async "0001-first-tables"(schema) {
     await createIdentityTables(schema);
     await createCoreTables(schema);
@@ -37,13 +37,10 @@ export async function migrate(
   beforeUpgrade: () => Promise<unknown>,
 ): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, change]) => {
-    const apply = async (db: Kysely<unknown>) => {
+    const up = async (db: Kysely<unknown>) => {
       await change({ db, engine });
       if (engine === "sqlite") await fixStatistics(db);
     };
-    // Kysely gives only PostgreSQL's migrations a transaction, and a crash must not leave half.
-    const up = (db: Kysely<unknown>) =>
-      db.isTransaction ? apply(db) : db.transaction().execute(apply);
     return [name, { up }] as const;
   });
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };

@@ -1,6 +1,6 @@
 import { closeSync, openSync } from "node:fs";
 import Sqlite from "better-sqlite3";
-import { SqliteDialect, type SqliteStatement } from "kysely";
+import { SqliteAdapter, SqliteDialect, type SqliteStatement } from "kysely";
 
 const MAX_STATEMENTS = 1000;
 const MAX_CACHED_SQL = 8000;
@@ -42,6 +42,16 @@ function adapt(statement: Sqlite.Statement<unknown[], (Cell | null)[]>): SqliteS
   };
 }
 
+/** Kysely assumes otherwise, and a crash would then part a migration from the note that it ran. */
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+class Dialect extends SqliteDialect {
+  override createAdapter = (): SqliteAdapter => new TransactionalDdlAdapter();
+}
+
 export function sqliteDialect(file: string): SqliteDialect {
   if (file !== ":memory:") closeSync(openSync(file, "a", 0o600));
   const connection = new Sqlite(file);
@@ -58,7 +68,7 @@ export function sqliteDialect(file: string): SqliteDialect {
     connection.pragma(pragma);
   }
   const statements = new Map<string, SqliteStatement>();
-  return new SqliteDialect({
+  return new Dialect({
     database: {
       close: () => connection.close(),
       prepare(sql) {
