@@ -84,25 +84,34 @@ test("P5: one of two who redeem at once gets the invite, and guesses are limited
   expect((await redeem(people[0], "AAAAAAAA")).status).toBe(429);
 });
 
-test("the code goes out over SMTP, and a mail server that is down gives a clear error", async () => {
+test("a mail server that refuses or is down gives a clear error, and costs no code or send", async () => {
   let received = "";
+  let refusal;
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
+    onRcptTo: (_address, _session, done) => done(refusal),
     onData: (stream, _session, done) =>
       stream.on("data", (part) => (received += part)).on("end", done),
   });
   await once(smtp.listen(0, "127.0.0.1"), "listening");
-  const mailing = await startServer({
+  const { nobody: via } = await startServer({
     env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` },
   });
   const email = newEmail();
-  expect((await requestCode(email, mailing.nobody)).body).toEqual({ delivery: "email" });
-  expect((await verify(email, /code is (\d{6})/.exec(received)[1], mailing.nobody)).status).toBe(
-    200,
-  );
+  const expectMailDown = async () =>
+    expect(await requestCode(email, via)).toMatchObject({
+      status: 503,
+      body: { error: { code: "mail_down" } },
+    });
+
+  refusal = new Error("Mailbox unavailable");
+  for (let n = 0; n < 6; n += 1) await expectMailDown();
+  refusal = undefined;
+  expect((await requestCode(email, via)).body).toEqual({ delivery: "email" });
   await new Promise((resolve) => smtp.close(resolve));
-  expect((await requestCode(email, mailing.nobody)).body.error.code).toBe("mail_down");
+  await expectMailDown();
+  expect((await verify(email, /code is (\d{6})/.exec(received)[1], via)).status).toBe(200);
 });
 
 test("a bad setting is named", () => {

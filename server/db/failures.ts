@@ -1,7 +1,11 @@
 import { conflict, denied, HttpError, invalid } from "../errors";
 
-const FULL = /^(SQLITE_FULL|SQLITE_IOERR_WRITE|53100|ENOSPC)$/;
-const AWAY = /^(SQLITE_BUSY.*|57P0.|08...|ECONNREFUSED|ECONNRESET)$/;
+const FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100|ENOSPC|EDQUOT)$/;
+const AWAY =
+  /^(SQLITE_BUSY.*|57P0.|08...|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|EAI_AGAIN)$/;
+// The PostgreSQL driver gives its own errors no code.
+const DROPPED =
+  /^(Connection terminated|Client has encountered a connection|timeout exceeded when)/;
 
 /** What a storage error means for the caller, the same on both engines; null if it is our fault. */
 export function explainStorageError(
@@ -15,8 +19,12 @@ export function explainStorageError(
     return conflict("That is already recorded.");
   if (/^22...$/.test(code)) return invalid("A value is out of range or of the wrong kind.");
   if (FULL.test(code))
-    return new HttpError(507, "disk_full", "The server's disk is full. Nothing was saved.");
-  if (AWAY.test(code))
+    return new HttpError(
+      507,
+      "disk_full",
+      "The server's disk is full, so this could not be saved. Tell whoever runs it.",
+    );
+  if (AWAY.test(code) || DROPPED.test(error.message))
     return new HttpError(503, "unavailable", "The database is not answering. Try again soon.");
   return null;
 }

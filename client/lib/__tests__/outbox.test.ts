@@ -168,6 +168,21 @@ describe("storage", () => {
     expect(rig.labels("pending")).toEqual(["fits"]);
   });
 
+  it("empties the queue of a store that has not one character to spare", async () => {
+    const storage = memoryStorage(1000);
+    const rig = await outboxRig({ storage });
+    rig.online = false;
+    for (const label of ["a", "b"]) await rig.outbox.enqueue(create(label));
+    await storage.setItem(
+      "other",
+      "x".repeat(1000 - [...storage.entries.values()].join("").length),
+    );
+    rig.online = true;
+    await rig.outbox.syncNow();
+    expect(rig.events.map(({ type }) => type)).toEqual(["sent", "sent"]);
+    expect(rig.labels("pending")).toEqual([]);
+  });
+
   it("leaves alone an entry that it cannot read", async () => {
     const storage = memoryStorage();
     await storage.setItem("outbox/coach/newer", JSON.stringify({ format: 2, write: {} }));
@@ -186,6 +201,13 @@ describe("storage", () => {
 
 describe("photos", () => {
   const photos = (upload) => ({ photos: { isWaiting: async (url) => url !== "old", upload } });
+
+  it.each([503, 507])("keeps a photo for as long as the server answers %i", async (status) => {
+    const upload = () => Promise.reject(answerWith(status));
+    const { rig } = await replay([create("a", { photoUrl: "face" })], {}, photos(upload));
+    for (let n = 0; n < 10; n += 1) await rig.outbox.syncNow();
+    expect(rig.outbox.all()).toMatchObject([{ state: "pending", photos: ["face"] }]);
+  });
 
   it("go first, and a refused one is left out", async () => {
     const upload = async (url) => (url === "bad" ? Promise.reject(answerWith(400)) : `up-${url}`);

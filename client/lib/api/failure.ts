@@ -22,10 +22,13 @@ export class ApiError extends Error {
   }
 }
 
+/** A rate limit, a database or mail server that is down, or a full disk: not the request's fault. */
+const TRY_LATER = [408, 429, 503, 507];
+
 export function failureOfAnswer(status: number, error?: ErrorBody["error"]): Failure {
   if (status === 401) return { kind: "signedOut", message: error?.message };
   if (status === 403) return { kind: "denied" };
-  if (status === 408 || status === 429) return { kind: "busy", message: error?.message };
+  if (TRY_LATER.includes(status)) return { kind: "busy", message: error?.message };
   return status >= 500 ? { kind: "server" } : { kind: "refused", status, ...error };
 }
 

@@ -109,7 +109,10 @@ export function createReplay(ports: ReplayPorts): Replay {
     const ids = group.map((write) => write.id);
     try {
       const answer = await ports.send(requestFor(first, group));
-      await store.update(ids, { state: "sent", sentAt: ports.tick() });
+      // A full store has no room for even this note, and the server has them now.
+      await store
+        .update(ids, { state: "sent", sentAt: ports.tick() })
+        .catch(() => store.remove(ids));
       ids.forEach((id) => setbacks.delete(id));
       emit({ type: "sent", writes: group, answer });
     } catch (error) {

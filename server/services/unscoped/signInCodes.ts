@@ -18,16 +18,6 @@ export async function sendCode(
     if ((await attemptsSince(db, `send ${email}`, now - HOUR_MS)) >= LIMITS.codeSendsPerHour) {
       throw tooMany("Too many codes were sent to this address. Try again in an hour.");
     }
-    const fresh = {
-      codeHash: digest(platform, email, code),
-      triesLeft: LIMITS.triesPerCode,
-      expiresAt: now + LIMITS.codeMinutes * MINUTE_MS,
-    };
-    await db
-      .insertInto("signInCodes")
-      .values({ email, ...fresh })
-      .onConflict((clash) => clash.column("email").doUpdateSet(fresh))
-      .execute();
     return recordAttempt(db, `send ${email}`, now);
   });
   const text = `Your Swim Academy code is ${code}. It works once, for ${LIMITS.codeMinutes} minutes.`;
@@ -42,6 +32,19 @@ export async function sendCode(
         "The code could not be emailed. Try again in a few minutes.",
       );
     });
+  // Stored last, so that a code which never left does not replace one that did.
+  const fresh = {
+    codeHash: digest(platform, email, code),
+    triesLeft: LIMITS.triesPerCode,
+    expiresAt: now + LIMITS.codeMinutes * MINUTE_MS,
+  };
+  await database.exclusively(email, (db) =>
+    db
+      .insertInto("signInCodes")
+      .values({ email, ...fresh })
+      .onConflict((clash) => clash.column("email").doUpdateSet(fresh))
+      .execute(),
+  );
   return { delivery: mailer.delivery };
 }
 
