@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import {
   PostgresAdapter,
   sql,
@@ -51,11 +52,17 @@ export async function insertAll<T extends TableName>(
 
 const cursorValues = z.array(z.union([z.string().regex(/^[^\0]*$/), z.number()]));
 
-function readCursor(cursor: string, length: number): (string | number)[] {
+/** Ends with a checksum, so that another list's values never meet these columns' types. */
+const writeCursor = (by: string[], position: string): string =>
+  `${position}.${hash("sha1", `${by} ${position}`, "base64url").slice(0, 6)}`;
+
+function readCursor(cursor: string, by: string[]): (string | number)[] {
+  const [position = ""] = cursor.split(".");
   try {
+    z.literal(writeCursor(by, position)).parse(cursor);
     return cursorValues
-      .length(length)
-      .parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+      .length(by.length)
+      .parse(JSON.parse(Buffer.from(position, "base64url").toString()));
   } catch {
     throw invalid("That cursor is not from this list.", "cursor");
   }
@@ -73,7 +80,7 @@ export async function paginate<DB, TB extends keyof DB, R, Item>(
   if (cursor) {
     const past = sql.raw(direction === "asc" ? ">" : "<");
     paged = paged.where(
-      sql<boolean>`(${sql.join(columns)}) ${past} (${sql.join(readCursor(cursor, by.length))})`,
+      sql<boolean>`(${sql.join(columns)}) ${past} (${sql.join(readCursor(cursor, by))})`,
     );
   }
   const rows = await paged.limit(limit + 1).execute();
@@ -81,7 +88,7 @@ export async function paginate<DB, TB extends keyof DB, R, Item>(
   const position = last && JSON.stringify(by.map((column) => last[column.replace(/.*\./, "")]));
   return {
     items: rows.slice(0, limit).map(present),
-    next: position && Buffer.from(position).toString("base64url"),
+    next: position && writeCursor(by, Buffer.from(position).toString("base64url")),
   };
 }
 
