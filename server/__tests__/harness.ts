@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import jwt from "jsonwebtoken";
@@ -38,15 +39,18 @@ export async function startServer({ realClock = false, env = {}, ...options }: a
     DATABASE_URL: await freshDatabaseUrl(),
     ...env,
   });
-  const platform = await openPlatform(settings, {
+  const platformOptions = {
     inMemory: true,
     checkAnswers: true,
     gatewayUrl: options.gatewayUrl ?? (await startGatewayStandIn()).url,
     clock: () => time ?? Date.now(),
     ...options,
-  });
-  const app = createApp(platform);
-  const listener = app.listen(0, "127.0.0.1").unref();
+  };
+  let platform = await openPlatform(settings, platformOptions);
+  let app = createApp(platform);
+  const listener = createServer((req, res) => app(req, res))
+    .listen(0, "127.0.0.1")
+    .unref();
   await once(listener, "listening");
   const url = `http://127.0.0.1:${listener.address().port}`;
 
@@ -139,8 +143,12 @@ export async function startServer({ realClock = false, env = {}, ...options }: a
 
   return {
     url,
-    app,
-    platform,
+    get app() {
+      return app;
+    },
+    get platform() {
+      return platform;
+    },
     dataDir,
     nobody,
     caller,
@@ -156,6 +164,12 @@ export async function startServer({ realClock = false, env = {}, ...options }: a
       runJobs(platform, (error) => {
         throw error;
       }),
+    /** Only the database survives, so start the server with `inMemory: false`. */
+    async restart() {
+      await platform.database.unscoped.destroy();
+      platform = await openPlatform(settings, platformOptions);
+      app = createApp(platform);
+    },
     async close() {
       listener.close().closeAllConnections();
       await platform.database.unscoped.destroy();

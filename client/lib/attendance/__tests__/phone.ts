@@ -21,6 +21,11 @@ export async function openPhone(server, coach, sessionId, onArrival = (_marks) =
     const answer = await http(request, coach.token());
     if (request.body) onArrival(request.body);
     if (phone.network === "losesAnswers") throw new ApiError({ kind: "timeout" });
+    if (phone.network === "serverDies") {
+      phone.network = "offline";
+      await server.restart();
+      throw new ApiError({ kind: "offline" });
+    }
     return answer;
   }
 

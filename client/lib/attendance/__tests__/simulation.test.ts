@@ -14,11 +14,12 @@ const step = fc.record({
   action: fc.constantFrom(
     ...["tap", "tap", "tap", "set", "scan", "rest", "undo"],
     ...["network", "network", "skew", "restart", "refresh", "sync", "import", "undoImport"],
+    "serverRestart",
   ),
   phone: fc.nat(2),
   swimmer: fc.nat(NAMES.length - 1),
   status: fc.constantFrom("present", "late", "absent", "cleared"),
-  network: fc.constantFrom("fine", "offline", "losesAnswers", "5xx"),
+  network: fc.constantFrom("fine", "offline", "losesAnswers", "5xx", "serverDies"),
   skewMs: fc.constantFrom(0, -2 * HOUR_MS, 2 * HOUR_MS, -40_000, 400 * 24 * HOUR_MS),
   afterMs: fc.constantFrom(0, 1, 900, 20_000, MINUTE_MS),
   punchMinute: fc.nat(50),
@@ -53,6 +54,7 @@ async function play(server, scene, coaches, session, steps) {
       network: () => (phone.network = chosen.network),
       skew: () => (phone.skewMs = chosen.skewMs),
       restart: phone.restart,
+      serverRestart: server.restart,
       refresh: phone.refresh,
       sync: phone.sync,
       async import() {
@@ -117,7 +119,7 @@ test.each(firstRuns)(
   "no mark is lost or doubled, and three phones agree: from schedule %i",
   async (first) => {
     // A server of its own, since one would soon reach its limit of uploads a minute.
-    const server = await startServer();
+    const server = await startServer({ inMemory: false });
     onTestFinished(server.close);
     const scene = await registerScene(server, NAMES);
     const coaches = [scene.admin, await scene.academy.coach(), await scene.academy.coach("Imran")];
