@@ -14,6 +14,8 @@ import { eachText, parseInput } from "./input";
 import { throughCookie } from "./refreshCookie";
 import { readUpload } from "./uploads";
 
+const JSON_TYPE = "application/json; charset=utf-8";
+
 /** The bytes of each JSON body, which the gateway's signature covers. */
 export const rawBodies = new WeakMap<object, Buffer>();
 
@@ -91,9 +93,9 @@ export function mountRoutes(platform: Platform, routes: Route[]): RequestHandler
       async (req, res) => {
         const body = await answer(platform, route, req, res);
         if (platform.checkAnswers && body !== DONE) checkAgainstContract(route.endpoint, body);
-        res.set("Cache-Control", "no-store");
+        res.setHeader("Cache-Control", "no-store");
         if (typeof response === "string") res.type(response).send(body);
-        else res.json(body);
+        else res.setHeader("Content-Type", JSON_TYPE).end(JSON.stringify(body));
       },
     );
   }
