@@ -9,7 +9,14 @@ test("a spreadsheet gets a byte-order mark, quoted commas and plain figures", ()
   expect(csv).toBe('\uFEFFName,Balance,Note\r\n"नमूना, कबीर",-1500.5,\r\n');
 });
 
-test.each(["=1+1", "+91 90000", "-2", "@SUM(A1)", " =1", "\tx", "=1\n+2"])(
-  "%j stays text",
-  (text) => expect(toSpreadsheetCsv([[text]])).toBe(`\uFEFF"'${text}"\r\n`),
-);
+test.each([
+  "=1+1",
+  "+91 90000",
+  "-2",
+  "@SUM(A1)",
+  " =1",
+  "\tx",
+  "=1\n+2",
+  "004217",
+  "4123456789012345",
+])("%j stays text", (text) => expect(toSpreadsheetCsv([[text]])).toBe(`\uFEFF"'${text}"\r\n`));
