@@ -32,7 +32,8 @@ export async function dispatch(
     const record = route.record && (await loadRecord(ctx, route.record, call.id ?? ""));
     await checkReferences(ctx, [call.query, call.body]);
     const query = parseInput(endpoint.query, call.query);
-    return route.handle({ ctx, record, file, query, body: parseInput(endpoint.body, call.body) });
+    const body = parseInput(endpoint.body, call.body);
+    return route.handle({ ctx, record, file, query, body, idempotencyKey: call.idempotencyKey });
   }
 
   const ctx = { ...contextFor(platform, member.academyId), member };

@@ -65,7 +65,7 @@ export const feesRoutes: Route[] = [
   route(
     invoicesApi.pay,
     { roles: ADMIN, ownIds: true, ...reachesGateway },
-    ({ ctx, record, body }) => recordPayment(ctx, record.id, body),
+    ({ ctx, record, body, idempotencyKey }) => recordPayment(ctx, record.id, body, idempotencyKey),
   ),
   route(invoicesApi.void, { roles: ADMIN, ...reachesGateway }, ({ ctx, record, body }) =>
     voidAndCancelLink(ctx, record.id, body),

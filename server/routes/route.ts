@@ -32,6 +32,7 @@ interface MemberCall<E extends Endpoint, T extends TableName> extends Input<E> {
   ctx: MemberContext;
   record: Row<T>;
   file: Upload;
+  idempotencyKey?: string;
 }
 export interface OpenCall<E extends Endpoint> extends Input<E> {
   platform: Platform;

@@ -1,16 +1,26 @@
+import { createHash } from "node:crypto";
 import type { BodyOf } from "@shared/contract/endpoint";
 import type { Invoice, invoicesApi, NewPayment } from "@shared/contract/fees";
 import { conflict } from "../../errors";
-import { type Context, inTransaction } from "../context";
+import { type Context, inTransaction, type MemberContext } from "../context";
 import { voidInvoice } from "./invoices";
 import { checkInvoiceLinks } from "./links";
 import { receiveByHand } from "./payments";
 
+/** A refused payment is saved yet leaves no receipt, so only its id tells a repeat from new money. */
+const idFromKey = ({ member }: MemberContext, key: string): string =>
+  createHash("sha256")
+    .update(`${member.uid} ${key}`)
+    .digest("hex")
+    .replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, "$1-$2-$3-$4-$5");
+
 export async function recordPayment(
-  ctx: Context,
+  ctx: MemberContext,
   id: string,
-  payment: NewPayment,
+  form: NewPayment,
+  idempotencyKey?: string,
 ): Promise<Invoice> {
+  const payment = idempotencyKey ? { id: idFromKey(ctx, idempotencyKey), ...form } : form;
   const stray = await inTransaction(ctx, (tx) => receiveByHand(tx, id, payment));
   // Refused only after the commit, so that the money stays on record.
   if (stray) {

@@ -113,3 +113,13 @@ test("the CSV holds rupees and Indian scripts, and no formula", async () => {
     `அனிதா,10002,Juniors,2026-06-01,2026-06-30,2026-06-08,2500,paid,R00001,2026-06-01,bank,"'=1+1",`,
   );
 });
+
+test("M3: a payment repeated under one Idempotency-Key, with no id, is one payment", async () => {
+  const { admin, path, strays } = await billedAcademy();
+  const pay = async (key) =>
+    (await admin.send("POST", `${path}/payments`, { method: "cash" }, { "Idempotency-Key": key }))
+      .status;
+  expect(await Promise.all([pay("first"), pay("first")])).toEqual([200, 200]);
+  expect([await pay("second"), await pay("second")]).toEqual([409, 409]);
+  expect(await strays()).toHaveLength(1);
+});
