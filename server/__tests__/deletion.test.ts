@@ -60,7 +60,7 @@ const race = {
 test("M7: every table that names a swimmer is erased, partly erased or kept on purpose", async () => {
   const partlyErased = ["goals", "injuries", "results"];
   const kept = [
-    ...["attendance", "marks", "punches", "enrolments", "planSwimmers"],
+    ...["attendance", "marks", "enrolments", "planSwimmers"],
     ...["feeAssignments", "invoices", "members", "invites"],
   ];
   const named = (await db.introspection.getTables())

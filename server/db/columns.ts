@@ -31,6 +31,8 @@ export interface TableDesign {
   clustered?: boolean;
   indexes?: string[][];
   unique?: string[][];
+  /** Indexes of only the rows in which a boolean column, the key here, is true. */
+  indexesWhere?: Record<string, string[]>;
 }
 
 async function createTable(
@@ -69,6 +71,14 @@ async function createTable(
       .on(name)
       .columns([...lead, ...columns]);
     await (design.unique?.includes(columns) ? index.unique() : index).execute();
+  }
+  for (const [flag, columns] of Object.entries(design.indexesWhere ?? {})) {
+    await db.schema
+      .createIndex(`${name}_where_${flag}`)
+      .on(name)
+      .columns([...lead, ...columns])
+      .where(sql<boolean>`${sql.ref(flag)}`)
+      .execute();
   }
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import { addDays, type Day } from "@shared/rules/calendar";
 import { conflict } from "../errors";
-import { reviewGuests } from "./attendance/turnouts";
+import { batchesOf, reviewGuests } from "./attendance/guests";
 import type { Context } from "./context";
 import { recomputeGoals } from "./goals/recompute";
 
@@ -34,10 +34,17 @@ export async function requireOpenBatch({ db }: Context, id: string): Promise<voi
   if (archivedOn) throw conflict("Reopen the batch before adding swimmers to it.");
 }
 
-/** Enrolment decides which sessions count for a swimmer. Call this after changing it. */
-export async function enrolmentChanged(ctx: Context, swimmerIds: string[]): Promise<void> {
-  await reviewGuests(ctx, swimmerIds);
-  await recomputeGoals(ctx, "attendancePct", swimmerIds);
+/** Enrolment decides which sessions count for a swimmer. Call this before changing it, and its result after. */
+export async function watchEnrolments(
+  ctx: Context,
+  swimmerIds: string[],
+): Promise<() => Promise<void>> {
+  const formerBatches = new Map<string, string[]>();
+  for (const id of swimmerIds) formerBatches.set(id, await batchesOf(ctx, id));
+  return async () => {
+    await reviewGuests(ctx, formerBatches);
+    await recomputeGoals(ctx, "attendancePct", swimmerIds);
+  };
 }
 
 /** Takes a swimmer out of one batch, or of all, with `from` the first day away. */

@@ -12,9 +12,9 @@ import type { Context, MemberContext } from "./context";
 import {
   enrol,
   enrolledOn,
-  enrolmentChanged,
   requireOpenBatch,
   transfer,
+  watchEnrolments,
   withdraw,
 } from "./enrolments";
 import { issueInvite } from "./invites";
@@ -172,6 +172,7 @@ export async function updateSwimmer(
   if (details.terminalId) await requireFreeNumber(ctx, details.terminalId, id);
   if (details.photoUrl !== undefined)
     await attachPhotos(ctx, id, details.photoUrl ? [details.photoUrl] : []);
+  const enrolmentChanged = await watchEnrolments(ctx, [id]);
   if (joinedOn !== swimmer.joinedOn) await moveJoiningDate(ctx, swimmer, joinedOn);
 
   let leftOn = active ? null : swimmer.leftOn;
@@ -196,6 +197,6 @@ export async function updateSwimmer(
     for (const table of ["members", "invites"] as const)
       await ctx.db.updateTable(table).set({ name }).where("swimmerId", "=", id).execute();
   }
-  await enrolmentChanged(ctx, [id]);
+  await enrolmentChanged();
   return loadSwimmer(ctx, id);
 }

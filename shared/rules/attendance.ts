@@ -37,10 +37,11 @@ function displaces(mark: HistoryMark, current: HistoryMark): boolean {
 
 /** One swimmer's mark for one session. It depends on the set of marks alone, not on their order. */
 export function markInForce<M extends HistoryMark>(history: readonly M[]): InForce<M> | null {
-  const undone = new Set(history.map(({ undoes }) => undoes));
+  const several = history.length > 1;
+  const undone = several ? new Set(history.map(({ undoes }) => undoes)) : null;
   let current: M | null = null;
-  for (const mark of [...history].sort(oldestFirst)) {
-    if (mark.undoes || undone.has(mark.id)) continue;
+  for (const mark of several ? [...history].sort(oldestFirst) : history) {
+    if (mark.undoes || undone?.has(mark.id)) continue;
     if (!current || displaces(mark, current)) current = mark.status === "cleared" ? null : mark;
   }
   return current as InForce<M> | null;

@@ -48,20 +48,23 @@ export function markFromPunch(at: number, session: SessionSpan, graceMinutes: nu
 const byStart = (a: SessionSpan, b: SessionSpan): number =>
   a.start - b.start || (a.id < b.id ? -1 : 1);
 
+const distance = (at: number, { start }: SessionSpan): number => Math.abs(wholeMinute(at) - start);
+
 /** Halfway between two starts, the earlier session wins. */
 export function nearestStart<S extends SessionSpan>(at: number, sessions: S[]): S | undefined {
   if (sessions.length < 2) return sessions[0];
-  const distance = (session: S): number => Math.abs(wholeMinute(at) - session.start);
-  return [...sessions].sort((a, b) => distance(a) - distance(b) || byStart(a, b))[0];
+  return [...sessions].sort((a, b) => distance(at, a) - distance(at, b) || byStart(a, b))[0];
 }
 
 /** Where an unclear punch goes when a coach says that it was not for the earliest session. */
 export const laterSession = <S extends SessionSpan>(at: number, fitting: S[]): S | undefined =>
-  nearestStart(at, [...fitting].sort(byStart).slice(1));
+  fitting.length < 2 ? undefined : nearestStart(at, [...fitting].sort(byStart).slice(1));
+
+const assignment = (punch: Punch): string => punch.assignedTo ?? "";
 
 /** Oldest first, and once each however many files hold them. */
 function inOrder(punches: Punch[]): Punch[] {
-  const assignment = (punch: Punch): string => punch.assignedTo ?? "";
+  if (punches.length < 2) return punches;
   return [...punches]
     .sort((a, b) => a.at - b.at || assignment(b).localeCompare(assignment(a)))
     .filter((punch, index, sorted) => punch.at !== sorted[index - 1]?.at);
@@ -75,7 +78,7 @@ export function matchPunches<S extends SessionSpan>(
   punches: Punch[],
   sessions: S[],
 ): PunchMatch<S>[] {
-  const punched = new Set<S>();
+  const punched: S[] = [];
   const matches: PunchMatch<S>[] = [];
   for (const punch of inOrder(punches)) {
     const fitting = sessions.filter((session) => fitsSession(punch.at, session));
@@ -84,12 +87,14 @@ export function matchPunches<S extends SessionSpan>(
     if (!nearest) continue;
     // Someone who came for the earlier session may be leaving it or staying for the later.
     const later = assigned ? undefined : laterSession(punch.at, fitting);
-    const stayed = later && !punched.has(later) && fitting.some((session) => punched.has(session));
+    const stayed =
+      later && !punched.includes(later) && fitting.some((session) => punched.includes(session));
     if (stayed) {
       matches.push({ punch, kind: "unclear", session: later });
     } else {
-      matches.push({ punch, kind: punched.has(nearest) ? "repeat" : "first", session: nearest });
-      punched.add(nearest);
+      const kind = punched.includes(nearest) ? "repeat" : "first";
+      matches.push({ punch, kind, session: nearest });
+      if (kind === "first") punched.push(nearest);
     }
   }
   return matches;

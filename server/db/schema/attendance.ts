@@ -1,14 +1,29 @@
+import type { JSONColumnType } from "kysely";
 import type { AttendanceStatus, MarkMethod } from "@shared/rules/attendance";
 import { academyTable, type Owned, type Schema } from "../columns";
 
-type Marked = Owned & { sessionId: string; swimmerId: string; markedAt: number; markedBy: string };
-type Made = Marked & { id: string; method: MarkMethod; fill: boolean };
+type Made = Owned & {
+  sessionId: string;
+  swimmerId: string;
+  markedAt: number;
+  markedBy: string;
+  id: string;
+  method: MarkMethod;
+  fill: boolean;
+};
+export type StoredPunch = [
+  swimmerId: string,
+  punchedAt: number,
+  status: "present" | "late",
+  markedAt: number,
+  markedBy: string,
+];
 
 export interface AttendanceTables {
   /** Every mark that was ever sent. Rows are only added. */
   marks: Made & { status: AttendanceStatus | "cleared"; stampedAt: number; undoes: string | null };
-  /** A swimmer's earliest terminal punch for a session, as the mark that it makes. */
-  punches: Marked & { punchedAt: number; status: "present" | "late" };
+  /** Each swimmer's earliest terminal punch for the session. An import writes them together. */
+  punches: Owned & { sessionId: string; deciding: JSONColumnType<StoredPunch[]> };
   /** The mark in force, derived from the two above. A guest was not on the roster that day. */
   attendance: Made & { status: AttendanceStatus; guest: boolean };
   /** Each session's totals, derived from `attendance`, so that reports need not read every mark. */
@@ -23,17 +38,18 @@ export interface AttendanceTables {
 }
 
 export async function createAttendanceTables(schema: Schema): Promise<void> {
-  const marked = {
+  const made = {
     sessionId: "text",
     swimmerId: "text",
     status: "text",
     markedAt: "int",
     markedBy: "text",
+    id: "text",
+    method: "text",
+    fill: "bool",
   } as const;
-  const made = { ...marked, id: "text", method: "text", fill: "bool" } as const;
   const pair = ["sessionId", "swimmerId"];
   const references = { sessionId: "sessions", swimmerId: "swimmers" };
-  const bySwimmer = ["swimmerId", "guest"];
   await academyTable(schema, "marks", {
     columns: { ...made, stampedAt: "int", undoes: "text?" },
     key: [...pair, "id"],
@@ -42,9 +58,8 @@ export async function createAttendanceTables(schema: Schema): Promise<void> {
     unique: [["id"]],
   });
   await academyTable(schema, "punches", {
-    columns: { ...marked, punchedAt: "int" },
-    key: pair,
-    clustered: true,
+    columns: { sessionId: "text", deciding: "json" },
+    key: ["sessionId"],
     references: { sessionId: "sessions" },
   });
   await academyTable(schema, "attendance", {
@@ -52,7 +67,7 @@ export async function createAttendanceTables(schema: Schema): Promise<void> {
     key: pair,
     clustered: true,
     references,
-    indexes: [bySwimmer],
+    indexesWhere: { guest: ["swimmerId"] },
   });
   await academyTable(schema, "turnouts", {
     columns: { sessionId: "text", present: "int", late: "int", extra: "int", heldByMarks: "bool" },

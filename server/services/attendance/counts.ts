@@ -6,6 +6,7 @@ import type { AcademyTables } from "../../db/schema";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
 import { headcountsIn } from "./rosters";
+import { IS_GUEST } from "./guests";
 
 export type Scope = DayRange & { batchId?: string };
 export type SessionTally = Tally & { batchId: string; date: Day; extra: number };
@@ -83,7 +84,7 @@ export async function swimmerSessions(
     .selectFrom("attendance")
     .select("sessionId")
     .where("swimmerId", "=", swimmerId)
-    .where("guest", "=", true)
+    .where(IS_GUEST)
     .where("status", "!=", "absent");
   const extra = await marked.where("sessions.id", "in", visits).execute();
   return [...own, ...extra]

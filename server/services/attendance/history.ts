@@ -1,48 +1,63 @@
-import { sql, type Expression } from "kysely";
+import { sql, type Compilable, type Expression } from "kysely";
 import type { HistoryMark } from "@shared/rules/attendance";
 import { among, prepared } from "../../db/queries";
 import type { AcademyDb } from "../../db/schema";
 import type { Context } from "../context";
+import { loadPunches, type DecidingPunch } from "./punches";
 
 export type StoredMark = HistoryMark & { swimmerId: string; markedBy: string; fill: boolean };
+/** Each swimmer's marks and punch in one session, in no order. */
+export type Histories = Map<string, StoredMark[]>;
 
-export interface Places {
-  sessionId: string;
-  swimmerIds: readonly string[];
+type SomeSwimmers = { sessionId: string; swimmerIds: readonly string[] };
+type WholeSessions = { sessionIds: readonly string[] };
+export type Places = SomeSwimmers | WholeSessions;
+
+export const someSwimmers = (db: AcademyDb, of: SomeSwimmers): Expression<boolean> =>
+  sql`"sessionId" = ${of.sessionId} and ${among(db, "swimmerId", of.swimmerIds)}`;
+
+/** `prepared` for both kinds of places. */
+export function preparedAt<R>(
+  build: (db: AcademyDb, there: Expression<boolean>) => Compilable<R>,
+): (ctx: Context, places: Places) => Promise<R[]> {
+  const some = prepared((db, of: SomeSwimmers) => build(db, someSwimmers(db, of)));
+  const whole = prepared((db, of: WholeSessions) =>
+    build(db, among(db, "sessionId", of.sessionIds)),
+  );
+  return (ctx, places) => ("sessionIds" in places ? whole(ctx, places) : some(ctx, places));
 }
 
-export const atPlaces = (db: AcademyDb, { sessionId, swimmerIds }: Places): Expression<boolean> =>
-  sql`"sessionId" = ${sessionId} and ${among(db, "swimmerId", swimmerIds)}`;
+export const PUNCH_ID = "punch";
 
-/** What makes a row of `punches` a mark. */
-export const PUNCH = { id: "punch", method: "biometric", fill: false } as const;
+export const markOfPunch = (punch: DecidingPunch): StoredMark => {
+  const { swimmerId, status, markedAt, markedBy } = punch;
+  return { id: PUNCH_ID, method: "biometric", fill: false, swimmerId, status, markedAt, markedBy };
+};
 
-const SHARED = ["swimmerId", "status", "markedAt", "markedBy"] as const;
-
-const marksIn = prepared((db, places: Places) =>
+const marksAt = preparedAt((db, there) =>
   db
     .selectFrom("marks")
-    .select([...SHARED, "id", "method", "fill", "stampedAt", "undoes"])
-    .where(atPlaces(db, places)),
-);
-const punchesIn = prepared((db, places: Places) =>
-  db.selectFrom("punches").select(SHARED).where(atPlaces(db, places)),
+    .select(["sessionId", "swimmerId", "status", "markedAt", "markedBy"])
+    .select(["id", "method", "fill", "stampedAt", "undoes"])
+    .where(there),
 );
 
-/** The marks and the punch of each of these swimmers, in no order. */
-export async function loadHistories(
-  ctx: Context,
-  places: Places,
-): Promise<Map<string, StoredMark[]>> {
-  const histories = new Map<string, StoredMark[]>();
-  function add(mark: StoredMark): void {
-    const history = histories.get(mark.swimmerId);
+/** By session. Only the histories of the swimmers asked for are there. */
+export async function loadHistories(ctx: Context, places: Places): Promise<Map<string, Histories>> {
+  const sessionIds = "sessionIds" in places ? places.sessionIds : [places.sessionId];
+  const sessions = new Map(sessionIds.map((id): [string, Histories] => [id, new Map()]));
+  function add(sessionId: string, mark: StoredMark): void {
+    const histories = sessions.get(sessionId);
+    const history = histories?.get(mark.swimmerId);
     if (history) history.push(mark);
-    else histories.set(mark.swimmerId, [mark]);
+    else histories?.set(mark.swimmerId, [mark]);
   }
-  (await marksIn(ctx, places)).forEach(add);
-  for (const punch of await punchesIn(ctx, places)) {
-    add({ ...PUNCH, ...punch });
+  for (const mark of await marksAt(ctx, places)) add(mark.sessionId, mark);
+  for (const [sessionId, punches] of await loadPunches(ctx, sessionIds)) {
+    for (const swimmerId of "swimmerIds" in places ? places.swimmerIds : punches.keys()) {
+      const punch = punches.get(swimmerId);
+      if (punch) add(sessionId, markOfPunch(punch));
+    }
   }
-  return histories;
+  return sessions;
 }

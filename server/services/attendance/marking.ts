@@ -7,9 +7,9 @@ import { preparedRows, type Row } from "../../db/queries";
 import { conflict, denied } from "../../errors";
 import type { MemberContext } from "../context";
 import { notifierFor } from "../notifier";
-import type { StoredMark } from "./history";
+import { PUNCH_ID, type StoredMark } from "./history";
 import { settleAttendance } from "./settle";
-import { findSession, type MarkedSession } from "./turnouts";
+import { findSessions, type MarkedSession } from "./turnouts";
 
 type MarkRow = Omit<Row<"marks">, "academyId">;
 interface Loss {
@@ -69,7 +69,7 @@ function lossIn(history: StoredMark[], sent: ReadonlySet<string>, uid: string): 
   if (history.length === 1) return null;
   const undone = new Set(history.map(({ undoes }) => undoes));
   const live = history.filter(({ id, undoes }) => !undoes && !undone.has(id)).sort(oldestFirst);
-  const isOwn = ({ markedBy, id }: StoredMark): boolean => markedBy === uid && id !== "punch";
+  const isOwn = ({ markedBy, id }: StoredMark): boolean => markedBy === uid && id !== PUNCH_ID;
   const own = live.findLast(isOwn);
   const stands = markInForce(live) ?? live.at(-1);
   if (!own || !stands || !sent.has(own.id) || isOwn(stands)) return null;
@@ -130,14 +130,14 @@ async function reportLosses(
 /** Adds one session's marks to its history, each id once, and settles the swimmers they name. */
 export async function saveMarks(ctx: MemberContext, marks: NewMark[]): Promise<MarksAnswer> {
   const { uid } = ctx.member;
-  const [session] = await findSession(ctx, { id: marks[0]?.sessionId ?? "" });
+  const [session] = await findSessions(ctx, { sessionIds: [marks[0]?.sessionId ?? ""] });
   if (!session) throw denied();
   const rows = marks.map((mark) => toRow(ctx, mark));
   // A repeat of marks that are already saved is acknowledged even after a cancellation.
   if ((await addNewMarks(ctx, rows)).length > 0) requireOpen(ctx, session);
 
   const swimmerIds = new Set(rows.map(({ swimmerId }) => swimmerId));
-  const { histories } = await settleAttendance(ctx, session, swimmerIds);
+  const histories = await settleAttendance(ctx, session, swimmerIds);
   const historyOf = (swimmerId: string): StoredMark[] => histories.get(swimmerId) ?? [];
   for (const { id, swimmerId, undoes } of rows) {
     const makerOf = (wanted: string | null): string | undefined =>

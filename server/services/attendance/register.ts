@@ -24,6 +24,7 @@ import { denied, invalid } from "../../errors";
 import { swimmerInView, type Context, type MemberContext } from "../context";
 import { enrolledOn } from "../enrolments";
 import { rostersIn } from "./rosters";
+import { batchesOf, marksOf } from "./guests";
 import { loadHistories } from "./history";
 import type { Pair } from "./settle";
 
@@ -161,7 +162,7 @@ export async function readPoolside(ctx: MemberContext): Promise<Poolside> {
   return packRegisters(swimmers, [...toPack.values()]);
 }
 
-export function listMarks(
+export async function listMarks(
   ctx: MemberContext,
   query: QueryOf<typeof attendanceApi.list>,
 ): Promise<Page<Mark>> {
@@ -170,7 +171,9 @@ export function listMarks(
   if (!sessionId && !swimmerId) throw invalid("Name a session or a swimmer.", "sessionId");
   let marks = namedMarks(ctx.db).select("attendance.id");
   if (sessionId) marks = marks.where("sessionId", "=", sessionId);
-  if (swimmerId) marks = marks.where("attendance.swimmerId", "=", swimmerId);
+  if (sessionId && swimmerId) marks = marks.where("attendance.swimmerId", "=", swimmerId);
+  else if (swimmerId)
+    marks = marks.where(marksOf(ctx.db, swimmerId, await batchesOf(ctx, swimmerId)));
   const by = ["markedAt", "sessionId", "attendance.swimmerId"];
   return paginate(marks, query, { by, direction: "desc" }, (mark) => ({
     ...mark,
@@ -182,8 +185,8 @@ export async function readHistory(
   ctx: Context,
   { sessionId, swimmerId }: Pair,
 ): Promise<Page<PastMark>> {
-  const history =
-    (await loadHistories(ctx, { sessionId, swimmerIds: [swimmerId] })).get(swimmerId) ?? [];
+  const histories = await loadHistories(ctx, { sessionId, swimmerIds: [swimmerId] });
+  const history = histories.get(sessionId)?.get(swimmerId) ?? [];
   const staff = await ctx.db
     .selectFrom("members")
     .select(["id", "name"])

@@ -1,93 +1,79 @@
-import { attended } from "@shared/rules/attendance";
-import { inChunks, prepared, type NewRow, type Row } from "../../db/queries";
+import { sql } from "kysely";
+import { among, prepared, preparedRows, type NewRow, type Row } from "../../db/queries";
 import type { Context } from "../context";
-import { enrolledOn } from "../enrolments";
 
 export type MarkedSession = Pick<Row<"sessions">, "id" | "batchId" | "date" | "status"> & {
   heldByMarks: boolean | null;
 };
+type Sessions = { sessionIds: readonly string[] };
 
-export const findSession = prepared((db, { id }: { id: string }) =>
+const TOTALS = ["present", "late", "extra", "heldByMarks"] as const;
+const NO_MARKS = { present: 0, late: 0, extra: 0 };
+
+export const findSessions = prepared((db, { sessionIds }: Sessions) =>
   db
     .selectFrom("sessions")
     .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
     .select(["id", "batchId", "date", "status", "heldByMarks"])
-    .where("id", "=", id),
+    .where(among(db, "id", sessionIds)),
 );
 
-const countMarks = prepared((db, { id }: { id: string }) =>
+const countMarks = prepared((db, { sessionIds }: Sessions) =>
   db
     .selectFrom("attendance")
-    .select((eb) => ["status" as const, "guest" as const, eb.fn.countAll<number>().as("count")])
-    .where("sessionId", "=", id)
-    .groupBy(["status", "guest"]),
+    .select([
+      "sessionId",
+      sql<number>`count(*) filter (where not guest and status = 'present')`.as("present"),
+      sql<number>`count(*) filter (where not guest and status = 'late')`.as("late"),
+      sql<number>`count(*) filter (where guest and status != 'absent')`.as("extra"),
+    ])
+    .where(among(db, "sessionId", sessionIds))
+    .groupBy("sessionId"),
 );
 
-const saveTurnout = prepared((db, row: NewRow<"turnouts">) => {
-  const { sessionId, present, late, extra, heldByMarks } = row;
-  const totals = { present, late, extra, heldByMarks };
-  return db
+const saveTurnouts = preparedRows(["sessionId", ...TOTALS], (db, rows: NewRow<"turnouts">[]) =>
+  db
     .insertInto("turnouts")
-    .values({ sessionId, ...totals })
-    .onConflict((clash) => clash.columns(["academyId", "sessionId"]).doUpdateSet(totals));
-});
-
-const saveStatus = prepared((db, { id, status }: Pick<MarkedSession, "id" | "status">) =>
-  db.updateTable("sessions").set({ status }).where("id", "=", id),
+    .values(rows)
+    .onConflict((clash) =>
+      clash
+        .columns(["academyId", "sessionId"])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(TOTALS.map((column) => [column, ref(`excluded.${column}`)])),
+        ),
+    ),
 );
 
-/** Totals a session's marks in force, and holds or releases it. Tells whether its status changed. */
-export async function recount(ctx: Context, session: MarkedSession): Promise<boolean> {
-  const { id } = session;
-  const groups = await countMarks(ctx, { id });
-  const totals = { present: 0, late: 0, extra: 0 };
-  for (const { status, guest, count } of groups) {
-    if (attended(status)) totals[guest ? "extra" : (status as "present" | "late")] += count;
-  }
+const saveStatus = prepared(
+  (db, { sessionIds, status }: Sessions & { status: "held" | "planned" }) =>
+    db
+      .updateTable("sessions")
+      .set({ status })
+      .where(among(db, "id", sessionIds)),
+);
 
-  const marked = groups.length > 0;
-  let { status } = session;
-  if (status === "planned" && marked) status = "held";
-  if (status === "held" && !marked && session.heldByMarks) status = "planned";
-  const heldByMarks =
-    status !== "planned" && (session.status === "planned" || !!session.heldByMarks);
-  await saveTurnout(ctx, { sessionId: id, ...totals, heldByMarks });
-  if (status !== session.status) await saveStatus(ctx, { id, status });
-  return status !== session.status;
+/** Totals the sessions' marks in force, and holds or releases them. Gives those that it did. */
+export async function recount(ctx: Context, sessions: MarkedSession[]): Promise<Set<string>> {
+  const counted = await countMarks(ctx, { sessionIds: sessions.map(({ id }) => id) });
+  const totalsOf = new Map(counted.map((totals) => [totals.sessionId, totals]));
+  const turning = { held: [] as string[], planned: [] as string[] };
+  const turnouts = sessions.map(({ id, status, heldByMarks: wasHeldByMarks }) => {
+    const totals = totalsOf.get(id);
+    const holding = status === "planned" && !!totals;
+    const releasing = status === "held" && !totals && !!wasHeldByMarks;
+    if (holding) turning.held.push(id);
+    if (releasing) turning.planned.push(id);
+    const heldByMarks = status === "planned" ? holding : !!wasHeldByMarks && !releasing;
+    const { present, late, extra } = totals ?? NO_MARKS;
+    return { sessionId: id, present, late, extra, heldByMarks };
+  });
+  await saveTurnouts(ctx, turnouts);
+  for (const status of ["held", "planned"] as const) {
+    if (turning[status].length > 0) await saveStatus(ctx, { sessionIds: turning[status], status });
+  }
+  return new Set([...turning.held, ...turning.planned]);
 }
 
-export async function recountSession(ctx: Context, id: string): Promise<void> {
-  for (const session of await findSession(ctx, { id })) await recount(ctx, session);
-}
-
-/** A backdated joining or transfer turns guests into members of the roster, and the reverse. */
-export async function reviewGuests(ctx: Context, swimmerIds: readonly string[]): Promise<void> {
-  const sessionIds = new Set<string>();
-  for (const some of inChunks(swimmerIds)) {
-    const turned = await ctx.db
-      .updateTable("attendance")
-      .set((eb) => ({ guest: eb.not(eb.ref("guest")) }))
-      .where("swimmerId", "in", some)
-      .where((eb) =>
-        eb(
-          "guest",
-          "=",
-          eb
-            .exists(
-              eb
-                .selectFrom("sessions")
-                .innerJoin("enrolments", "enrolments.batchId", "sessions.batchId")
-                .select("sessions.id")
-                .whereRef("sessions.id", "=", "attendance.sessionId")
-                .whereRef("enrolments.swimmerId", "=", "attendance.swimmerId")
-                .where((inner) => enrolledOn(inner.ref("sessions.date"))),
-            )
-            .$castTo<boolean>(),
-        ),
-      )
-      .returning("sessionId")
-      .execute();
-    for (const { sessionId } of turned) sessionIds.add(sessionId);
-  }
-  for (const id of sessionIds) await recountSession(ctx, id);
+export async function recountSessions(ctx: Context, sessionIds: string[]): Promise<void> {
+  await recount(ctx, await findSessions(ctx, { sessionIds }));
 }

@@ -36,13 +36,14 @@ const saveGoals = preparedRows([...SET_ONCE, ...TERMS, ...OUTCOME], (db, rows: G
 );
 
 const goalsOf = prepared(
-  (db, of: { metric: GoalMetric; swimmerIds: readonly string[]; since: Day }) =>
+  (db, of: { metric: GoalMetric; swimmerIds: readonly string[]; since: Day; until: Day }) =>
     db
       .selectFrom("goals")
       .selectAll()
       .where(among(db, "swimmerId", of.swimmerIds))
       .where("metric", "=", of.metric)
-      .where("deadline", ">=", of.since),
+      .where("deadline", ">=", of.since)
+      .where("startsOn", "<=", of.until),
 );
 
 /** Decides goals of one metric afresh from their swimmers' records. */
@@ -74,16 +75,17 @@ export async function storeGoals(ctx: Context, rows: readonly GoalRow[]): Promis
 
 /**
  * Every write that bears on a goal calls this in its transaction. With no such goal it costs one
- * indexed query. `since`, the earliest date that the write touched, spares goals that ended before.
+ * indexed query. `since` and `until`, the dates that the write touched, spare goals outside them.
  */
 export async function recomputeGoals(
   ctx: Context,
   metric: GoalMetric,
   swimmerIds: readonly string[],
   since: Day = "",
+  until: Day = "9999",
 ): Promise<void> {
   if (swimmerIds.length === 0) return;
-  const before = await goalsOf(ctx, { metric, swimmerIds, since });
+  const before = await goalsOf(ctx, { metric, swimmerIds, since, until });
   if (before.length === 0) return;
   const stored = before.map(outcomeOf);
   const after = await decideRows(ctx, metric, before);

@@ -1,54 +1,43 @@
 import { markInForce } from "@shared/rules/attendance";
-import { loadHistories, PUNCH, type StoredMark } from "../attendance/history";
-import type { MemberContext } from "../context";
-import { append } from "./append";
+import { markOfPunch, PUNCH_ID, type Histories, type StoredMark } from "../attendance/history";
+import type { DecidingPunch } from "../attendance/punches";
 import type { PunchEffect } from "./findings";
-import type { DecidingPunch, Rematch } from "./rematch";
+import type { PunchChange, Rematch } from "./rematch";
 
 const COMPARED = ["id", "status", "markedAt", "markedBy"] as const;
 
-function effectOf(
-  punch: DecidingPunch,
-  history: StoredMark[],
-  markedBy: string,
-  stays: boolean,
-): PunchEffect {
-  if (history.length === 0) return { punch, changesMark: true, tap: undefined, punchWins: true };
-  const taps = history.filter(({ id }) => id !== PUNCH.id);
-  const { swimmerId, status, markedAt } = punch;
-  const before = markInForce(history);
-  const after = markInForce(
-    stays ? [...taps, { ...PUNCH, swimmerId, status, markedAt, markedBy }] : taps,
-  );
+const inForceWith = (taps: StoredMark[], punch: DecidingPunch | undefined): StoredMark | null =>
+  markInForce(punch ? [...taps, markOfPunch(punch)] : taps);
+
+function effectOf(sessionId: string, change: PunchChange, history: StoredMark[]): PunchEffect {
+  const punch = change.after;
+  const taps = history.filter(({ id }) => id !== PUNCH_ID);
+  if (taps.length === 0 && !change.before) {
+    return { sessionId, punch, changesMark: true, tap: undefined, punchWins: true };
+  }
+  const before = inForceWith(taps, change.before);
+  const after = inForceWith(taps, punch);
   const cleared = taps.filter((mark) => mark.status === "cleared" && !mark.undoes);
   const clearing =
     after || cleared.length === 0
       ? undefined
       : { status: null, markedAt: Math.max(...cleared.map((mark) => mark.markedAt)) };
   return {
+    sessionId,
     punch,
     changesMark: COMPARED.some((key) => before?.[key] !== after?.[key]),
-    tap: stays ? (markInForce(taps) ?? clearing) : undefined,
-    punchWins: after?.id === PUNCH.id,
+    tap: markInForce(taps) ?? clearing,
+    punchWins: after?.id === PUNCH_ID,
   };
 }
 
-/** What storing a rematch would do to the register. Call it before storing. */
-export async function effectsOf(
-  ctx: MemberContext,
-  { written, removed }: Rematch,
-): Promise<PunchEffect[]> {
-  const going = new Set(removed);
-  const bySession = new Map<string, DecidingPunch[]>();
-  for (const punch of [...written, ...removed]) append(bySession, punch.sessionId, punch);
+/** What a rematch does to the register. The histories may be from before storing it, or after. */
+export function effectsOf({ changes }: Rematch, histories: Map<string, Histories>): PunchEffect[] {
   const effects: PunchEffect[] = [];
-  for (const [sessionId, punches] of bySession) {
-    const swimmerIds = punches.map(({ swimmerId }) => swimmerId);
-    const histories = await loadHistories(ctx, { sessionId, swimmerIds });
-    for (const punch of punches) {
-      effects.push(
-        effectOf(punch, histories.get(punch.swimmerId) ?? [], ctx.member.uid, !going.has(punch)),
-      );
+  for (const [sessionId, changed] of changes) {
+    const ofSession = histories.get(sessionId);
+    for (const change of changed) {
+      effects.push(effectOf(sessionId, change, ofSession?.get(change.swimmerId) ?? []));
     }
   }
   return effects;

@@ -8,13 +8,16 @@ import type {
 import { LIMITS } from "@shared/limits";
 import { toIso, type Day } from "@shared/rules/calendar";
 import { markFromPunch, type PunchMatch } from "@shared/rules/punches";
+import type { DecidingPunch } from "../attendance/punches";
 import type { FilePunch } from "./placement";
-import type { DecidingPunch, Rematch } from "./rematch";
+import type { Rematch } from "./rematch";
 import type { TimedSession, Timetable } from "./timetable";
 
-/** What a new deciding punch does to the register. */
+/** What a change of deciding punch does to the register. */
 export interface PunchEffect {
-  punch: DecidingPunch;
+  sessionId: string;
+  /** None when the swimmer is left without one. */
+  punch: DecidingPunch | undefined;
   changesMark: boolean;
   /** The coach's own latest mark for that swimmer, if any. */
   tap: { status: Disagreement["tapStatus"]; markedAt: number } | undefined;
@@ -52,8 +55,9 @@ const labelOf = (session: TimedSession): SessionLabel => ({
   batchName: session.batchName,
 });
 
+const laterFirst = (a: string, b: string): number => (a > b ? -1 : Number(a < b));
 const newestFirst = (a: SessionLabel, b: SessionLabel): number =>
-  a.date + a.start > b.date + b.start ? -1 : a.date + a.start < b.date + b.start ? 1 : 0;
+  laterFirst(a.date, b.date) || laterFirst(a.start, b.start);
 
 /** Gathers, a few days at a time and oldest first, what the preview tells the coach. */
 export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): FindingsBook {
@@ -66,26 +70,21 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
     markFromPunch(punch.at, session, graceMinutes).status;
 
   function tally(session: TimedSession, timetable: Timetable): ImportedSession {
+    const known = sessions.get(session.id);
+    if (known) return known;
     if (session.held) alreadyHeld.add(session.id);
-    const entry = sessions.get(session.id) ?? {
-      ...labelOf(session),
-      present: 0,
-      late: 0,
-      changed: 0,
-      roster: timetable.rosterSize(session),
-      stray: false,
-    };
+    const roster = timetable.rosterOf(session).length;
+    const entry = { ...labelOf(session), present: 0, late: 0, changed: 0, roster, stray: false };
     sessions.set(session.id, entry);
     return entry;
   }
 
   function addPunch(
     punch: FilePunch,
+    match: PunchMatch<TimedSession>,
     matches: PunchMatch<TimedSession>[],
     timetable: Timetable,
   ): void {
-    const match = matches.find((candidate) => candidate.punch.at === punch.at);
-    if (!match) return;
     const first = matches.find(
       ({ kind, session }) => kind === "first" && session === match.session,
     );
@@ -104,12 +103,12 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
   }
 
   function addEffect(
-    { punch, changesMark, tap, punchWins }: PunchEffect,
+    { sessionId, punch, changesMark, tap, punchWins }: PunchEffect,
     timetable: Timetable,
   ): void {
-    const session = timetable.session(punch.sessionId);
+    const session = timetable.session(sessionId);
     if (changesMark) tally(session, timetable).changed++;
-    if (!tap || tap.status === punch.status) return;
+    if (!punch || !tap || tap.status === punch.status) return;
     counts.disagreementCount++;
     disagreements.push({
       ...labelOf(session),
@@ -126,12 +125,15 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
   return {
     add(days, { matches, timetable }, effects) {
       for (const [day, punches] of days) {
-        const seen = new Set<string>();
+        const bySwimmer = matches.get(day);
+        const seen = new Set<PunchMatch<TimedSession>>();
         for (const punch of punches) {
-          const identity = `${punch.swimmerId} ${punch.at}`;
-          if (seen.has(identity)) counts.repeats++;
-          else addPunch(punch, matches.get(day)?.get(punch.swimmerId) ?? [], timetable);
-          seen.add(identity);
+          const own = bySwimmer?.get(punch.swimmerId) ?? [];
+          const match = own.find((candidate) => candidate.punch.at === punch.at);
+          if (!match) continue;
+          if (seen.has(match)) counts.repeats++;
+          else addPunch(punch, match, own, timetable);
+          seen.add(match);
         }
       }
       for (const effect of effects) addEffect(effect, timetable);
@@ -139,11 +141,12 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
       unclear = unclear.slice(-LIMITS.importListed);
     },
     close() {
-      const all = [...sessions.values()].map((entry) => {
+      const all = [...sessions.values()];
+      for (const entry of all) {
         const few = Math.min(STRAY.mostPunches, entry.roster * STRAY.shareOfRoster);
         const makesHeld = entry.changed > 0 && !alreadyHeld.has(entry.sessionId);
-        return { ...entry, stray: makesHeld && entry.present + entry.late <= few };
-      });
+        entry.stray = makesHeld && entry.present + entry.late <= few;
+      }
       const weight = (entry: ImportedSession): number =>
         Number(entry.stray) + Number(entry.changed > 0);
       all.sort((a, b) => weight(b) - weight(a) || newestFirst(a, b));

@@ -3,9 +3,9 @@ import type { TerminalImport } from "@shared/contract/imports";
 import { toIso } from "@shared/rules/calendar";
 import { paginate } from "../../db/queries";
 import { inTransaction, type Context, type MemberContext } from "../context";
-import { inDayRuns, rematchSheets, storePunches, unlinkSheets } from "./ledger";
+import { inDayRuns, rematchDays, storePunches, unlinkSheets } from "./ledger";
 import { giveWay } from "./pacing";
-import { punchCount } from "./sheets";
+import { punchCount, punchesByDay } from "./sheets";
 
 const DAYS_READ_AT_ONCE = 20;
 
@@ -55,7 +55,8 @@ async function undoSomeDays(ctx: MemberContext, id: string): Promise<number | nu
     .where("id", "=", id)
     .execute();
   await unlinkSheets(ctx, id, sheets);
-  return storePunches(ctx, await rematchSheets(ctx, sheets, "removed"));
+  const rematched = await rematchDays(ctx, punchesByDay(sheets), "removed");
+  return (await storePunches(ctx, rematched)).changed;
 }
 
 export async function undoImport(ctx: MemberContext, id: string): Promise<{ changed: number }> {

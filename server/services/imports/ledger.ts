@@ -1,85 +1,55 @@
 import { earlierDay, laterDay, type Day } from "@shared/rules/calendar";
-import { prepared, preparedRows } from "../../db/queries";
+import { among, prepared } from "../../db/queries";
 import { loadAcademy } from "../academy";
-import { settleSessions, type Pair } from "../attendance/settle";
+import { loadPunches, savePunches } from "../attendance/punches";
+import { settleSessions, type Settled } from "../attendance/settle";
 import type { Context, MemberContext } from "../context";
 import { inRuns } from "./pacing";
 import { loadTimetable } from "./records";
-import { rematch, type DecidingPunch, type Rematch } from "./rematch";
-import { punchesByDay, type Sheet } from "./sheets";
+import { rematch, type Rematch } from "./rematch";
+import { punchesByDay, type Sheet, type SheetPunch } from "./sheets";
 
 /** One transaction's share of a file: short enough that other requests hardly wait. */
-const PUNCHES_PER_RUN = 2000;
+const PUNCHES_PER_RUN = 3000;
 /** Bounds a run when a file has only a few punches a day. */
 const LEAST_PUNCHES_PER_DAY = 100;
 
 export const inDayRuns = (sheets: Sheet[], countOf: (sheet: Sheet) => number): Sheet[][] =>
   inRuns(sheets, (sheet) => Math.max(countOf(sheet), LEAST_PUNCHES_PER_DAY), PUNCHES_PER_RUN);
 
-/** Matches afresh the swimmers of sheets that are about to be stored, or were just removed. */
-export async function rematchSheets(
-  ctx: Context,
-  sheets: Sheet[],
+const sheetsOn = prepared((db, { days }: { days: Day[] }) =>
+  db
+    .selectFrom("punchSheets")
+    .select(["day", "punches"])
+    .where(among(db, "day", days)),
+);
+
+/** Matches afresh the swimmers of punches that are about to be stored, or were just removed. */
+export async function rematchDays(
+  ctx: MemberContext,
+  changing: Map<Day, SheetPunch[]>,
   change: "adding" | "removed",
 ): Promise<Rematch> {
-  const days: Day[] = sheets.map(({ day }) => day);
-  const stored = await ctx.db
-    .selectFrom("punchSheets")
-    .select(["id", "day", "punches"])
-    .where("day", "in", days)
-    .execute();
-  const deciding = await ctx.db
-    .selectFrom("punches")
-    .select(["sessionId", "swimmerId", "punchedAt", "status", "markedAt"])
-    .where("sessionId", "in", ctx.db.selectFrom("sessions").select("id").where("date", "in", days))
-    .execute();
-  const changing = punchesByDay(sheets);
-  const added =
-    change === "adding" ? sheets.filter(({ id }) => !stored.some((old) => old.id === id)) : [];
+  const days = [...changing.keys()];
+  const range = { from: days.reduce(earlierDay), to: days.reduce(laterDay) };
+  const timetable = await loadTimetable(ctx, range);
+  const sessionIds = timetable.sessionsOn(days).map(({ id }) => id);
   return rematch({
-    timetable: await loadTimetable(ctx, {
-      from: days.reduce(earlierDay),
-      to: days.reduce(laterDay),
-    }),
+    timetable,
     changing,
-    standing: punchesByDay([...stored, ...added]),
-    deciding,
+    standing: punchesByDay(await sheetsOn(ctx, { days }), change === "adding" ? changing : []),
+    deciding: await loadPunches(ctx, sessionIds),
     graceMinutes: (await loadAcademy(ctx)).lateAfterMinutes,
     now: ctx.now,
+    markedBy: ctx.member.uid,
   });
 }
 
-const JUDGED = ["punchedAt", "status", "markedAt", "markedBy"] as const;
-
-const savePunches = preparedRows(
-  ["sessionId", "swimmerId", ...JUDGED],
-  (db, rows: (DecidingPunch & { markedBy: string })[]) =>
-    db
-      .insertInto("punches")
-      .values(rows)
-      .onConflict((taken) =>
-        taken
-          .columns(["academyId", "sessionId", "swimmerId"])
-          .doUpdateSet(({ ref }) =>
-            Object.fromEntries(JUDGED.map((column) => [column, ref(`excluded.${column}`)])),
-          ),
-      ),
-);
-const removePunch = prepared((db, { sessionId, swimmerId }: Pair) =>
-  db.deleteFrom("punches").where("sessionId", "=", sessionId).where("swimmerId", "=", swimmerId),
-);
-
-/** Stores the new deciding punches and settles the register. Gives the number of marks changed. */
-export async function storePunches(
-  ctx: MemberContext,
-  { written, removed }: Rematch,
-): Promise<number> {
-  for (const punch of removed) await removePunch(ctx, punch);
-  await savePunches(
-    ctx,
-    written.map((punch) => ({ ...punch, markedBy: ctx.member.uid })),
-  );
-  return settleSessions(ctx, [...written, ...removed]);
+/** Stores the new deciding punches and settles the register. */
+export async function storePunches(ctx: Context, rematched: Rematch): Promise<Settled> {
+  const { deciding, changes, timetable } = rematched;
+  await savePunches(ctx, deciding, changes.keys());
+  return settleSessions(ctx, changes, timetable.rosterOf);
 }
 
 export async function linkSheets(

@@ -43,9 +43,15 @@ export const REFUSED = {
 };
 
 /** Near midnight, a window can belong to the day before or after. */
-function daysInReach(day: Day, time: number): Day[] {
-  if (time < HOUR_MS) return [addDays(day, -1), day];
-  return time > DAY_MS - HOUR_MS ? [day, addDays(day, 1)] : [day];
+function sessionsInReach(
+  timetable: Timetable,
+  swimmerId: string,
+  day: Day,
+  time: number,
+): readonly TimedSession[] {
+  const own = timetable.sessionsOf(swimmerId, day);
+  if (time >= HOUR_MS && time <= DAY_MS - HOUR_MS) return own;
+  return [...own, ...timetable.sessionsOf(swimmerId, addDays(day, time < HOUR_MS ? -1 : 1))];
 }
 
 /** Sorts a file's punches into those that fit one of their swimmer's sessions, and rejects. */
@@ -65,9 +71,9 @@ export async function placePunches(input: PlacementInput): Promise<Placement> {
     time: number,
     at: number,
   ): TimedSession[] | string {
-    const fitting = daysInReach(day, time)
-      .flatMap((near) => timetable.sessionsOf(swimmerId, near))
-      .filter((session) => fitsSession(at, session));
+    const fitting = sessionsInReach(timetable, swimmerId, day, time).filter((session) =>
+      fitsSession(at, session),
+    );
     if (fitting.length === 0) return day < "2001" ? REFUSED.clockReset : REFUSED.outside;
     const live = fitting.filter((session) => !session.cancelled);
     if (live.length === 0) return REFUSED.cancelled;
@@ -83,8 +89,8 @@ export async function placePunches(input: PlacementInput): Promise<Placement> {
     }
     const day = date[input.order];
     if (!day) return REFUSED.order;
-    const midnight = midnights.get(day) ?? instantOf(day);
-    midnights.set(day, midnight);
+    let midnight = midnights.get(day);
+    if (midnight === undefined) midnights.set(day, (midnight = instantOf(day)));
     const at = midnight + time;
     const fitting = sessionsFor(swimmerId, day, time, at);
     if (typeof fitting === "string") return fitting;

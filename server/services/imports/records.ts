@@ -1,6 +1,8 @@
-import type { DayRange } from "@shared/rules/calendar";
+import { addDays, earlierDay, type DayRange } from "@shared/rules/calendar";
+import { prepared } from "../../db/queries";
 import type { Context } from "../context";
-import { timetableOf, type Timetable } from "./timetable";
+import { pacer } from "./pacing";
+import { timetableOf, type SessionRow, type Timetable } from "./timetable";
 
 export interface Roll {
   /** By code and by terminal id. */
@@ -23,27 +25,32 @@ export async function loadRoll({ db }: Context): Promise<Roll> {
   return roll;
 }
 
-export async function loadTimetable({ db }: Context, { from, to }: DayRange): Promise<Timetable> {
-  const sessions = await db
+const DAYS_READ_AT_ONCE = 60;
+
+const sessionsIn = prepared((db, { from, to }: DayRange) =>
+  db
     .selectFrom("sessions")
     .innerJoin("batches", "batches.id", "sessions.batchId")
-    .select([
-      "sessions.id",
-      "batchId",
-      "batches.name as batchName",
-      "date",
-      "sessions.start",
-      "sessions.end",
-      "sessions.status",
-    ])
+    .select(["sessions.id", "batchId", "batches.name as batchName", "date"])
+    .select(["sessions.start", "sessions.end", "sessions.status"])
     .where("date", ">=", from)
-    .where("date", "<=", to)
-    .execute();
-  const enrolments = await db
+    .where("date", "<=", to),
+);
+const enrolmentsIn = prepared((db, { from, to }: DayRange) =>
+  db
     .selectFrom("enrolments")
     .select(["swimmerId", "batchId", "firstDay as from", "lastDay as to"])
     .where("firstDay", "<=", to)
-    .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", from))
-    .execute();
-  return timetableOf(sessions, enrolments);
+    .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", from)),
+);
+
+export async function loadTimetable(ctx: Context, range: DayRange): Promise<Timetable> {
+  const pause = pacer();
+  const sessions: SessionRow[][] = [];
+  for (let { from } = range; from <= range.to; from = addDays(from, DAYS_READ_AT_ONCE)) {
+    await pause();
+    const to = earlierDay(range.to, addDays(from, DAYS_READ_AT_ONCE - 1));
+    sessions.push(await sessionsIn(ctx, { from, to }));
+  }
+  return timetableOf(sessions.flat(), await enrolmentsIn(ctx, range));
 }

@@ -1,23 +1,24 @@
 import type { Day } from "@shared/rules/calendar";
 import { markFromPunch, matchPunches, type PunchMatch } from "@shared/rules/punches";
+import type { DecidingPunch, PunchBook } from "../attendance/punches";
+import { append } from "./append";
 import type { SheetPunch } from "./sheets";
 import type { TimedSession, Timetable } from "./timetable";
 
-/** A swimmer's earliest punch for a session, as the mark that it makes. */
-export interface DecidingPunch {
-  sessionId: string;
+export interface PunchChange {
   swimmerId: string;
-  punchedAt: number;
-  status: "present" | "late";
-  markedAt: number;
+  before: DecidingPunch | undefined;
+  after: DecidingPunch | undefined;
 }
 
 export interface Rematch {
   timetable: Timetable;
   /** How each swimmer's punches of each day fall. */
   matches: Map<Day, Map<string, PunchMatch<TimedSession>[]>>;
-  written: DecidingPunch[];
-  removed: DecidingPunch[];
+  /** By session. */
+  changes: Map<string, PunchChange[]>;
+  /** With the changes made. */
+  deciding: PunchBook;
 }
 
 export interface RematchInput {
@@ -26,59 +27,66 @@ export interface RematchInput {
   changing: Map<Day, SheetPunch[]>;
   /** The punches of all files, as they will be after the change. */
   standing: Map<Day, SheetPunch[]>;
-  deciding: DecidingPunch[];
+  deciding: PunchBook;
   graceMinutes: number;
   now: number;
+  markedBy: string;
 }
-
-export const pairKey = (pair: { sessionId: string; swimmerId: string }): string =>
-  `${pair.sessionId} ${pair.swimmerId}`;
 
 /** Works out the deciding punches afresh from all files, so the order of imports cannot matter. */
 export function rematch(input: RematchInput): Rematch {
-  const { timetable, graceMinutes, now } = input;
-  const result: Rematch = { timetable, matches: new Map(), written: [], removed: [] };
-  const before = new Map(input.deciding.map((punch) => [pairKey(punch), punch]));
-  const swimmersByDay = new Map<Day, Map<string, SheetPunch[]>>();
+  const { timetable, deciding, graceMinutes, now, markedBy } = input;
+  const result: Rematch = { timetable, matches: new Map(), changes: new Map(), deciding };
 
+  function decide(session: TimedSession, swimmerId: string, punchedAt: number | undefined): void {
+    let punches = deciding.get(session.id);
+    if (!punches) deciding.set(session.id, (punches = new Map()));
+    const before = punches.get(swimmerId);
+    if (punchedAt === before?.punchedAt) return;
+    let after: DecidingPunch | undefined;
+    if (punchedAt === undefined) {
+      punches.delete(swimmerId);
+    } else {
+      const { status, markedAt } = markFromPunch(punchedAt, session, graceMinutes);
+      // A terminal whose clock runs fast must not outrank the taps still to come.
+      after = { swimmerId, punchedAt, status, markedAt: Math.min(markedAt, now), markedBy };
+      punches.set(swimmerId, after);
+    }
+    append(result.changes, session.id, { swimmerId, before, after });
+  }
+
+  const swimmersByDay = new Map<Day, Map<string, SheetPunch[]>>();
   for (const [day, changing] of input.changing) {
-    const bySwimmer = new Map(changing.map(({ swimmerId }) => [swimmerId, [] as SheetPunch[]]));
+    const bySwimmer = new Map<string, SheetPunch[]>();
+    for (const { swimmerId } of changing) bySwimmer.set(swimmerId, []);
     for (const punch of input.standing.get(day) ?? []) bySwimmer.get(punch.swimmerId)?.push(punch);
     swimmersByDay.set(day, bySwimmer);
-    result.matches.set(day, new Map());
+  }
 
-    for (const [swimmerId, punches] of bySwimmer) {
-      const sessions = timetable.sessionsOf(swimmerId, day).filter((own) => !own.cancelled);
-      const matches = matchPunches(punches, sessions);
-      result.matches.get(day)?.set(swimmerId, matches);
-      for (const session of sessions) {
-        const pair = { sessionId: session.id, swimmerId };
-        const old = before.get(pairKey(pair));
-        before.delete(pairKey(pair));
-        const at = matches.find((match) => match.kind === "first" && match.session === session)
-          ?.punch.at;
-        if (at === old?.punchedAt) continue;
-        if (at !== undefined) {
-          const { status, markedAt } = markFromPunch(at, session, graceMinutes);
-          // A terminal whose clock runs fast must not outrank the taps still to come.
-          result.written.push({
-            ...pair,
-            punchedAt: at,
-            status,
-            markedAt: Math.min(markedAt, now),
-          });
-        } else if (old) {
-          result.removed.push(old);
-        }
-      }
+  // A punch in a session since cancelled or left is kept for as long as a file has it.
+  for (const [sessionId, stored] of deciding) {
+    const session = timetable.session(sessionId);
+    const bySwimmer = swimmersByDay.get(session.date);
+    for (const { swimmerId, punchedAt } of stored.values()) {
+      const punches = bySwimmer?.get(swimmerId);
+      if (!punches || punches.some(({ at }) => at === punchedAt)) continue;
+      const own = timetable.sessionsOf(swimmerId, session.date).includes(session);
+      if (session.cancelled || !own) decide(session, swimmerId, undefined);
     }
   }
 
-  // The rest lie in sessions since cancelled or left. They are kept for as long as a file has them.
-  for (const old of before.values()) {
-    const day = timetable.session(old.sessionId).date;
-    const punches = swimmersByDay.get(day)?.get(old.swimmerId);
-    if (punches && !punches.some((punch) => punch.at === old.punchedAt)) result.removed.push(old);
+  for (const [day, bySwimmer] of swimmersByDay) {
+    const matchesOfDay = new Map<string, PunchMatch<TimedSession>[]>();
+    result.matches.set(day, matchesOfDay);
+    for (const [swimmerId, punches] of bySwimmer) {
+      const sessions = timetable.sessionsOf(swimmerId, day).filter((own) => !own.cancelled);
+      const matches = matchPunches(punches, sessions);
+      matchesOfDay.set(swimmerId, matches);
+      for (const session of sessions) {
+        const first = matches.find((match) => match.kind === "first" && match.session === session);
+        decide(session, swimmerId, first?.punch.at);
+      }
+    }
   }
   return result;
 }

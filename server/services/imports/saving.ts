@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { conflict } from "../../errors";
+import type { Settled } from "../attendance/settle";
 import type { MemberContext } from "../context";
 import { linkSheets, storePunches } from "./ledger";
 import type { Rematch } from "./rematch";
@@ -39,13 +40,13 @@ export async function beginImport(
   return id;
 }
 
-/** Stores a few days of an import. Gives the marks that the whole import has changed so far. */
+/** Stores a few days of an import. `changed` is the count for the whole import so far. */
 export async function saveRun(
   ctx: MemberContext,
   id: string,
   sheets: Sheet[],
   rematched: Rematch,
-): Promise<number> {
+): Promise<Settled> {
   const before = await ctx.db
     .selectFrom("imports")
     .selectAll()
@@ -54,11 +55,12 @@ export async function saveRun(
   if (!before || before.status === "undoing")
     throw conflict("This import was undone while it was being saved.");
   const daysDone = before.daysDone + (await linkSheets(ctx, id, sheets));
-  const changed = before.changed + (await storePunches(ctx, rematched));
+  const settled = await storePunches(ctx, rematched);
+  const changed = before.changed + settled.changed;
   await ctx.db
     .updateTable("imports")
     .set({ daysDone, changed, status: daysDone === before.daysTotal ? "saved" : "saving" })
     .where("id", "=", id)
     .execute();
-  return changed;
+  return { ...settled, changed };
 }

@@ -33,8 +33,11 @@ export function sheetOf(day: Day, punches: SheetPunch[]): Sheet {
 
 export const punchCount = ({ punches }: Sheet): number => JSON.parse(punches).length;
 
-export function punchesByDay(sheets: Sheet[]): Map<Day, SheetPunch[]> {
-  const days = new Map<Day, SheetPunch[]>();
+export function punchesByDay(
+  sheets: Omit<Sheet, "id">[],
+  besides: Iterable<[Day, SheetPunch[]]> = [],
+): Map<Day, SheetPunch[]> {
+  const days = new Map(besides);
   for (const { day, punches } of sheets) {
     const stored: Stored[] = JSON.parse(punches);
     const read = stored.map(([swimmerId, at, assignedTo]) => ({ swimmerId, at, assignedTo }));

@@ -5,11 +5,12 @@ import { openTerminalFile, readTerminalLog, type WrittenPunch } from "@shared/fo
 import { findTerminalColumns } from "@shared/formats/terminalColumns";
 import { denied } from "../../errors";
 import { loadAcademy } from "../academy";
+import { loadHistories } from "../attendance/history";
 import { inTransaction, type Context, type MemberContext } from "../context";
 import { chosenColumns, rememberColumns } from "./columnChoices";
 import { effectsOf } from "./effects";
 import { findingsBook } from "./findings";
-import { inDayRuns, rematchSheets } from "./ledger";
+import { inDayRuns, rematchDays } from "./ledger";
 import { giveWay, pacer } from "./pacing";
 import { placePunches, type Placement } from "./placement";
 import { daysSpanned, exampleOf } from "./reading";
@@ -112,13 +113,18 @@ export async function importTerminalFile(
 
   let changed = 0;
   for (const run of inDayRuns(sheets, (sheet) => punchesOf(sheet).length)) {
-    await inTransaction(ctx, async (tx) => {
-      const rematched = await rematchSheets(tx, run, "adding");
-      const effects = await effectsOf(tx, rematched);
-      book.add(new Map(run.map((sheet) => [sheet.day, punchesOf(sheet)])), rematched, effects);
-      if (id) changed = await saveRun(tx, id, run, rematched);
-      else changed += effects.filter(({ changesMark }) => changesMark).length;
+    const days = new Map(run.map((sheet) => [sheet.day, punchesOf(sheet)]));
+    const { rematched, histories, total } = await inTransaction(ctx, async (tx) => {
+      const rematched = await rematchDays(tx, days, "adding");
+      const saved = id ? await saveRun(tx, id, run, rematched) : undefined;
+      const sessionIds = [...rematched.changes.keys()];
+      const histories = saved?.histories ?? (await loadHistories(tx, { sessionIds }));
+      return { rematched, histories, total: saved?.changed };
     });
+    const effects = effectsOf(rematched, histories);
+    book.add(days, rematched, effects);
+    changed = total ?? changed + effects.filter(({ changesMark }) => changesMark).length;
+    for (const day of days.keys()) placement.days.delete(day);
     await giveWay();
   }
   return {

@@ -1,4 +1,4 @@
-import { instantOf, type ClockTime, type Day } from "@shared/rules/calendar";
+import { instantOf, MINUTE_MS, minutesOf, type ClockTime, type Day } from "@shared/rules/calendar";
 import type { SessionSpan } from "@shared/rules/punches";
 import { append } from "./append";
 
@@ -33,8 +33,9 @@ export interface TimedSession extends SessionSpan {
 export interface Timetable {
   session(id: string): TimedSession;
   /** Cancelled ones too. */
-  sessionsOf(swimmerId: string, day: Day): TimedSession[];
-  rosterSize(session: TimedSession): number;
+  sessionsOf(swimmerId: string, day: Day): readonly TimedSession[];
+  rosterOf(session: { batchId: string; date: Day }): string[];
+  sessionsOn(days: Day[]): TimedSession[];
 }
 
 const covers = ({ from, to }: EnrolmentRow, day: Day): boolean =>
@@ -44,14 +45,15 @@ export function timetableOf(sessions: SessionRow[], enrolments: EnrolmentRow[]):
   const byId = new Map<string, TimedSession>();
   const byBatch = new Map<string, Map<Day, TimedSession[]>>();
   for (const { id, batchId, batchName, date, start, end, status } of sessions) {
+    const startsAt = instantOf(date, start);
     const session = {
       id,
       batchId,
       batchName,
       date,
       startTime: start,
-      start: instantOf(date, start),
-      end: instantOf(date, end),
+      start: startsAt,
+      end: startsAt + (minutesOf(end) - minutesOf(start)) * MINUTE_MS,
       cancelled: status === "cancelled",
       held: status === "held",
     };
@@ -61,10 +63,13 @@ export function timetableOf(sessions: SessionRow[], enrolments: EnrolmentRow[]):
     append(days, date, session);
   }
 
-  const ofSwimmer = new Map<string, EnrolmentRow[]>();
+  const ofSwimmer = new Map<string, { spell: EnrolmentRow; days?: Map<Day, TimedSession[]> }[]>();
   const ofBatch = new Map<string, EnrolmentRow[]>();
   for (const enrolment of enrolments) {
-    append(ofSwimmer, enrolment.swimmerId, enrolment);
+    append(ofSwimmer, enrolment.swimmerId, {
+      spell: enrolment,
+      days: byBatch.get(enrolment.batchId),
+    });
     append(ofBatch, enrolment.batchId, enrolment);
   }
 
@@ -75,13 +80,17 @@ export function timetableOf(sessions: SessionRow[], enrolments: EnrolmentRow[]):
       return session;
     },
     sessionsOf(swimmerId, day) {
-      const own: TimedSession[] = [];
-      for (const enrolment of ofSwimmer.get(swimmerId) ?? []) {
-        if (covers(enrolment, day)) own.push(...(byBatch.get(enrolment.batchId)?.get(day) ?? []));
+      let own: readonly TimedSession[] = [];
+      for (const { spell, days } of ofSwimmer.get(swimmerId) ?? []) {
+        const more = covers(spell, day) && days?.get(day);
+        if (more) own = own.length > 0 ? [...own, ...more] : more;
       }
       return own;
     },
-    rosterSize: ({ batchId, date }) =>
-      (ofBatch.get(batchId) ?? []).filter((enrolment) => covers(enrolment, date)).length,
+    rosterOf: ({ batchId, date }) =>
+      (ofBatch.get(batchId) ?? [])
+        .filter((enrolment) => covers(enrolment, date))
+        .map(({ swimmerId }) => swimmerId),
+    sessionsOn: (days) => [...byId.values()].filter(({ date }) => days.includes(date)),
   };
 }

@@ -7,10 +7,10 @@ import { conflict } from "../../errors";
 import type { Context } from "../context";
 import {
   enrol,
-  enrolmentChanged,
   requireOpenBatch,
   rosterIds,
   transfer,
+  watchEnrolments,
   withdraw,
 } from "../enrolments";
 import { loadBatch } from "./batches";
@@ -53,6 +53,7 @@ export async function changeEnrolments(ctx: Context, change: EnrolmentChange): P
     .select(["id", "name", "active", "batchId", "joinedOn"])
     .where("id", "in", swimmerIds)
     .execute();
+  const enrolmentChanged = await watchEnrolments(ctx, swimmerIds);
   for (const { id, name, active, batchId, joinedOn } of swimmers) {
     if (!active) throw conflict(`Make ${name} active again first.`);
     const from = laterDay(effectiveOn, joinedOn);
@@ -62,7 +63,7 @@ export async function changeEnrolments(ctx: Context, change: EnrolmentChange): P
       throw conflict(`This is ${name}'s main batch. Move them to another instead.`);
     else await withdraw(ctx, id, from, fromBatchId);
   }
-  await enrolmentChanged(ctx, swimmerIds);
+  await enrolmentChanged();
   return DONE;
 }
 

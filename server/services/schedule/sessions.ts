@@ -3,7 +3,7 @@ import type { ExtraSession, Session, SessionEdit } from "@shared/contract/sessio
 import { formatClockTime, formatWeekday } from "@shared/rules/calendar";
 import { periodOn, reconcile, standingUnder, type Timing } from "@shared/rules/schedule";
 import { conflict, invalid } from "../../errors";
-import { recountSession } from "../attendance/turnouts";
+import { recountSessions } from "../attendance/turnouts";
 import type { Context, MemberContext } from "../context";
 import { rosterIds } from "../enrolments";
 import { recomputeGoals } from "../goals/recompute";
@@ -182,7 +182,7 @@ export async function updateSession(
       .execute();
   }
   // Its marks may have gone while it was cancelled, with an import that was undone.
-  if (restoring) await recountSession(ctx, id);
+  if (restoring) await recountSessions(ctx, [id]);
 
   if ((before.status === "held") !== (after.status === "held")) {
     const roster = await rosterIds(ctx, after.batchId, after.date);

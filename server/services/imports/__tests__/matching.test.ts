@@ -4,9 +4,10 @@ import { sample, TERMINAL_SAMPLES, textFile } from "@shared/formats/__tests__/fi
 import { openTerminalFile, readTerminalLog } from "@shared/formats/terminal";
 import { findTerminalColumns } from "@shared/formats/terminalColumns";
 import { clockTimeOf, instantOf } from "@shared/rules/calendar";
+import { effectsOf } from "../effects";
 import { findingsBook } from "../findings";
 import { placePunches, REFUSED } from "../placement";
-import { pairKey, rematch } from "../rematch";
+import { rematch } from "../rematch";
 import { punchesByDay, sheetOf } from "../sheets";
 import { timetableOf } from "../timetable";
 
@@ -40,24 +41,26 @@ function ledger(...sessions) {
   const settings = { graceMinutes: 10, now: instantOf("2026-06-10") };
 
   function settle(sheets) {
-    const result = rematch({
+    return rematch({
       ...settings,
       timetable: timetableOf(sessions, enrolments),
       changing: punchesByDay(sheets),
       standing: punchesByDay([...files].flat()),
-      deciding: [...deciding.values()],
+      deciding,
+      markedBy: "coach",
     });
-    for (const punch of result.removed) deciding.delete(pairKey(punch));
-    for (const punch of result.written) deciding.set(pairKey(punch), punch);
-    return result;
   }
 
   return {
     sessions,
     settings,
     marks: () =>
-      [...deciding.values()]
-        .map((p) => `${pairKey(p)} ${p.status} ${clockTimeOf(p.markedAt)}`)
+      [...deciding]
+        .flatMap(([id, punches]) =>
+          [...punches.values()].map(
+            (p) => `${id} ${p.swimmerId} ${p.status} ${clockTimeOf(p.markedAt)}`,
+          ),
+        )
         .sort(),
     async add(bytes, { leaveOut = [], assign = [] } = {}) {
       const table = openTerminalFile(bytes);
@@ -76,15 +79,12 @@ function ledger(...sessions) {
       files.add(sheets);
       const result = settle(sheets);
       const book = findingsBook({ swimmerNames: swimmerIds, graceMinutes: 10 });
-      book.add(
-        days,
-        result,
-        result.written.map((punch) => ({ punch, changesMark: true, punchWins: true })),
-      );
+      const effects = effectsOf(result, new Map());
+      book.add(days, result, effects);
       return {
         ...book.close(),
         rejected,
-        written: result.written.length,
+        written: effects.filter(({ punch }) => punch).length,
         undo: () => files.delete(sheets) && settle(sheets),
       };
     },
