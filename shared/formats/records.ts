@@ -24,9 +24,10 @@ const OTHER_KINDS: [RegExp, string][] = [
   ],
 ];
 
-const BLANK_LINE = /^[\s\0\x1A,;|"]*$/;
+const BLANK_LINE = /^[\s,;|"]*$/;
 const CONTROL_CHARACTERS = /[\0-\x08\x0E-\x1F\u200B\uFEFF]/g;
 const LINES_IN_ONE_CELL = 30;
+const LINES_PER_BLOCK = 64;
 
 export const tooManyRows = (): FileProblem =>
   new FileProblem(
@@ -46,49 +47,58 @@ export function linesOf(bytes: Uint8Array): string[] {
 }
 
 function tidy(cell: string): string {
-  const text = cell.replace(CONTROL_CHARACTERS, "").trim();
+  const text = cell.trim();
   // Quotes survive the parser after a space, and in the ="0101" that keeps zeros in a spreadsheet.
   return text.endsWith('"') ? text.replace(/^=?"([^"]*)"$/, "$1").trim() : text;
 }
 
-/**
- * The rows that hold anything, from the line with index `from`. The parser is fed one row at a
- * time, so that line numbers stay true and a stray quote spoils no row but its own.
- */
+/** The rows that hold anything, from the line with index `from`. */
 export function* rowsOf(lines: string[], delimiter: string, from = 0): Generator<Row> {
   const config = { delimiter: delimiter === SPACES ? "\t" : delimiter, newline: "\n" } as const;
   const quoted = new Papa.Parser(config);
   const literal = new Papa.Parser({ ...config, fastMode: true });
   const parse = (parser: Papa.Parser, text: string): Papa.ParseResult<string[]> =>
     parser.parse(text, 0, false);
-  const lineAt = (index: number): string => {
-    const text = (lines[index] ?? "").slice(0, LIMITS.fileLineLength);
+  const clean = (line = ""): string => {
+    const text = line.slice(0, LIMITS.fileLineLength).replace(CONTROL_CHARACTERS, "");
     return delimiter === SPACES ? text.trim().replace(/\s+/g, "\t") : text;
   };
 
-  for (let first = from; first < lines.length; first++) {
-    let text = lineAt(first);
-    if (BLANK_LINE.test(text)) continue;
+  /** One row alone, so that its line number stays true and a stray quote spoils no other. */
+  function rowAt(first: number): { cells: string[]; last: number } {
+    const opening = clean(lines[first]);
+    let text = opening;
     let last = first;
     let parsed = parse(quoted, text);
     const limit = Math.min(lines.length - 1, first + LINES_IN_ONE_CELL);
     while (parsed.errors[0]?.code === "MissingQuotes" && last < limit) {
-      const more = lineAt(++last);
+      const more = clean(lines[++last]);
       text += `\n${more}`;
       if (more.includes('"')) parsed = parse(quoted, text);
     }
     // Two stray quotes can enclose whole rows, which are not part of a cell.
     const width = Math.max(2, parsed.data[0]?.length ?? 0);
-    const swallowed =
-      last > first &&
-      lines
-        .slice(first + 1, last)
-        .some((inner) => inner.split(config.delimiter, width).length === width);
-    if (parsed.errors.length > 0 || parsed.data.length > 1 || swallowed) {
-      last = first;
-      parsed = parse(literal, lineAt(first));
+    const swallowed = lines
+      .slice(first + 1, last)
+      .some((inner) => inner.split(config.delimiter, width).length === width);
+    return parsed.errors.length > 0 || parsed.data.length > 1 || swallowed
+      ? { cells: parse(literal, opening).data[0] ?? [], last: first }
+      : { cells: parsed.data[0] ?? [], last };
+  }
+
+  for (let next = from; next < lines.length;) {
+    const start = next;
+    const block = lines.slice(start, start + LINES_PER_BLOCK).map((line) => clean(line));
+    const blank = block.map((text) => BLANK_LINE.test(text));
+    const { data, errors } = parse(quoted, blank.includes(false) ? block.join("\n") : "");
+    const rowPerLine = errors.length === 0 && data.length === block.length;
+    for (; next < start + block.length; next++) {
+      if (blank[next - start]) continue;
+      const { cells, last } = rowPerLine
+        ? { cells: data[next - start] ?? [], last: next }
+        : rowAt(next);
+      yield { line: next + 1, cells: cells.map(tidy) };
+      next = last;
     }
-    yield { line: first + 1, cells: (parsed.data[0] ?? []).map(tidy) };
-    first = last;
   }
 }
