@@ -1,9 +1,10 @@
 import { addDays } from "@shared/rules/calendar";
 import { expect, test, today } from "./harness";
+import { press, shown } from "./steps/account";
 
-async function squadOfTwo(academy) {
+async function squadOfTwo(academy, timetable = {}) {
   const coach = await academy.coach();
-  const batch = await academy.batch({ coachUid: coach.uid });
+  const batch = await academy.batch({ coachUid: coach.uid, ...timetable });
   const asha = await academy.swimmer(batch);
   const kabir = await academy.swimmer(batch, { name: "Kabir Sample" });
   const setGoal = ({ id }) =>
@@ -19,6 +20,9 @@ async function squadOfTwo(academy) {
 }
 
 const barOf = (page) => page.getByRole("progressbar", { name: /50.*free in 30\.00/i });
+
+const openTab = (page, name) =>
+  page.getByRole("tab", { name }).or(page.getByRole("link", { name })).click();
 
 async function addFromProgress(page, action) {
   await page.getByRole("button", { name: "Add", exact: true }).click();
@@ -93,6 +97,97 @@ test("a batch trial taken offline moves the bar at once and syncs later", async 
   await expect(page.getByTestId("goal-card")).not.toContainText("Pending");
   expect((await coach.get(`/goals/${goal.id}`)).current).toBe(31_000);
   expect((await coach.get("/trials")).items).toHaveLength(2);
+});
+
+test("an attendance goal moves for a mark that waits offline", async ({ academy, open }) => {
+  const allDay = { weekdays: [0, 1, 2, 3, 4, 5, 6], start: "00:00", end: "23:59" };
+  const { coach, asha } = await squadOfTwo(academy, allDay);
+  const terms = {
+    metric: "attendancePct",
+    baseline: 0,
+    target: 90,
+    deadline: addDays(today(), 30),
+  };
+  const goal = await coach.post("/goals", { swimmerId: asha.id, ...terms });
+  const page = await open(coach, "/app/progress");
+  const card = page.getByTestId("goal-card");
+  await expect(card).toContainText("Awaiting result");
+  await openTab(page, "Home");
+  await page.getByTestId("session-at-hand").first().click();
+  const row = page.getByRole("button", { name: `${asha.name}, Not marked` });
+  await row.waitFor();
+  await page.context().setOffline(true);
+  await row.click();
+  await press(page, "Back");
+  await openTab(page, "Progress");
+  await expect(card).toContainText(/Achieved so far.*1 of 1 session.*Pending/);
+
+  await page.context().setOffline(false);
+  await expect(card).not.toContainText("Pending");
+  await expect(card).toContainText("1 of 1 session");
+  expect((await coach.get(`/goals/${goal.id}`)).current).toBe(100);
+});
+
+test("a batch goal set offline is on the board, and can be extended there", async ({
+  academy,
+  open,
+}) => {
+  const { coach, asha } = await squadOfTwo(academy);
+  await coach.post("/trials", {
+    swimmerId: asha.id,
+    event: "100 back",
+    date: addDays(today(), -3),
+    timeMs: 80_000,
+  });
+  const page = await open(coach, "/app/swimmers");
+  await expect(page.getByText(asha.name)).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await openTab(page, "Progress");
+  await addFromProgress(page, "Batch goal");
+  await press(page, "Batch");
+  await page.getByRole("radio", { name: "Morning Juniors" }).click();
+  await page.getByRole("button", { name: /^Event:/ }).click();
+  for (const name of ["Back", "100 m"])
+    await page.getByRole("dialog").getByRole("radio", { name }).click();
+  await press(page, "Done");
+  await page.getByRole("textbox", { name: "Deadline" }).fill(addDays(today(), 10));
+  await press(page, "Review goals");
+  await expect(page.getByText("1:20.00 → 1:18.40")).toBeVisible();
+  await page.context().setOffline(true);
+  await press(page, "Set 1 goal");
+
+  await page
+    .getByTestId("goal-card")
+    .filter({ hasText: /Asha Sample.*Pending/ })
+    .click();
+  await press(page, "Extend");
+  await page.getByRole("button", { name: /^1 more week/ }).click();
+  await expect(shown(page, "17 days left")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await coach.get("/goals")).items)
+    .toMatchObject([{ event: "100 back", target: 78_400, deadline: addDays(today(), 17) }]);
+  await expect(shown(page, "Trials and races in this event")).toBeVisible();
+});
+
+test("a batch trial keeps its times over a restart, but not a date alone", async ({
+  academy,
+  open,
+}) => {
+  const { coach, asha } = await squadOfTwo(academy);
+  const page = await open(coach, "/app/batch-trial");
+  await press(page, "Change");
+  await page.getByRole("textbox", { name: "Date" }).fill("2024-03-09");
+  await press(page, "Done");
+  await expect(shown(page, "9 Mar 2024")).toBeVisible();
+  await page.reload();
+  await page.getByRole("button", { name: asha.name }).click();
+  for (const key of "3100") await press(page, key);
+  await page.reload();
+  await press(page, "Save 1 time");
+  await expect
+    .poll(async () => (await coach.get("/trials")).items)
+    .toMatchObject([{ date: today(), timeMs: 31_000 }]);
 });
 
 test("Acceptance 10: privacy between academies and swimmers", async ({ server, academy, open }) => {

@@ -82,6 +82,27 @@ test("a splits file asks for its date and unit", async ({ academy, open }) => {
   ]);
 });
 
+test("columns picked by hand are used for the next file like it", async ({ academy, open }) => {
+  const { own } = await swimmerOf(academy);
+  const page = await open(own, "/app/log");
+  await chooseWatchFile(page, ["Doori,Samay", "50,40", "50,42"]);
+  await press(page, "Choose the columns");
+  for (const [field, heading] of [
+    ["Distance", "Doori"],
+    ["Duration", "Samay"],
+  ]) {
+    await page.getByRole("dialog").getByRole("button", { name: field }).click();
+    await page.getByRole("radio", { name: heading }).click();
+  }
+  await page.getByRole("button", { name: /^Use/ }).click();
+  await press(page, "Save 2 laps");
+  await visible(page, "2 laps saved");
+
+  await page.reload();
+  await chooseWatchFile(page, ["Doori,Samay", "100,95"]);
+  await visible(page, "1:35 /100 m");
+});
+
 test("an activity is logged and corrected offline, then syncs", async ({ academy, open }) => {
   const { own } = await swimmerOf(academy);
   const page = await open(own, "/app/log");

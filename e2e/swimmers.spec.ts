@@ -123,6 +123,24 @@ test("an admin edits, deactivates and reactivates a swimmer", async ({ academy, 
   await expect.poll(stored).toMatchObject({ active: true, medicalNotes: "Carries an inhaler" });
 });
 
+test("S7: moving a swimmer names a clash with their second batch", async ({ academy, open }) => {
+  const { id } = await academy.swimmer(await academy.batch());
+  const evening = { start: "17:00", end: "18:00" };
+  const dryland = await academy.batch({ name: "Dryland", ...evening });
+  await academy.batch({ name: "Seniors", ...evening });
+  await academy.admin.post("/enrolments", { swimmerIds: [id], toBatchId: dryland.id });
+  const page = await open(academy.admin, `/app/swimmers/${id}`);
+  await press(page, "Edit swimmer");
+  await page.getByRole("button", { name: /^Batch:/ }).click();
+  await page.getByRole("radio", { name: "Seniors" }).click();
+  await press(page, "Save");
+  await expect(shown(page, "Asha Sample also swims with Dryland")).toBeVisible();
+  await press(page, "Save anyway");
+  await expect
+    .poll(() => academy.admin.get(`/swimmers/${id}`))
+    .toMatchObject({ batchName: "Seniors" });
+});
+
 test("P5: an admin reissues a swimmer's invite and unlinks an email", async ({ academy, open }) => {
   const swimmer = await academy.swimmer(await academy.batch());
   const parent = await academy.login(swimmer);

@@ -37,7 +37,7 @@ export function ListRow(props: Props): ReactElement {
   };
   return (
     <Row gap="none" testID={props.testID}>
-      <Frame style={styles.row} {...pressable}>
+      <Frame style={[styles.row, !!props.children && styles.roomy]} {...pressable}>
         {leading ?? (icon && <IconTile name={icon} tone={tone} size={40} />)}
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
@@ -66,7 +66,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
       <Text tone="neutral" style={styles.label}>
         {label}
       </Text>
-      <Text align="right" grow selectable>
+      <Text align="right" grow selectable style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -83,6 +83,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
+  roomy: { paddingVertical: SPACE.md },
   extra: { marginTop: SPACE.xs, gap: SPACE.xs },
   label: { maxWidth: "55%" },
+  value: { minWidth: 0 },
 });

@@ -66,6 +66,8 @@ export const DARK: Colors = {
 /** For progress fills and achievements only. */
 export const REWARD_GRADIENT = ["#D97706", "#FF8A00"] as const;
 
+export const MEDAL_COLORS = { gold: "#C28E0E", silver: "#8E949E", bronze: "#B0693A" } as const;
+
 export const SHADOW = {
   card: "0 1px 3px rgba(0, 0, 0, 0.04)",
   floating: "0 4px 14px rgba(0, 0, 0, 0.2)",

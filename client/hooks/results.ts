@@ -106,7 +106,7 @@ export const useAcademyCourse = (): Course | undefined =>
   useApiQuery(academyApi.get, {}).data?.course;
 
 export const useBestTimes = (query: Whose & Partial<Race>): ApiList<BestTime> =>
-  useApiList(resultsApi.bests, { query });
+  useApiList(resultsApi.bests, { query }, { enabled: !!(query.swimmerId ?? query.batchId) });
 
 export const useMedals = (query: Whose): ApiQuery<MedalTally> =>
   useApiQuery(competitionsApi.medals, { query });

@@ -36,13 +36,16 @@ test("an admin sees the dashboard, a swimmer's records and their ID card", async
   expect(await screen.findByLabelText("QR code of swimmer code 10001")).toBeOnTheScreen();
 });
 
-test("a coach registers a swimmer", async () => {
+test("a coach who refuses the camera gets a hint, and registers a swimmer with no photo", async () => {
   await openAs("coach");
   fireEvent.press(await screen.findByTestId("add-button"));
   await press(/Register swimmer/);
   await press("Register");
   expect(await screen.findByText("Enter the swimmer's name.")).toBeOnTheScreen();
 
+  await press(/Add photo/);
+  await press(/Take a photo/);
+  expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
   await type("Full name", "Kabir Rao");
   await type("Date of birth", "09032014");
   await press("Male", "radio");
@@ -58,6 +61,7 @@ test("a coach registers a swimmer", async () => {
     url: "/swimmers",
     body: { name: "Kabir Rao", dob: "2014-03-09", guardianContact: "+919876543210" },
   });
+  expect(writes.at(-1).body.photoUrl).toBeFalsy();
 });
 
 test("a coach takes the register from Home", async () => {

@@ -16,5 +16,8 @@ jest.mock("expo-network", () => ({
   addNetworkStateListener: () => ({ remove() {} }),
   getNetworkStateAsync: async () => ({ isConnected: true }),
 }));
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("@/lib/api/http", () => ({ createHttp: () => jest.requireActual("./cannedApi").answer }));

@@ -92,13 +92,14 @@ export default function Plot(props: PlotProps): ReactElement {
         <LineChart
           {...frame}
           initialSpacing={span === 0 ? width / 2 : INSET}
-          dataSet={series.map(({ points: own, tone }) => {
+          dataSet={series.map(({ points: own, tone, dashed }) => {
             const line = alongDays(own, days);
             return {
               color: colors[tone],
               dataPointsColor: colors[tone],
               dataPointsRadius: 3.5,
-              thickness: 2.5,
+              thickness: dashed ? 1.5 : 2.5,
+              strokeDashArray: dashed ? [5, 4] : undefined,
               startIndex: line.findIndex((point) => point.own),
               endIndex: line.map((point) => point.own).lastIndexOf(true),
               data: line.map((point, index) => ({

@@ -10,6 +10,8 @@ import { Stack } from "../Stack";
 export interface TrendSeries {
   label: string;
   tone?: Tone;
+  /** A line to measure the others against, not results of its own. */
+  dashed?: boolean;
   points: readonly { day: Day; value: number }[];
 }
 
@@ -28,7 +30,7 @@ interface Props {
 }
 
 export interface PlotProps extends Required<Pick<Props, "kind" | "formatValue" | "formatDay">> {
-  series: Required<TrendSeries>[];
+  series: (TrendSeries & { tone: Tone })[];
   reference?: number;
   ceiling?: number;
   width: number;

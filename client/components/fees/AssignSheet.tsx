@@ -56,9 +56,10 @@ export function AssignSheet({ feePlanId, swimmerId, onClose }: Props): ReactElem
             control={control}
             name="batchId"
             label={t("assign.batch")}
+            hint={t("assign.batchHint")}
             options={[{ value: null, label: t("assign.noBatch") }, ...batches]}
           />
-          <SwimmerField control={control} name="swimmerIds" label={t("assign.swimmers")} multiple />
+          <SwimmerField control={control} name="swimmerIds" label={t("assign.chosen")} multiple />
         </>
       )}
       <DateField

@@ -19,7 +19,9 @@ export const STATUS_LOOKS = {
 export function InvoicePills({ invoice }: { invoice: Overlaid<Invoice> }): ReactElement {
   const { t } = useTranslation("fees");
   const { status, dueDate, receiptNo, sync } = invoice;
-  const note = isUnpaid(status) ? t("list.dueOn", { date: formatDay(dueDate) }) : receiptNo;
+  const note = isUnpaid(status)
+    ? t(status === "due" ? "list.payBy" : "list.wasDue", { date: formatDay(dueDate) })
+    : receiptNo;
   return (
     <Row wrap>
       <StatusPill {...STATUS_LOOKS[status]} label={t(`status.${status}`)} />

@@ -83,8 +83,7 @@ export function OpenStrayPayments(): ReactElement | null {
             icon="alert-triangle"
             tone="accent"
             title={swimmerName}
-            meta={t(`stray.${reason}`)}
-            value={formatRupees(amountPaise)}
+            meta={`${formatRupees(amountPaise)} · ${t(`stray.${reason}`)}`}
             onPress={() => navigation.navigate("Invoice", { invoiceId })}
           />
         ))}

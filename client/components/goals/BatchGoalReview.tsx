@@ -4,13 +4,14 @@ import { type BaselineSuggestion, type BatchGoal, goalsApi, newGoal } from "@sha
 import { type Day, formatDay } from "@shared/rules/calendar";
 import { formatFigure, goalProblems, improvedBy } from "@shared/rules/goalTerms";
 import { formatEvent } from "@shared/rules/swimTimes";
-import { Button, EmptyState, ListRow, QueryState, RowGroup, Screen } from "@/components";
+import { Button, ListRow, QueryState, RowGroup, Screen } from "@/components";
 import { FieldPair, FormSheet, useZodForm } from "@/components/form";
 import { useBaselines } from "@/hooks/goals";
 import { useSave } from "@/hooks/useWrite";
 import { newId } from "@/lib/device/ids";
 import { toastFailure, toastSaved } from "@/lib/feedback";
 import { reportProblems } from "@/lib/goals/reportProblems";
+import { NoSwimmersYet } from "./BatchChoice";
 import { FigureField } from "./FigureField";
 
 /** `percent` is the gain on each baseline, or for attendance the target itself. */
@@ -139,7 +140,7 @@ export function BatchGoalReview({ aim, onBack, onSaved }: Props): ReactElement {
       <QueryState query={baselines}>
         {() =>
           lines.length === 0 ? (
-            <EmptyState icon="users" message={t("noSwimmers")} />
+            <NoSwimmersYet batchId={batchId} />
           ) : (
             <RowGroup>
               {lines.map((line) => (

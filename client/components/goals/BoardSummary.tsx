@@ -25,14 +25,19 @@ export function BoardSummary({ board, group, onChoose }: Props): ReactElement {
   const { t } = useTranslation("goals");
   const colors = useColors();
   const { goalsOnTrack, open, counts } = board;
+  const ended = counts.achieved + counts.onTrack + counts.missed - goalsOnTrack;
   return (
     <Card>
-      <Row align="baseline" wrap>
-        <Text variant="display">{formatNumber(goalsOnTrack)}</Text>
-        <Text tone="neutral">{t("board.ofOpen", { count: open, open: formatNumber(open) })}</Text>
+      <Row gap="md">
+        <Text variant="display" style={styles.count}>
+          {formatNumber(goalsOnTrack)}
+        </Text>
+        <Text tone="neutral" grow>
+          {t("board.ofOpen", { count: open, open: formatNumber(open) })}
+        </Text>
       </Row>
       <ProgressBar label={t("board.onTrackShare")} percent={open && (goalsOnTrack * 100) / open} />
-      <Row wrap align="stretch" style={styles.tiles}>
+      <Row wrap align="stretch">
         {boardGroup.options.map((one) => {
           const { icon, tone } = GROUP_LOOK[one];
           const chosen = one === group;
@@ -60,12 +65,13 @@ export function BoardSummary({ board, group, onChoose }: Props): ReactElement {
           );
         })}
       </Row>
+      {ended > 0 && <Text variant="meta">{t("board.ended", { count: ended })}</Text>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { marginTop: SPACE.sm },
+  count: { flexShrink: 0 },
   tile: {
     flexBasis: "30%",
     flexGrow: 1,

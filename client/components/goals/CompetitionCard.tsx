@@ -4,14 +4,15 @@ import { useTranslation } from "react-i18next";
 import { type Competition, competitionsApi } from "@shared/contract/competitions";
 import { formatDay } from "@shared/rules/calendar";
 import { formatSwimTime } from "@shared/rules/swimTimes";
-import { Button, Card, IconButton, Row, StatusPill, Text } from "@/components";
+import { Button, Card, Icon, IconButton, Row, Stack, StatusPill, Text } from "@/components";
+import { SPACE } from "@/constants";
 import { useSave } from "@/hooks/useWrite";
 import { toastFailure, toastSaved } from "@/lib/feedback";
 import { medalMilestone, type Milestone, wonMedal } from "@/lib/goals/milestones";
 import { raceName } from "@/lib/goals/wording";
 import type { Overlaid } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
-import { ResultPills } from "./ResultPills";
+import { hasPills, ResultPills } from "./ResultPills";
 
 interface Props {
   race: Overlaid<Competition>;
@@ -36,19 +37,17 @@ export function CompetitionCard({ race, named, onShare }: Props): ReactElement {
   return (
     <Card
       title={named ? race.swimmerName : race.meet}
-      meta={[named && race.meet, t(`level.${race.level}`), formatDay(race.date)]
-        .filter(Boolean)
-        .join(" · ")}
+      meta={named ? race.meet : undefined}
       edge={medal ? "accent" : "water"}
       trailing={<Text variant="heading">{formatSwimTime(race.timeMs)}</Text>}
     >
-      <Text>{[raceName(race), place].filter(Boolean).join(" · ")}</Text>
-      {!!race.feedback && <Text variant="meta">{race.feedback}</Text>}
-      <Row gap="none">
-        <Row wrap gap="xs" grow>
-          {medal && <StatusPill icon="award" tone="accent" label={t(`medal.${race.medal}`)} />}
-          <ResultPills result={race} />
-        </Row>
+      <Row gap="none" style={{ marginRight: -SPACE.md }}>
+        <Stack gap="none" grow>
+          <Text>{raceName(race)}</Text>
+          <Text variant="meta">
+            {[place, t(`level.${race.level}`), formatDay(race.date)].filter(Boolean).join(" · ")}
+          </Text>
+        </Stack>
         {medal && !race.sync && (
           <IconButton
             icon="share-2"
@@ -66,6 +65,19 @@ export function CompetitionCard({ race, named, onShare }: Props): ReactElement {
           />
         )}
       </Row>
+      {(medal || hasPills(race)) && (
+        <ResultPills result={race}>
+          {medal && <StatusPill icon="award" tone="accent" label={t(`medal.${race.medal}`)} />}
+        </ResultPills>
+      )}
+      {!!race.feedback && (
+        <Row align="flex-start">
+          <Icon name="message-circle" size={16} />
+          <Text variant="meta" tone="text" grow>
+            {race.feedback}
+          </Text>
+        </Row>
+      )}
       {staff && !race.confirmed && (
         <Button
           small

@@ -19,7 +19,7 @@ export const STANDING_LOOK: Record<GoalStanding, { icon: IconName; tone: Tone }>
   missed: { icon: "x-circle", tone: "bad" },
 };
 
-export function StandingPill({ goal }: { goal: Goal }): ReactElement {
+function StandingPill({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation("goals");
   const today = useToday();
   const soFar = goal.standing === "achieved" && !isAchievedForGood(goal, today);
@@ -35,20 +35,25 @@ export function GoalProgress({ goal }: { goal: Overlaid<Goal> }): ReactElement {
   const percent = resultCount > 0 ? Math.floor(goal.progressPct) : 0;
   return (
     <Stack gap="sm">
-      <Row justify="space-between" align="baseline">
-        <Row align="baseline" wrap grow>
+      <Row justify="space-between" wrap>
+        <Row align="baseline" wrap style={{ flexShrink: 1 }}>
           <Text variant="figure" tone={resultCount > 0 ? "text" : "neutral"}>
             {formatFigure(metric, goal.current)}
           </Text>
           <Text variant="meta">{t(`current.${resultCount > 0 ? metric : "none"}`)}</Text>
         </Row>
+        <StandingPill goal={goal} />
+      </Row>
+      <Row>
+        <Stack grow>
+          <ProgressBar
+            label={goalTitle(goal)}
+            percent={percent}
+            tone={goal.status === "missed" ? "neutral" : undefined}
+          />
+        </Stack>
         <Text variant="label">{percent}%</Text>
       </Row>
-      <ProgressBar
-        label={goalTitle(goal)}
-        percent={percent}
-        tone={goal.status === "missed" ? "neutral" : undefined}
-      />
       <Row justify="space-between" wrap>
         <Text variant="meta">{whatIsLeft(goal, today)}</Text>
         {thisWeekM !== null && (
@@ -64,9 +69,11 @@ interface Props {
   goal: Overlaid<Goal>;
   /** Leads with the swimmer's name, for lists of many swimmers. */
   named?: boolean;
+  /** The batch whose board this card is on. */
+  batchId?: string;
 }
 
-export function GoalCard({ goal, named }: Props): ReactElement {
+export function GoalCard({ goal, named, batchId }: Props): ReactElement {
   const { t } = useTranslation("goals");
   const navigation = useNavigation();
   const meta = [
@@ -80,8 +87,9 @@ export function GoalCard({ goal, named }: Props): ReactElement {
       title={named ? goal.swimmerName : goalTitle(goal)}
       meta={meta.filter(Boolean).join(" · ")}
       edge={STANDING_LOOK[goal.standing].tone}
-      trailing={<StandingPill goal={goal} />}
-      onPress={() => navigation.navigate("Goal", { goalId: goal.id })}
+      onPress={() =>
+        navigation.navigate("Goal", { goalId: goal.id, swimmerId: goal.swimmerId, batchId })
+      }
     >
       <GoalProgress goal={goal} />
     </Card>

@@ -6,7 +6,7 @@ import { formatFigure } from "@shared/rules/goalTerms";
 import { Card, ListRow, RowGroup, Section, StatusPill, Text, TrendChart } from "@/components";
 import { fastestEachDay } from "./ResultsTrend";
 
-const RECENT_POINTS = 12;
+const RECENT_POINTS = 8;
 
 /** Why the goal stands where it does: the chart, the results that counted and those that did not. */
 export function GoalEvidence({ goal }: { goal: GoalPage }): ReactElement {
@@ -43,6 +43,7 @@ export function GoalEvidence({ goal }: { goal: GoalPage }): ReactElement {
             {
               label: t(metric === "attendancePct" ? "field.target" : "page.pace"),
               tone: "accent",
+              dashed: true,
               points: pace,
             },
             { label: t("page.results"), tone: "water", points: results },
@@ -51,7 +52,9 @@ export function GoalEvidence({ goal }: { goal: GoalPage }): ReactElement {
       </Card>
       <Section title={t("page.counted")}>
         {listed.length === 0 ? (
-          <Text tone="neutral">{t(`page.awaiting.${metric}`)}</Text>
+          <Card>
+            <Text tone="neutral">{t(`page.awaiting.${metric}`)}</Text>
+          </Card>
         ) : (
           <RowGroup>
             {listed.map((point) => (

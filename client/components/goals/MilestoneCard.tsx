@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, Ref } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View, type TextProps } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import Feather from "@expo/vector-icons/Feather";
 import { formatDay } from "@shared/rules/calendar";
@@ -18,6 +18,10 @@ const WAVES = [
   "M0 24 Q20 36 45 24 T95 24 T145 24 T200 22 V40 H0 Z",
 ];
 
+const Line = ({ style, ...text }: TextProps): ReactElement => (
+  <Text allowFontScaling={false} style={[styles.line, style]} {...text} />
+);
+
 /** The picture that is shared. It is dark in either theme, so that it is the same for everyone. */
 export function MilestoneCard({ milestone, academyName, ref }: Props): ReactElement {
   const { icon, title, swimmerName, detail, date, figures } = milestone;
@@ -33,13 +37,13 @@ export function MilestoneCard({ milestone, academyName, ref }: Props): ReactElem
       <LinearGradient colors={REWARD_GRADIENT} style={styles.badge}>
         <Feather aria-hidden name={icon} size={30} color={DARK.onTone} />
       </LinearGradient>
-      <Text style={[TYPE.section, styles.line, styles.accent]}>{title}</Text>
-      <Text style={[TYPE.display, styles.line]}>{figures[0].value}</Text>
-      <Text style={[TYPE.heading, styles.line]}>{swimmerName}</Text>
-      <Text style={[TYPE.body, styles.line, styles.quiet]}>{detail}</Text>
-      <Text style={[TYPE.meta, styles.line, styles.foot]}>
+      <Line style={[TYPE.section, styles.accent]}>{title}</Line>
+      <Line style={[TYPE.display]}>{figures[0].value}</Line>
+      <Line style={[TYPE.heading]}>{swimmerName}</Line>
+      <Line style={[TYPE.body, styles.quiet]}>{detail}</Line>
+      <Line style={[TYPE.meta, styles.foot]}>
         {academyName} · {formatDay(date)}
-      </Text>
+      </Line>
     </View>
   );
 }
@@ -64,7 +68,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  line: { color: DARK.text, textAlign: "center", paddingHorizontal: SPACE.lg },
+  line: {
+    alignSelf: "stretch",
+    color: DARK.text,
+    textAlign: "center",
+    paddingHorizontal: SPACE.lg,
+  },
   accent: { color: DARK.accent },
   quiet: { color: DARK.neutral },
   foot: { marginTop: SPACE.xxl + SPACE.lg },

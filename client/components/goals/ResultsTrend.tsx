@@ -32,13 +32,15 @@ export function ResultsTrend({ results }: { results: readonly Result[] }): React
   if (!shown) return null;
   return (
     <Section title={t("trend")}>
-      <FilterChips
-        label={t("field.event")}
-        options={trends.map(({ label }) => ({ label, value: label }))}
-        value={shown.label}
-        onChange={setChosen}
-      />
-      <Card>
+      {trends.length > 1 && (
+        <FilterChips
+          label={t("field.event")}
+          options={trends.map(({ label }) => ({ label, value: label }))}
+          value={shown.label}
+          onChange={setChosen}
+        />
+      )}
+      <Card title={shown.label} meta={t("lowerIsFaster")}>
         <TrendChart
           label={t("trendOf", { race: shown.label })}
           series={[shown]}

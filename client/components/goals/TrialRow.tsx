@@ -39,8 +39,12 @@ export function TrialRow({ swimmer, event, digits, bestMs, active, onPress }: Pr
         onPress={onPress}
         trailing={
           <Stack gap="none" align="flex-end">
-            <Text variant="strong" tone={digits ? "text" : "neutral"}>
-              {time ? formatSwimTime(time) : fillSwimTime(digits)}
+            <Text variant={digits ? "strong" : "body"} tone={digits ? "text" : "neutral"}>
+              {time
+                ? formatSwimTime(time)
+                : digits
+                  ? fillSwimTime(digits)
+                  : t("batchTrial.untimed")}
             </Text>
             {verdict()}
           </Stack>

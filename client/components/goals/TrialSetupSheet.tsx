@@ -31,7 +31,7 @@ export function TrialSetupSheet({ setup, onChange, onClose }: Props): ReactEleme
       }}
     >
       <FormProvider {...form}>
-        <RaceField />
+        <RaceField inSheet />
       </FormProvider>
       <DateField control={form.control} name="date" label={t("field.date")} max={today} />
     </FormSheet>

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDay } from "@shared/rules/calendar";
-import { formatSwimTime } from "@shared/rules/swimTimes";
+import { formatDay, type Day } from "@shared/rules/calendar";
+import { formatEvent, formatSwimTime } from "@shared/rules/swimTimes";
 import { Card, EmptyState, ListRow, QueryState, RowGroup, Section, ShowMore } from "@/components";
-import { useBestTimes, useTrials } from "@/hooks/results";
+import { useBestTimes, useTrials, type Race } from "@/hooks/results";
 import { useSwimmer } from "@/hooks/swimmers";
 import { bestMilestone, type Milestone } from "@/lib/goals/milestones";
 import { raceName } from "@/lib/goals/wording";
@@ -21,6 +21,14 @@ export default function TrialsPanel({ swimmerId }: { swimmerId: string }): React
   const bests = useBestTimes({ swimmerId }).items;
   const swimmerName = useSwimmer(swimmerId).data?.name ?? "";
   const [sharing, setSharing] = useState<Milestone>();
+  const swimLines = ({
+    event,
+    course,
+    date,
+  }: Race & { date: Day }): { title: string; meta: string } => ({
+    title: formatEvent(event),
+    meta: `${t(`course.${course}`)} · ${formatDay(date)}`,
+  });
   const add = {
     label: t("trial.new"),
     onPress: () => navigation.navigate("TrialForm", { swimmerId }),
@@ -37,8 +45,7 @@ export default function TrialsPanel({ swimmerId }: { swimmerId: string }): React
             {bests.map((best) => (
               <ListRow
                 key={best.id}
-                title={raceName(best)}
-                meta={formatDay(best.date)}
+                {...swimLines(best)}
                 value={formatSwimTime(best.timeMs)}
                 action={{
                   icon: "share-2",
@@ -67,8 +74,7 @@ export default function TrialsPanel({ swimmerId }: { swimmerId: string }): React
                 {items.map((trial) => (
                   <ListRow
                     key={trial.id}
-                    title={raceName(trial)}
-                    meta={formatDay(trial.date)}
+                    {...swimLines(trial)}
                     value={formatSwimTime(trial.timeMs)}
                     onPress={
                       staff && !trial.sync

@@ -6,6 +6,7 @@ import { openTerminalFile } from "@shared/formats/terminal";
 import { findTerminalColumns } from "@shared/formats/terminalColumns";
 import { findWatchColumns, openWatchFile } from "@shared/formats/watch";
 
+export { layoutKey } from "@shared/formats/table";
 export { findWatchColumns, openWatchFile, readWatchFile } from "@shared/formats/watch";
 
 const READERS = {

@@ -14,6 +14,7 @@ import { formatMobile } from "@shared/rules/people";
 function StaffActions({ swimmer }: { swimmer: Swimmer }): ReactElement {
   const { t } = useTranslation("swimmers");
   const navigation = useNavigation();
+  const admin = useMember().role === "admin";
   const update = useSave(swimmersApi.update);
   const { id, name, active, guardianName, guardianContact } = swimmer;
 
@@ -46,13 +47,15 @@ function StaffActions({ swimmer }: { swimmer: Swimmer }): ReactElement {
           onPress={() => navigation.navigate("SwimmerLogin", { swimmerId: id })}
         />
       </RowGroup>
-      <Button
-        variant="secondary"
-        icon={active ? "user-x" : "user-check"}
-        tone={active ? "bad" : "accent"}
-        label={t(active ? "profile.deactivate" : "profile.reactivate")}
-        onPress={() => void switchActive().catch(toastFailure)}
-      />
+      {admin && (
+        <Button
+          variant="secondary"
+          icon={active ? "user-x" : "user-check"}
+          tone={active ? "bad" : "accent"}
+          label={t(active ? "profile.deactivate" : "profile.reactivate")}
+          onPress={() => void switchActive().catch(toastFailure)}
+        />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -37,17 +38,26 @@ export function SwimmerForm({ swimmer, batchId, onSubmit }: Props): ReactElement
   );
   const { control } = form;
   const chosenBatch = useWatch({ control, name: "batchId" });
-  const joining = useBatches().items.find(
-    ({ id }) => id === chosenBatch && id !== swimmer?.batchId,
-  );
+  const navigation = useNavigation();
+
+  const batches = useBatches();
+  const joining = batches.items.find(({ id }) => id === chosenBatch && id !== swimmer?.batchId);
 
   return (
     <FormScreen
       title={swimmer ? t("form.editTitle") : t("register")}
+      subtitle={swimmer?.name ?? t("registerHint")}
       submitLabel={swimmer ? undefined : t("form.submit")}
       form={form}
       onSubmit={onSubmit}
     >
+      {batches.data?.length === 0 && (
+        <Banner
+          tone="accent"
+          message={t("form.batchFirst")}
+          action={{ label: t("form.newBatch"), onPress: () => navigation.navigate("BatchForm") }}
+        />
+      )}
       <Controller
         control={control}
         name="photoUrl"

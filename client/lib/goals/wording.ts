@@ -6,10 +6,11 @@ import { type Day, daysBetween, formatDay } from "@shared/rules/calendar";
 import { isAchievedForGood } from "@shared/rules/goalStanding";
 import { formatFigure } from "@shared/rules/goalTerms";
 import { formatEvent, formatSwimTime, formatTimeGap } from "@shared/rules/swimTimes";
+import { sessionsAttended } from "./preview";
 
 /** 50 free · 25 m pool */
-export const raceName = ({ event, course }: { event: string; course: Course }): string =>
-  `${formatEvent(event)} · ${t(`goals:course.${course}`)}`;
+export const raceName = ({ event, course }: { event: string; course?: Course }): string =>
+  [formatEvent(event), course && t(`goals:course.${course}`)].filter(Boolean).join(" · ");
 
 /** Names a result in the list of changes that wait to sync. */
 export const resultLabel = (
@@ -25,10 +26,8 @@ export const goalTitle = ({ metric, event, target }: Goal): string =>
     target: formatFigure(metric, target),
   });
 
-function attendanceCount({ current, resultCount }: Goal): string {
-  const attended = Math.round((current * resultCount) / 100);
-  return t("goals:left.sessions", { attended, count: resultCount });
-}
+const attendanceCount = (goal: Goal): string =>
+  t("goals:left.sessions", { attended: sessionsAttended(goal), count: goal.resultCount });
 
 /** 0.42 s to go, 19 days */
 export function whatIsLeft(goal: Goal, today: Day): string {
@@ -52,4 +51,16 @@ export function whatIsLeft(goal: Goal, today: Day): string {
   const left = noResult || (byCount ? attendanceCount(goal) : t("goals:left.toGo", { gap }));
   const count = daysBetween(today, deadline);
   return count === 0 ? t("goals:left.lastDay", { left }) : t("goals:left.days", { left, count });
+}
+
+/** Why a goal is on track or behind. Attendance is only ever above or below its target. */
+export function paceOf(goal: Goal, today: Day): string | undefined {
+  const { metric, standing, startsOn, deadline } = goal;
+  if (metric === "attendancePct" || (standing !== "onTrack" && standing !== "behind"))
+    return undefined;
+  const gone = (daysBetween(startsOn, today) + 1) / (daysBetween(startsOn, deadline) + 1);
+  return t("goals:page.share", {
+    done: Math.floor(goal.progressPct),
+    gone: Math.floor(gone * 100),
+  });
 }

@@ -1,14 +1,15 @@
 import { t } from "i18next";
 import type { Course } from "@shared/contract/fields";
+import type { GoalLink } from "@/hooks/goals";
 import { type Area, EVERYONE, STAFF, SWIMMER } from "../manifest";
 
 type ForBatch = { batchId?: string } | undefined;
 
 export type GoalsParams = {
   GoalsBoard: ForBatch;
-  Goal: { goalId: string };
+  Goal: GoalLink;
   /** `goalId` edits a goal; `afterGoalId` starts the next from an achieved one. */
-  GoalForm: { swimmerId?: string; goalId?: string; afterGoalId?: string } | undefined;
+  GoalForm: (Partial<GoalLink> & { afterGoalId?: string }) | undefined;
   BatchGoal: ForBatch;
   TrialForm: { swimmerId?: string; trialId?: string; event?: string; course?: Course } | undefined;
   BatchTrial: ForBatch;

@@ -59,7 +59,7 @@ export const swimmers: Area<SwimmersParams> = {
       group: "academy",
       order: 1,
       roles: SWIMMER,
-      icon: "credit-card",
+      icon: "maximize",
       title: () => t("swimmers:card.title"),
       hint: () => t("swimmers:card.hint"),
       open: (navigation, swimmerId = "") => navigation.navigate("IdCard", { swimmerId }),

@@ -7,9 +7,11 @@ import { DeleteButton, EmptyState, QueryState, Screen } from "@/components";
 import { HelpingFields } from "@/components/diet/HelpingFields";
 import { ChoiceField, DateField, FormScreen, useZodForm } from "@/components/form";
 import { useMealsOfWeek } from "@/hooks/diet";
+import { useSwimmer } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { serverNow, useToday } from "@/lib/clock";
 import { toastSaved } from "@/lib/feedback";
+import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
 
 type Props = ScreenProps<"MealForm">;
@@ -25,6 +27,8 @@ function MealForm(props: Props & { date: Day; meal?: Meal }): ReactElement {
   const { route, navigation, date, meal } = props;
   const { t } = useTranslation("fees");
   const today = useToday();
+  const staff = useMember().role !== "swimmer";
+  const swimmerName = useSwimmer(route.params.swimmerId).data?.name;
   const form = useZodForm(mealDetails, meal ?? { date, slot: likelySlot(), items: [] });
   const { control } = form;
   const create = useSave(mealsApi.create);
@@ -34,6 +38,7 @@ function MealForm(props: Props & { date: Day; meal?: Meal }): ReactElement {
   return (
     <FormScreen
       title={t(meal ? "meal.edit" : "meal.new")}
+      subtitle={staff ? swimmerName : undefined}
       form={form}
       actions={
         meal && (

@@ -15,9 +15,10 @@ const rowsOf = (details: Detail[]): ReactElement[] =>
 export default function InvoiceScreen({ route }: ScreenProps<"Invoice">): ReactElement {
   const { t } = useTranslation("fees");
   const { invoiceId, swimmerId } = route.params;
+  const query = useInvoice(invoiceId, swimmerId);
   return (
-    <Screen title={t("invoice.title")}>
-      <QueryState query={useInvoice(invoiceId, swimmerId)}>
+    <Screen title={t("invoice.title")} subtitle={query.data?.swimmerName}>
+      <QueryState query={query}>
         {(invoice) => (
           <>
             <Card>

@@ -4,9 +4,9 @@ import type { InvoiceStatus } from "@shared/contract/fees";
 import { LIMITS } from "@shared/limits";
 import { isUnpaid } from "@shared/rules/fees";
 import { foldName } from "@shared/rules/people";
-import { FilterChips, IconButton, ListScreen, SearchBar } from "@/components";
+import { Button, FilterChips, IconButton, ListScreen, SearchBar } from "@/components";
 import { InvoiceRow } from "@/components/fees/InvoiceRow";
-import { OwedTiles } from "@/components/fees/OwedTiles";
+import { OwedSummary } from "@/components/fees/OwedSummary";
 import { OpenStrayPayments } from "@/components/fees/StrayPayments";
 import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { useInvoices, useUnpaidInvoices } from "@/hooks/fees";
@@ -52,14 +52,16 @@ export default function InvoicesScreen(props: ScreenProps<"Invoices">): ReactEle
 
   const staff = role !== "swimmer";
   const filtered = !!(status ?? batchId ?? search);
+  const nothingYet = !filtered && !typed && items?.length === 0;
   const plans = { label: t("plans.title"), onPress: () => navigation.navigate("FeePlans") };
   return (
     <ListScreen
       title={t("title")}
+      subtitle={t("hint")}
       actions={
         <>
-          {role === "admin" && <ExportButton />}
-          {staff && <IconButton icon="tag" {...plans} />}
+          {role === "admin" && !nothingYet && <ExportButton />}
+          {staff && <Button variant="text" {...plans} />}
         </>
       }
       query={list}
@@ -67,28 +69,36 @@ export default function InvoicesScreen(props: ScreenProps<"Invoices">): ReactEle
       keyOf={({ id }) => id}
       renderItem={(invoice) => <InvoiceRow invoice={invoice} named={staff} />}
       header={
-        <>
-          {staff && (
-            <BatchFilter value={batchId} onChange={(id) => navigation.setParams({ batchId: id })} />
-          )}
-          {unpaid.data && <OwedTiles invoices={unpaid.data.filter(inBatch)} />}
-          <OpenStrayPayments />
-          {staff && <SearchBar label={t("list.search")} value={typed} onChange={setTyped} />}
-          <FilterChips
-            label={t("list.filter")}
-            options={[undefined, ...STATUSES].map((value) => ({
-              value,
-              label: t(`status.${value ?? "all"}`),
-            }))}
-            value={status}
-            onChange={(chosen) => navigation.setParams({ status: chosen })}
-          />
-        </>
+        !nothingYet && (
+          <>
+            {staff && (
+              <BatchFilter
+                value={batchId}
+                onChange={(id) => navigation.setParams({ batchId: id })}
+              />
+            )}
+            {unpaid.data && <OwedSummary invoices={unpaid.data.filter(inBatch)} />}
+            <OpenStrayPayments />
+            {staff && <SearchBar label={t("list.search")} value={typed} onChange={setTyped} />}
+            <FilterChips
+              label={t("list.filter")}
+              options={[undefined, ...STATUSES].map((value) => ({
+                value,
+                label: t(`status.${value ?? "all"}`),
+              }))}
+              value={status}
+              onChange={(chosen) => navigation.setParams({ status: chosen })}
+            />
+          </>
+        )
       }
       empty={{
         icon: "file-text",
-        message: t(filtered ? "list.noneHere" : "list.empty"),
-        action: role === "admin" && !filtered ? plans : undefined,
+        message: t(filtered ? "list.noneHere" : staff ? "list.empty" : "list.emptyOwn"),
+        action:
+          role === "admin" && !filtered
+            ? { ...plans, label: t("list.setUp"), icon: "tag" }
+            : undefined,
       }}
     />
   );

@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { id } from "@shared/contract/fields";
 import { batchGoal } from "@shared/contract/goals";
 import { goalProblems } from "@shared/rules/goalTerms";
-import { ChoiceField, FormScreen, NumberField, useZodForm } from "@/components/form";
-import { useBatchOptions } from "@/hooks/batches";
+import { FormScreen, NumberField, useZodForm } from "@/components/form";
+import { BatchField } from "@/components/schedule/fields";
 import { type BatchAim, BatchGoalReview } from "@/components/goals/BatchGoalReview";
 import { GoalDatesFields, MetricField, usualDates } from "@/components/goals/GoalTermsFields";
 import { RaceField, USUAL_EVENT } from "@/components/goals/RacePicker";
@@ -22,7 +22,7 @@ const aimForm = batchGoal
     if (deadline) context.addIssue({ code: "custom", path: ["deadline"], message: deadline });
   });
 
-const USUAL_PERCENT = { eventTime: "2", weeklyDistance: "10", attendancePct: "90" };
+const USUAL_PERCENT = { eventTime: 2, weeklyDistance: 10, attendancePct: 90 };
 type BatchMetric = keyof typeof USUAL_PERCENT;
 
 export default function BatchGoalScreen({
@@ -34,11 +34,12 @@ export default function BatchGoalScreen({
     batchId: route.params?.batchId,
     metric: "eventTime",
     event: USUAL_EVENT,
+    percent: USUAL_PERCENT.eventTime,
     ...usualDates(useToday()),
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const metric = useWatch({ control, name: "metric" }) as BatchMetric;
-  const batches = useBatchOptions();
+  useEffect(() => setValue("percent", USUAL_PERCENT[metric]), [metric, setValue]);
   const [aim, setAim] = useState<BatchAim>();
   if (aim)
     return (
@@ -55,20 +56,14 @@ export default function BatchGoalScreen({
           setAim(metric === "eventTime" ? values : { ...values, event: null, course: null })
         }
       >
-        <ChoiceField
-          control={control}
-          name="batchId"
-          label={t("field.batch")}
-          options={batches}
-          hint={batches.length === 0 ? t("noSwimmers") : undefined}
-        />
+        <BatchField control={control} name="batchId" label={t("field.batch")} />
         <MetricField metrics={Object.keys(USUAL_PERCENT) as BatchMetric[]} />
         {metric === "eventTime" && <RaceField />}
         <NumberField
           control={control}
           name="percent"
           label={t(`batchGoal.percent.${metric}`)}
-          placeholder={USUAL_PERCENT[metric]}
+
           unit="%"
           decimal
         />

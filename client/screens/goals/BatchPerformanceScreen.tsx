@@ -2,8 +2,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addMonths } from "@shared/rules/calendar";
 import { EmptyState, QueryState, Screen, Segmented, Text } from "@/components";
-import { BatchChips } from "@/components/goals/BatchChips";
-import { useBatchOptions } from "@/hooks/batches";
+
+import { BatchChips, NoSwimmersYet, useUsualBatchId } from "@/components/goals/BatchChoice";
+import { useBatches } from "@/hooks/batches";
 import { RacePicker, useRace } from "@/components/goals/RacePicker";
 import { RankingRows } from "@/components/goals/RankingRows";
 import { useRanking } from "@/hooks/results";
@@ -19,8 +20,9 @@ export default function BatchPerformanceScreen({
   const [race, changeRace] = useRace();
   const [chosenId, setChosenId] = useState(route.params?.batchId);
   const [months, setMonths] = useState(12);
-  const firstBatchId = useBatchOptions()[0]?.value;
-  const batchId = chosenId ?? firstBatchId ?? "";
+  const usualBatchId = useUsualBatchId();
+  const batches = useBatches();
+  const batchId = chosenId ?? usualBatchId ?? "";
   const query = useRanking({
     ...race,
     batchId,
@@ -60,7 +62,7 @@ export default function BatchPerformanceScreen({
           }
         </QueryState>
       ) : (
-        <EmptyState icon="users" message={t("noSwimmers")} />
+        <QueryState query={batches}>{() => <NoSwimmersYet />}</QueryState>
       )}
     </Screen>
   );

@@ -6,16 +6,16 @@ import { formatDay } from "@shared/rules/calendar";
 import { fillSwimTime, formatEvent, parseSwimTime } from "@shared/rules/swimTimes";
 import {
   Button,
-  EmptyState,
   IconButton,
   ProgressBar,
+  QueryState,
   Row,
   RowGroup,
   Screen,
   Text,
 } from "@/components";
-import { BatchChips } from "@/components/goals/BatchChips";
-import { useBatchOptions } from "@/hooks/batches";
+
+import { BatchChips, NoSwimmersYet, useUsualBatchId } from "@/components/goals/BatchChoice";
 import { useCelebration } from "@/components/goals/Celebration";
 import { NumberPad } from "@/components/goals/NumberPad";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";
@@ -30,7 +30,7 @@ import { newId } from "@/lib/device/ids";
 import { toastFailure, toastSaved } from "@/lib/feedback";
 import { confirmTime } from "@/lib/goals/confirmTime";
 import { goalMilestone } from "@/lib/goals/milestones";
-import { type TrialDraft, useTrialDrafts } from "@/lib/goals/trialDraft";
+import { useTrialDraft, type TrialDraft } from "@/lib/goals/trialDraft";
 import { raceName } from "@/lib/goals/wording";
 import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
@@ -41,16 +41,16 @@ export default function BatchTrialScreen({
 }: ScreenProps<"BatchTrial">): ReactElement {
   const { t } = useTranslation(["goals", "common"]);
   const today = useToday();
-  const { uid } = useMember();
-  const draft = useTrialDrafts((drafts) => drafts[uid]);
+  const [draft, setDraft] = useTrialDraft(useMember().uid);
   const academyCourse = useAcademyCourse();
-  const firstBatchId = useBatchOptions()[0]?.value;
-  const { event = USUAL_EVENT, course = academyCourse, date = today, digits = {} } = draft ?? {};
-  const batchId = draft?.batchId ?? route.params?.batchId ?? firstBatchId;
-  const change = (part: TrialDraft): void =>
-    void useTrialDrafts.setState({ [uid]: { ...draft, ...part } });
+  const usualBatchId = useUsualBatchId();
 
-  const inBatch = new Set(useSwimmerList(true, batchId).items.map(({ id }) => id));
+  const { event = USUAL_EVENT, course = academyCourse, date = today, digits = {} } = draft;
+  const batchId = draft.batchId ?? route.params?.batchId ?? usualBatchId;
+  const change = (part: TrialDraft): void => setDraft({ ...draft, ...part });
+
+  const enrolled = useSwimmerList(true, batchId);
+  const inBatch = new Set(enrolled.items.map(({ id }) => id));
   // A swimmer who has a time stays listed when the coach turns to another batch.
   const roster = useAllSwimmers().filter(({ id }) => inBatch.has(id) || digits[id]);
   const bests = useBestTimes({ batchId, event, course }).items;
@@ -90,7 +90,7 @@ export default function BatchTrialScreen({
     setBusy(true);
     const label = t("batchTrial.label", { event: formatEvent(event), count: times.length });
     const saved = await create({ body: { event, course, date, times }, label });
-    useTrialDrafts.setState({ [uid]: {} });
+    setDraft({ ...draft, digits: {} });
     toastSaved(saved, t("batchTrial.saved", { count: times.length }));
     const achieved = saved.record?.items.flatMap(({ achievedGoals }) => achievedGoals) ?? [];
     await celebrate(achieved.map((goal) => goalMilestone(goal, today)));
@@ -135,7 +135,7 @@ export default function BatchTrialScreen({
     <Screen
       compact
       scroll={false}
-      title={course ? raceName({ event, course }) : formatEvent(event)}
+      title={raceName({ event, course })}
       subtitle={t("batchTrial.timed", {
         date: formatDay(date),
         done: entered.length,
@@ -153,10 +153,10 @@ export default function BatchTrialScreen({
           {!active && <BatchChips value={batchId} onChange={(next) => change({ batchId: next })} />}
         </>
       }
-      footer={footer}
+      footer={roster.length > 0 && footer}
     >
       {roster.length === 0 ? (
-        <EmptyState icon="users" message={t("noSwimmers")} />
+        <QueryState query={enrolled}>{() => <NoSwimmersYet batchId={batchId} />}</QueryState>
       ) : (
         <ScrollView
           ref={list}

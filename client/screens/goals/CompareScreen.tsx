@@ -10,6 +10,7 @@ import { fastestEachDay } from "@/components/goals/ResultsTrend";
 import { SwimmerPicker } from "@/components/swimmers/SwimmerPicker";
 import { useComparison } from "@/hooks/results";
 import { useAllSwimmers } from "@/hooks/swimmers";
+import { raceName } from "@/lib/goals/wording";
 import type { ScreenProps } from "@/navigation/routes";
 
 export default function CompareScreen({ route }: ScreenProps<"Compare">): ReactElement {
@@ -49,7 +50,7 @@ export default function CompareScreen({ route }: ScreenProps<"Compare">): ReactE
                 <EmptyState icon="clock" message={t("ranking.empty")} />
               ) : (
                 <>
-                  <Card>
+                  <Card title={raceName(race)} meta={t("lowerIsFaster")}>
                     <TrendChart
                       label={t("trendOf", { race: formatEvent(race.event) })}
                       formatValue={formatSwimTime}

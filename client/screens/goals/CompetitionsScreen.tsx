@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListScreen, Segmented } from "@/components";
-import { BatchChips } from "@/components/goals/BatchChips";
 import { CompetitionCard } from "@/components/goals/CompetitionCard";
 import { MedalTally } from "@/components/goals/MedalTally";
 import { ShareSheet } from "@/components/goals/ShareSheet";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { useCompetitions } from "@/hooks/results";
 import type { Milestone } from "@/lib/goals/milestones";
 import type { ScreenProps } from "@/navigation/routes";
@@ -29,6 +29,7 @@ export default function CompetitionsScreen({
   return (
     <ListScreen
       title={t("competitions")}
+      subtitle={t("competition.subtitle")}
       add={[add]}
       layout="cards"
       query={races}
@@ -42,7 +43,7 @@ export default function CompetitionsScreen({
       }
       header={
         <>
-          <BatchChips withAll value={batchId} onChange={setBatchId} />
+          <BatchFilter value={batchId} onChange={setBatchId} />
           <MedalTally batchId={batchId} />
           <Segmented
             label={t("competitions")}

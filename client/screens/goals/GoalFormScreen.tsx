@@ -143,7 +143,7 @@ function GoalForm({ route, navigation, source }: Props): ReactElement {
 export default function GoalFormScreen(props: Props): ReactElement {
   const { t } = useTranslation("goals");
   const sourceId = props.route.params?.goalId ?? props.route.params?.afterGoalId;
-  const query = useGoal(sourceId);
+  const query = useGoal({ ...props.route.params, goalId: sourceId ?? "" });
   if (!sourceId) return <GoalForm {...props} />;
   return (
     <WhenLoaded title={t("goal.title")} query={query}>

@@ -1,40 +1,76 @@
-import { type ReactElement, useState } from "react";
+import { useState, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type GoalPage, goalsApi } from "@shared/contract/goals";
+import { Divider } from "react-native-paper";
+import { goalsApi, type Goal, type GoalPage } from "@shared/contract/goals";
 import { addDays, formatDay, laterDay } from "@shared/rules/calendar";
 import { isAchievedForGood, isShareable } from "@shared/rules/goalStanding";
 import { formatFigure } from "@shared/rules/goalTerms";
 import {
   ActionSheet,
+  Avatar,
   Button,
   Card,
   DeleteButton,
-  DetailRow,
   IconButton,
+  ListRow,
+  QueryState,
   Row,
+  RowGroup,
   Screen,
+  Stack,
+  Text,
   WhenLoaded,
 } from "@/components";
-import { GoalProgress, STANDING_LOOK, StandingPill } from "@/components/goals/GoalCard";
+import { GoalProgress, STANDING_LOOK } from "@/components/goals/GoalCard";
 import { GoalEvidence } from "@/components/goals/GoalEvidence";
 
 import { ShareSheet } from "@/components/goals/ShareSheet";
 import { useGoal } from "@/hooks/goals";
+import { type ApiQuery } from "@/hooks/useApi";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { toastFailure, toastSaved } from "@/lib/feedback";
 import { goalMilestone } from "@/lib/goals/milestones";
-import { goalTitle } from "@/lib/goals/wording";
+import { goalTitle, paceOf } from "@/lib/goals/wording";
 import type { Overlaid } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
 
 const EXTENSION_WEEKS = [1, 2, 4, 8];
 
-function GoalView({
-  navigation,
-  goal,
-}: ScreenProps<"Goal"> & { goal: Overlaid<GoalPage> }): ReactElement {
+/** Where the goal starts from and where it leads. */
+function GoalSpan({ goal }: { goal: Goal }): ReactElement {
+  const { t } = useTranslation("goals");
+  const ends = [
+    { end: "baseline", when: t("page.from", { date: formatDay(goal.startsOn) }), align: "left" },
+    { end: "target", when: t("page.by", { date: formatDay(goal.deadline) }), align: "right" },
+  ] as const;
+  return (
+    <Row align="flex-start">
+      {ends.map(({ end, when, align }) => (
+        <Stack key={end} gap="none" grow>
+          <Text variant="label" align={align}>
+            {t(`field.${end}`)} {formatFigure(goal.metric, goal[end])}
+          </Text>
+          <Text variant="meta" align={align}>
+            {when}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+/** Shares its line with the next while both labels fit. */
+const PageButton = (props: ComponentProps<typeof Button>): ReactElement => (
+  <Stack style={{ flexGrow: 1 }}>
+    <Button {...props} />
+  </Stack>
+);
+
+type ViewProps = ScreenProps<"Goal"> & { goal: Overlaid<Goal>; page: ApiQuery<GoalPage> };
+
+function GoalView({ route, navigation, goal, page }: ViewProps): ReactElement {
   const { t } = useTranslation("goals");
   const today = useToday();
   const staff = useMember().role !== "swimmer";
@@ -44,6 +80,7 @@ function GoalView({
   const { id, metric, swimmerId } = goal;
   const changeable = staff || goal.selfSet;
   const achieved = !goal.sync && isAchievedForGood(goal, today);
+  const pace = paceOf(goal, today);
   const closeSheet = (): void => setSheet(undefined);
 
   const extensions = EXTENSION_WEEKS.map((count) => {
@@ -80,7 +117,7 @@ function GoalView({
             <IconButton
               icon="edit-2"
               label={t("goal.edit")}
-              onPress={() => navigation.navigate("GoalForm", { goalId: id })}
+              onPress={() => navigation.navigate("GoalForm", route.params)}
             />
             <DeleteButton
               label={t("delete.goal")}
@@ -92,14 +129,15 @@ function GoalView({
       }
     >
       <Card edge={STANDING_LOOK[goal.standing].tone}>
-        <StandingPill goal={goal} />
         <GoalProgress goal={goal} />
+        <Divider />
+        <GoalSpan goal={goal} />
+        {!!pace && <Text variant="meta">{pace}</Text>}
       </Card>
       {(achieved || changeable) && (
-        <Row>
+        <Row wrap>
           {achieved && isShareable(goal, today) && (
-            <Button
-              grow
+            <PageButton
               variant="secondary"
               icon="share-2"
               label={t("share.action")}
@@ -107,15 +145,13 @@ function GoalView({
             />
           )}
           {achieved && (staff || metric !== "weight") && (
-            <Button
-              grow
+            <PageButton
               label={t("page.next")}
               onPress={() => navigation.navigate("GoalForm", { afterGoalId: id })}
             />
           )}
           {!achieved && (
-            <Button
-              grow
+            <PageButton
               variant="secondary"
               icon="calendar"
               label={t("page.extend")}
@@ -123,8 +159,7 @@ function GoalView({
             />
           )}
           {!achieved && staff && goal.event && goal.status === "active" && (
-            <Button
-              grow
+            <PageButton
               icon="clock"
               label={t("trial.new")}
               onPress={() =>
@@ -138,13 +173,17 @@ function GoalView({
           )}
         </Row>
       )}
-      <GoalEvidence goal={goal} />
-      <Card>
-        <DetailRow label={t("field.baseline")} value={formatFigure(metric, goal.baseline)} />
-        <DetailRow label={t("field.target")} value={formatFigure(metric, goal.target)} />
-        <DetailRow label={t("field.startsOn")} value={formatDay(goal.startsOn)} />
-        <DetailRow label={t("field.deadline")} value={formatDay(goal.deadline)} />
-      </Card>
+      <QueryState query={page}>{(read) => <GoalEvidence goal={read} />}</QueryState>
+      {staff && (
+        <RowGroup>
+          <ListRow
+            leading={<Avatar name={goal.swimmerName} />}
+            title={goal.swimmerName}
+            meta={t("page.records")}
+            onPress={() => navigation.navigate("Swimmer", { swimmerId })}
+          />
+        </RowGroup>
+      )}
       <ActionSheet
         visible={sheet === "extend"}
         title={t("page.extend")}
@@ -161,9 +200,10 @@ function GoalView({
 
 export default function GoalScreen(props: ScreenProps<"Goal">): ReactElement {
   const { t } = useTranslation("goals");
+  const query = useGoal(props.route.params);
   return (
-    <WhenLoaded title={t("goal.title")} query={useGoal(props.route.params.goalId)}>
-      {(goal) => <GoalView {...props} goal={goal} />}
+    <WhenLoaded title={t("goal.title")} query={query}>
+      {(goal) => <GoalView {...props} goal={goal} page={query.page} />}
     </WhenLoaded>
   );
 }

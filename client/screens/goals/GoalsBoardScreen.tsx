@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { BoardGroup } from "@shared/contract/goals";
-import { Banner, Chip, ListScreen, Row, SectionLabel } from "@/components";
-import { BatchChips } from "@/components/goals/BatchChips";
+import { Banner, ListScreen, SectionLabel } from "@/components";
 import { BoardSummary } from "@/components/goals/BoardSummary";
 import { GoalCard } from "@/components/goals/GoalCard";
+import { ResultLinks } from "@/components/goals/ResultLinks";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { useGoalBoard } from "@/hooks/goals";
 import { useCompetitions } from "@/hooks/results";
 import type { ScreenProps, TabProps } from "@/navigation/routes";
@@ -21,6 +22,7 @@ export default function GoalsBoardScreen({
   const [group, setGroup] = useState<BoardGroup>();
   const { summary, goals } = useGoalBoard(batchId, group);
   const unconfirmed = useCompetitions({ batchId, confirmed: false }).items.length;
+  const counted = !!summary && summary.open + summary.counts.achieved + summary.counts.missed > 0;
   const isTab = route.name === "Progress";
   const add = { label: t("goal.new"), onPress: () => navigation.navigate("GoalForm") };
   return (
@@ -32,7 +34,7 @@ export default function GoalsBoardScreen({
       query={goals}
       items={goals.data}
       keyOf={({ id }) => id}
-      renderItem={(goal) => <GoalCard goal={goal} named />}
+      renderItem={(goal) => <GoalCard goal={goal} batchId={batchId} named />}
       empty={
         group
           ? { icon: "filter", message: t("board.emptyGroup") }
@@ -40,27 +42,16 @@ export default function GoalsBoardScreen({
       }
       header={
         <>
-          <BatchChips withAll value={batchId} onChange={setBatchId} />
-          {summary && <BoardSummary board={summary} group={group} onChoose={setGroup} />}
-          {isTab && (
-            <Row wrap>
-              <Chip
-                icon="bar-chart-2"
-                label={t("ranking.short")}
-                onPress={() => navigation.navigate("BatchPerformance", { batchId })}
-              />
-              <Chip
-                icon="sliders"
-                label={t("compare.title")}
-                onPress={() => navigation.navigate("Compare")}
-              />
-              <Chip
-                icon="award"
-                label={t("competition.short")}
-                onPress={() => navigation.navigate("Competitions", { batchId })}
-              />
-            </Row>
-          )}
+          {isTab && <ResultLinks batchId={batchId} />}
+          <BatchFilter
+            value={batchId}
+            onChange={(chosen) => {
+              setBatchId(chosen);
+              setGroup(undefined);
+            }}
+          />
+          {summary && counted && <BoardSummary board={summary} group={group} onChoose={setGroup} />}
+
           {unconfirmed > 0 && (
             <Banner
               icon="help-circle"
@@ -72,7 +63,9 @@ export default function GoalsBoardScreen({
               }}
             />
           )}
-          <SectionLabel title={group ? t(`board.group.${group}`) : t("board.byDeadline")} />
+          {goals.items.length > 0 && (
+            <SectionLabel title={group ? t(`board.group.${group}`) : t("board.byDeadline")} />
+          )}
         </>
       }
     />

@@ -21,6 +21,7 @@ import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
 import { toastSaved } from "@/lib/feedback";
+import { recallColumns, rememberColumns } from "@/lib/logs/watchColumns";
 import type { ScreenProps } from "@/navigation/routes";
 
 const UNITS = ["m", "yd"] as const;
@@ -38,14 +39,18 @@ export default function WatchSyncScreen({
   const { t } = useTranslation("logs");
   const today = useToday();
   const form = useZodForm(dateForm, { date: today });
-  const flow = useImportFlow<Choices, WatchFile & { columns: Columns }>(async (file, choices) => {
-    const readers = await import("@/components/imports/readers");
-    const table = readers.openWatchFile(await file.bytes());
-    const columns = choices.columns ?? readers.findWatchColumns(table);
-    // A half-typed date from an earlier file must not block one that brings its own.
-    if (columns.date !== undefined) form.reset();
-    return { ...readers.readWatchFile(table, { ...choices, columns }), columns };
-  });
+  const flow = useImportFlow<Choices, WatchFile & { columns: Columns; layout: string }>(
+    async (file, choices) => {
+      const readers = await import("@/components/imports/readers");
+      const table = readers.openWatchFile(await file.bytes());
+      const layout = readers.layoutKey(table);
+      const columns =
+        choices.columns ?? (await recallColumns(layout)) ?? readers.findWatchColumns(table);
+      // A half-typed date from an earlier file must not block one that brings its own.
+      if (columns.date !== undefined) form.reset();
+      return { ...readers.readWatchFile(table, { ...choices, columns }), columns, layout };
+    },
+  );
   const { review } = flow;
   const typedDate = day.safeParse(useWatch({ control: form.control, name: "date" })).data ?? today;
   const dateTyped = review?.workouts[0]?.date === null;
@@ -80,6 +85,7 @@ export default function WatchSyncScreen({
   const { submit, busy, problem } = useSubmit({
     form,
     async onSubmit() {
+      if (review && flow.choices.columns) await rememberColumns(review.layout, review.columns);
       const outcome = await save({
         body: { ...body, swims: body.swims.map((swim) => ({ ...swim, id: newId() })) },
         label: t("watch.label", { count: swims.length }),

@@ -18,6 +18,7 @@ export default function EquipmentScreen(): ReactElement {
     <>
       <ListScreen
         title={t("equipment.title")}
+        subtitle={t("equipment.hint")}
         add={isAdmin && list.items.length > 0 ? [add] : []}
         query={list}
         items={list.data}

@@ -38,6 +38,7 @@ export default function TicketsScreen({ route, navigation }: ScreenProps<"Ticket
   return (
     <ListScreen
       title={t("title")}
+      subtitle={t("hint")}
       add={isAdmin && shown.length > 0 ? [add] : []}
       layout="cards"
       query={tickets}

@@ -1,12 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { enrolmentsApi } from "@shared/contract/enrolments";
 import { Button, Row, Screen, WhenLoaded } from "@/components";
+import { confirmChange } from "@/components/schedule/confirmChange";
 import { IdCardExport } from "@/components/swimmers/IdCardExport";
 import { InviteCard } from "@/components/swimmers/InviteCard";
 import { SwimmerForm, type SwimmerValues } from "@/components/swimmers/SwimmerForm";
 import { useSwimmer } from "@/hooks/swimmers";
-import { useSave } from "@/hooks/useWrite";
+import { useOnlineCall, useSave } from "@/hooks/useWrite";
 import { toast, toastSaved } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 import { swimmersApi, type Swimmer } from "@shared/contract/swimmers";
@@ -54,6 +56,7 @@ function Editing(props: { swimmer: Swimmer }): ReactElement {
   const { t } = useTranslation(["swimmers", "common"]);
   const navigation = useNavigation();
   const update = useSave(swimmersApi.update);
+  const preview = useOnlineCall(enrolmentsApi.preview);
   const [swimmer] = useState(props.swimmer);
 
   // Only what was changed here is sent, so that a colleague's edit to another field stands.
@@ -65,7 +68,15 @@ function Editing(props: { swimmer: Swimmer }): ReactElement {
     const changed = Object.fromEntries(
       Object.entries(values).filter(([key, value]) => value !== swimmer[key as keyof Swimmer]),
     );
-    const body = "batchId" in changed ? { ...changed, effectiveOn } : changed;
+    const moving = "batchId" in changed;
+    const move = {
+      swimmerIds: [swimmer.id],
+      fromBatchId: swimmer.batchId,
+      toBatchId: values.batchId,
+      effectiveOn,
+    };
+    if (moving && !(await confirmChange(preview.mutateAsync({ body: move })))) return;
+    const body = moving ? { ...changed, effectiveOn } : changed;
     const label = t("form.editing", { name: swimmer.name });
     toastSaved(await update({ id: swimmer.id, body, label }), t("common:saved"));
     navigation.goBack();

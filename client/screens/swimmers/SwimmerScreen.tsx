@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, IconButton, Screen, ScrollTabs, WhenLoaded } from "@/components";
+import { Avatar, Button, IconButton, Screen, ScrollTabs, WhenLoaded } from "@/components";
 import { useSwimmer } from "@/hooks/swimmers";
 import { useToday } from "@/lib/clock";
 import { useMember } from "@/lib/session";
@@ -26,8 +26,8 @@ export default function SwimmerScreen({ route, navigation }: ScreenProps<"Swimme
           leading={<Avatar name={name} photoUrl={photoUrl} size={64} />}
           actions={
             <>
-              <IconButton
-                icon="credit-card"
+              <Button
+                variant="text"
                 label={t("card.title")}
                 onPress={() => navigation.navigate("IdCard", { swimmerId })}
               />

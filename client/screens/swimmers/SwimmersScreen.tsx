@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, IconButton, ListRow, ListScreen, SearchBar } from "@/components";
+import { Avatar, Button, ListRow, ListScreen, SearchBar } from "@/components";
 import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { SyncPill } from "@/components/sync/SyncPill";
 import { useSwimmerList } from "@/hooks/swimmers";
@@ -33,10 +33,10 @@ export default function SwimmersScreen({ route, navigation }: TabProps<"Swimmers
         list.data && t(active ? "list.active" : "list.inactive", { count: list.items.length })
       }
       actions={
-        <IconButton
-          icon="archive"
-          tone={active ? undefined : "accent"}
-          label={t(active ? "list.showInactive" : "list.showActive")}
+        <Button
+          variant="text"
+          label={t(active ? "inactive" : "list.back")}
+          aria-label={t(active ? "list.showInactive" : "list.showActive")}
           onPress={() => setActive(!active)}
         />
       }
