@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import jsQR from "jsqr";
 import sharp from "sharp";
 import { newEmail } from "@server/__tests__/harness";
@@ -54,7 +55,7 @@ test("Acceptance 3: registration and ID card", async ({ academy, open }) => {
   await expect(page.getByTestId("id-card")).toContainText(/Kabir Rao.*Seniors.*10001/);
   const download = page.waitForEvent("download");
   await press(page, "Export as image");
-  const { data, info } = await sharp(await (await download).path())
+  const { data, info } = await sharp(await readFile(await (await download).path()))
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
