@@ -6,9 +6,14 @@ export type Vocabulary<Role extends string> = Record<Role, RegExp[]>;
 /** Where each thing is, counting columns from 0. */
 export type Columns<Role extends string = string> = Partial<Record<Role, number>>;
 
+const LONGEST_HEADING = 100;
+
 /** "Father's Name" is `fathersname`. */
 export const foldHeading = (heading: string): string =>
-  heading.toLowerCase().replace(/[^a-z0-9\u0900-\u0DFF]/g, "");
+  heading
+    .slice(0, LONGEST_HEADING)
+    .toLowerCase()
+    .replace(/[^a-z0-9\u0900-\u0DFF]/g, "");
 
 /** The columns whose heading fits a pattern, those of the first pattern first. */
 export function columnsNamed(headings: string[], patterns: RegExp[]): number[] {

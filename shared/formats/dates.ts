@@ -22,6 +22,7 @@ export interface Stamp {
 }
 
 const LONGEST_STAMP = 64;
+const LONGEST_LIST = 400;
 const INDIA_MINUTES = 330;
 const MONTHS =
   "january february march april may june july august september october november december".split(
@@ -29,6 +30,11 @@ const MONTHS =
   );
 const WEEKDAY = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\b/i;
 const SPREADSHEET_DAY_ZERO = "1899-12-30";
+
+/** A database gives a bare time the first date that it knows. */
+const DAY_ZERO = /^(?:[\d/.-]{4,6}(?:1899|1900)|(?:1899|1900)[\d/.-]{4,6})[\sT]+/;
+/** As in 05:25:in(TD). */
+const DIRECTION = /:(?:in|out)?\([^()]*\)/gi;
 
 const SUFFIX = String.raw`\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt|ist)?(?:\s*([+-]\d{1,2})(?::?(\d\d))?(?![-/.\d]))?`;
 const TIME_FORMS = [
@@ -42,7 +48,7 @@ const fullYear = (year: string): number =>
   year.length > 2 ? Number(year) : Number(year) + (Number(year) < 50 ? 2000 : 1900);
 
 function dayFrom(year: string, month: number, date: string): Day | null {
-  const wellFormed = /^((19|2[01])\d\d|\d\d)$/.test(year) && /^\d\d?$/.test(date);
+  const wellFormed = /^((?!1900)(19|2[01])\d\d|\d\d)$/.test(year) && /^\d\d?$/.test(date);
   return wellFormed ? dayFromParts(fullYear(year), month, Number(date)) : null;
 }
 
@@ -55,7 +61,8 @@ function readDate(text: string): DateReading | null {
     .toLowerCase()
     .replace(WEEKDAY, "")
     .replace(/(\d)(st|nd|rd|th)\b/, "$1")
-    .replace(/^\s*((?:19|20)\d\d)(\d\d)(\d\d)\s*$/, "$1-$2-$3")
+    .replace(/^\s*((?:19|20)\d\d)(0\d|1[0-2])(\d\d)\s*$/, "$1-$2-$3")
+    .replace(/^\s*(\d\d?)(\d\d)((?:19|20)\d\d)\s*$/, "$1-$2-$3")
     .match(/\d+|[a-z]+/g);
   if (parts?.length !== 3 || text.includes(":")) return null;
   const [first = "", second = "", third = ""] = parts;
@@ -88,12 +95,37 @@ function timeFrom(match: RegExpExecArray): number | null {
   return hour * HOUR_MS + minute * MINUTE_MS + Number(seconds) * 1000;
 }
 
-/** A cell that holds only a time of day, in milliseconds after midnight. */
-export function readTime(cell: string): number | null {
-  const text = cell.replace(/^'/, "").replace(/^(\d\d)(\d\d)$/, "$1:$2");
-  if (text.length > LONGEST_STAMP) return null;
-  const whole = TIME_FORMS.map((form) => form.exec(text)).find((match) => match?.[0] === text);
-  return whole ? timeFrom(whole) : null;
+/** The decimals of a spreadsheet's day number. */
+function timeInFraction(fraction: string): number | null {
+  const exact = Number(`0.${fraction}`) * DAY_MS;
+  const step = fraction.length > 5 ? 1000 : MINUTE_MS;
+  const time = Math.round(exact / step) * step;
+  // Fewer than four decimals cannot hold the minute, unless they happen to be exact.
+  return fraction.length > 3 || Math.abs(time - exact) < 1 ? time : null;
+}
+
+function readTime(cell: string): number | null {
+  const fraction = /^0[.,](\d{3,})$/.exec(cell)?.[1];
+  if (fraction) return timeInFraction(fraction);
+  const text = cell.replace(/^(\d{3}|\d{5})$/, "0$1").replace(/^(\d\d)(\d\d)$/, "$1:$2");
+  for (const form of TIME_FORMS) {
+    const match = form.exec(text);
+    if (match?.[0] === text) return timeFrom(match);
+  }
+  return null;
+}
+
+/** A cell that holds only times of day, one or a list, in milliseconds after midnight. */
+export function readTimes(cell: string): number[] {
+  if (!cell || cell.length > LONGEST_LIST) return [];
+  const text = cell.replace(/^'/, "").replace(DAY_ZERO, "");
+  const only = text.length > LONGEST_STAMP ? null : readTime(text);
+  if (only !== null) return [only];
+  const items = text.replace(DIRECTION, " ").split(/[,;]|\s(?=\d)/);
+  const times = items
+    .filter((item) => item.trim())
+    .map((item) => (item.includes(":") ? readTime(item.trim()) : null));
+  return times.every((time) => time !== null) ? times : [];
 }
 
 /** A spreadsheet's day number, such as 46174.2257, or Unix time in seconds or milliseconds. */
@@ -107,12 +139,7 @@ function readCount(text: string): Stamp | null {
   if (!days) return null;
   const day = addDays(SPREADSHEET_DAY_ZERO, Number(days));
   const date = { dmy: day, mdy: day };
-  if (!fraction) return { date, time: null };
-  const exact = Number(`0.${fraction}`) * DAY_MS;
-  const step = fraction.length > 5 ? 1000 : MINUTE_MS;
-  const time = Math.round(exact / step) * step;
-  // Fewer than four decimals cannot hold the minute, unless they happen to be exact.
-  return { date, time: fraction.length > 3 || Math.abs(time - exact) < 1 ? time : null };
+  return { date, time: fraction ? timeInFraction(fraction) : null };
 }
 
 /** Reads the dates and times of one file. It remembers dates, since a log repeats few of them. */
@@ -124,7 +151,7 @@ export function stampReader(): (cell: string) => Stamp | null {
   };
   return (cell) => {
     if (cell.length > LONGEST_STAMP) return null;
-    const text = cell.replace(/^'?((?:19|20)\d{6})(\d{6})$/, "$1 $2");
+    const text = cell.replace(/^'?(\d{8})(\d{6})$/, "$1 $2");
     for (const form of TIME_FORMS) {
       const match = form.exec(text);
       const date =

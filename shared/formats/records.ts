@@ -43,8 +43,13 @@ export function linesOf(bytes: Uint8Array): string[] {
   if (otherKind) throw new FileProblem("unreadable_file", otherKind[1]);
   const lines = text.split(/\r\r?\n|\r|\n/, LIMITS.fileLines + 1);
   if (lines.length > LIMITS.fileLines) throw tooManyRows();
-  return lines;
+  // A spreadsheet may write out a million empty rows after the last full one.
+  return lines.slice(0, lines.findLastIndex((line) => /[^\s,;|]/.test(line)) + 1);
 }
+
+/** A spreadsheet that held each line in one cell saves it inside quotes. */
+export const unquoted = (line: string): string =>
+  /^"(.*)"[,;\t]*$/.exec(line.slice(0, LIMITS.fileLineLength))?.[1]?.replaceAll('""', '"') ?? line;
 
 function tidy(cell: string): string {
   const text = cell.trim();
@@ -71,10 +76,15 @@ export function* rowsOf(lines: string[], delimiter: string, from = 0): Generator
     let last = first;
     let parsed = parse(quoted, text);
     const limit = Math.min(lines.length - 1, first + LINES_IN_ONE_CELL);
-    while (parsed.errors[0]?.code === "MissingQuotes" && last < limit) {
-      const more = clean(lines[++last]);
-      text += `\n${more}`;
-      if (more.includes('"')) parsed = parse(quoted, text);
+    if (parsed.errors[0]?.code === "MissingQuotes") {
+      // The cell ends on the next line that has an odd number of quotes.
+      while (last < limit && text.length < LIMITS.fileLineLength) {
+        const more = clean(lines[++last]);
+        text += `\n${more}`;
+        if (!more.includes('"') || more.split('"').length % 2 === 1) continue;
+        parsed = parse(quoted, text);
+        break;
+      }
     }
     // Two stray quotes can enclose whole rows, which are not part of a cell.
     const width = Math.max(2, parsed.data[0]?.length ?? 0);

@@ -1,12 +1,14 @@
 import { LIMITS } from "../limits";
 import { cellAt, columnsByName, foldHeading, type Vocabulary } from "./columns";
 import { FileProblem } from "./problems";
-import { linesOf, rowsOf, SPACES, tooManyRows, type Row } from "./records";
+import { linesOf, rowsOf, SPACES, tooManyRows, unquoted, type Row } from "./records";
 
 export interface Table {
   /** One for each column; blank where the file has none. */
   headings: string[];
   delimiter: string;
+  /** The rows above the header. */
+  titles: Row[];
   /** The first rows, from which columns are recognised. */
   sample: Row[];
   rows(): Generator<Row>;
@@ -21,6 +23,7 @@ const DELIMITERS = ["\t", ";", "|", ","];
 const ROWS_BEFORE_HEADER = 50;
 const SAMPLE_ROWS = 200;
 const MOST_COLUMNS = 100;
+const RULE = /^([-=_]{3,})?$/;
 
 interface Layout {
   delimiter: string;
@@ -59,16 +62,15 @@ function knownHeader(openings: Map<string, Row[]>, vocabulary: Vocabulary<string
 }
 
 /** With no known headings, the header is the row of words just above the figures, if any. */
-function layoutByShape(openings: Map<string, Row[]>): Layout {
+function layoutByShape(openings: Map<string, Row[]>): Layout | null {
   const split = [...openings].map(([delimiter, rows]) => ({
     delimiter,
     rows: rows.filter((row) => filled(row).length > 1),
   }));
   const most = Math.max(1, ...split.map(({ rows }) => rows.length));
-  const { delimiter, rows } = split.find((option) => option.rows.length * 2 >= most) ?? {
-    delimiter: SPACES,
-    rows: [],
-  };
+  const fitting = split.find((option) => option.rows.length * 2 >= most);
+  if (!fitting) return null;
+  const { delimiter, rows } = fitting;
   const firstFigures = rows.findIndex(hasFigures);
   const header = rows[firstFigures < 0 ? 0 : firstFigures - 1];
   return { delimiter, header, start: header?.line ?? (rows[0]?.line ?? 1) - 1 };
@@ -78,29 +80,49 @@ function headingsFor(header: Row | undefined, sample: Row[]): string[] {
   const width = Math.max(...sample.map((row) => row.cells.length));
   const written = header?.cells ?? [];
   // Some terminals line their headings up with extra tabs that the rows do not have.
+  const used = Math.max(...sample.map((row) => row.cells.findLastIndex(Boolean) + 1));
   const padded =
-    written.findLastIndex(Boolean) >= width && written.filter(Boolean).length === width;
+    written.findLastIndex(Boolean) >= width &&
+    [width, used].includes(written.filter(Boolean).length);
   const headings = padded ? written.filter(Boolean) : written;
   const length = Math.max(width, headings.findLastIndex(Boolean) + 1);
   return Array.from({ length }, (_, column) => headings[column] ?? "");
 }
 
+const openingsOf = (lines: string[], delimiters: string[]): Map<string, Row[]> =>
+  new Map(delimiters.map((mark) => [mark, take(rowsOf(lines, mark), ROWS_BEFORE_HEADER)]));
+
+function layoutOf(lines: string[], vocabulary: Vocabulary<string>): Layout | null {
+  const openings = openingsOf(lines, DELIMITERS);
+  return knownHeader(openings, vocabulary) ?? layoutByShape(openings);
+}
+
 /** Finds the delimiter and the header of a text table, whatever stands above it. */
 export function openTable(bytes: Uint8Array, vocabulary: Vocabulary<string>): Table {
-  const lines = linesOf(bytes);
-  const opening = (delimiter: string): Row[] => take(rowsOf(lines, delimiter), ROWS_BEFORE_HEADER);
-
-  if (rowsOf(lines, ",").next().done) {
+  const written = linesOf(bytes);
+  if (rowsOf(written, ",").next().done) {
     throw new FileProblem("unreadable_file", "The file is empty. Export it again.");
   }
-  const openings = new Map(DELIMITERS.map((delimiter) => [delimiter, opening(delimiter)]));
-  const { delimiter, header, start } = knownHeader(openings, vocabulary) ?? layoutByShape(openings);
+  const asWritten = layoutOf(written, vocabulary);
+  const lines = asWritten ? written : written.map(unquoted);
+  const { delimiter, header, start } = asWritten ??
+    layoutOf(lines, vocabulary) ??
+    knownHeader(openingsOf(lines, [SPACES]), vocabulary) ?? {
+      delimiter: SPACES,
+      header: undefined,
+      start: 0,
+    };
+  const titles = take(
+    rowsOf(lines.slice(0, header ? start - 1 : 0), delimiter),
+    ROWS_BEFORE_HEADER,
+  );
 
   function* rows(): Generator<Row> {
     let count = 0;
     for (const row of rowsOf(lines, delimiter, start)) {
       // Printed reports and files joined together repeat their header.
       if (header?.cells.every((heading, column) => heading === cellAt(row.cells, column))) continue;
+      if (row.cells.every((cell) => RULE.test(cell))) continue;
       if (++count > LIMITS.fileRows) throw tooManyRows();
       yield row;
     }
@@ -113,7 +135,7 @@ export function openTable(bytes: Uint8Array, vocabulary: Vocabulary<string>): Ta
       "The file has headings but no rows. Export it again, for a period that has records.",
     );
   }
-  return { headings: headingsFor(header, sample), delimiter, sample, rows };
+  return { headings: headingsFor(header, sample), delimiter, titles, sample, rows };
 }
 
 export const sampleOf = (table: Table, column: number): string[] =>

@@ -1,10 +1,12 @@
 import { LIMITS } from "../limits";
 import { isEmpty, readSwimmerNumber } from "./cells";
-import { cellAt, requireColumns, type Columns } from "./columns";
-import { readTime, stampReader, type DateReading } from "./dates";
+import { cellAt, columnsNamed, requireColumns, type Columns } from "./columns";
+import { readTimes, stampReader, type DateReading } from "./dates";
 import type { RejectedRow } from "./problems";
+import { tooManyRows } from "./records";
 import { openTable, ROWS_BETWEEN_PAUSES, type Pause, type Table } from "./table";
-import { TERMINAL_VOCABULARY, type TerminalRole } from "./terminalColumns";
+import { NUMBERED_PUNCH, TERMINAL_VOCABULARY, type TerminalRole } from "./terminalColumns";
+import { withGroupColumn } from "./terminalGroups";
 
 export interface WrittenPunch {
   line: number;
@@ -24,6 +26,9 @@ export interface TerminalLog {
   names: Map<string, string>;
 }
 
+/** On average, in a file of the most rows. */
+const PUNCHES_PER_ROW = 2;
+
 export const UNREADABLE = {
   failedRead: "The terminal recorded no person: the id is 0 or missing.",
   id: "The id is not a number, so it is neither a swimmer code nor a terminal id.",
@@ -31,12 +36,19 @@ export const UNREADABLE = {
   time: "The row has a date but no readable time.",
 };
 
-export const openTerminalFile = (bytes: Uint8Array): Table => openTable(bytes, TERMINAL_VOCABULARY);
+export const openTerminalFile = (bytes: Uint8Array): Table =>
+  withGroupColumn(openTable(bytes, TERMINAL_VOCABULARY));
 
 /** Files split at spaces have AM or PM in a column of its own. */
 function momentAt(cells: string[], column: number | undefined): string {
   const next = column === undefined ? "" : cellAt(cells, column + 1);
   return /^[ap]\.?m\.?$/i.test(next) ? `${cellAt(cells, column)} ${next}` : cellAt(cells, column);
+}
+
+function timeColumnsOf({ headings }: Table, { time, outTime }: Columns<TerminalRole>): number[] {
+  const numbered = columnsNamed(headings, [NUMBERED_PUNCH]);
+  const further = time !== undefined && numbered.includes(time) ? numbered : [];
+  return [...new Set([time, outTime, ...further])].filter((column) => column !== undefined);
 }
 
 export async function readTerminalLog(
@@ -50,8 +62,9 @@ export async function readTerminalLog(
   });
   const log: TerminalLog = { rowCount: 0, punches: [], rejected: [], names: new Map() };
   const readStamp = stampReader();
+  const timeColumns = timeColumnsOf(table, columns);
 
-  /** Adds the row's punches (a daily report has two, in and out), or says why it has none. */
+  /** Adds the row's punches (a daily report has several), or says why it has none. */
   function readRow(line: number, cells: string[]): string | null {
     const stamp = readStamp(momentAt(cells, columns.date));
     if (!stamp) return UNREADABLE.date;
@@ -64,14 +77,20 @@ export async function readTerminalLog(
     if (columns.time === undefined && stamp.time !== null) {
       log.punches.push({ line, number, date: stamp.date, time: stamp.time });
     }
-    for (const column of [columns.time, columns.outTime]) {
-      if (column === undefined) continue;
+    for (const column of timeColumns) {
       const text = momentAt(cells, column);
-      const own = readStamp(text);
-      const time = own?.time ?? readTime(text);
-      // Daily reports write 00:00 for a punch that never happened.
-      if (time) log.punches.push({ line, number, date: own?.time ? own.date : stamp.date, time });
+      const times = readTimes(text);
+      const own = times.length > 0 ? null : readStamp(text);
+      const date = own?.date ?? stamp.date;
+      for (const time of own?.time ? [own.time] : times) {
+        const listed = log.punches
+          .slice(before)
+          .some((punch) => punch.time === time && punch.date === date);
+        // Daily reports write 00:00 for a punch that never happened.
+        if (time && !listed) log.punches.push({ line, number, date, time });
+      }
     }
+    if (log.punches.length > LIMITS.fileRows * PUNCHES_PER_ROW) throw tooManyRows();
     if (log.punches.length === before) return UNREADABLE.time;
 
     const name = cellAt(cells, columns.name);

@@ -1,6 +1,6 @@
 import { readSwimmerNumber } from "./cells";
 import { columnsNamed, foldHeading, type Columns, type Vocabulary } from "./columns";
-import { readTime, stampReader } from "./dates";
+import { readTimes, stampReader } from "./dates";
 import { sampleOf, type Table } from "./table";
 
 export type TerminalRole = "person" | "date" | "time" | "outTime" | "name";
@@ -12,28 +12,36 @@ const SURE_PERSON = [
   ),
   /^swimmer(code|id|no|number)?$/,
   new RegExp(`^(en|ac|enroll?(ment)?|bio(metric)?|finger(print)?|punch(ing)?)${NUMBER}$`),
-  new RegExp(`^(user|badge)${NUMBER}$|^pin$`),
-  new RegExp(`^(e|emp(loyee)?|person(nel)?|staff|student|member|job|pay)${NUMBER}$`),
+  new RegExp(`^badge${NUMBER}$`),
+  new RegExp(`^(user|usr)${NUMBER}$|^pin$`),
+  new RegExp(`^(e|emp(loyee)?|person(nel)?|staff|student|member|s?job)${NUMBER}$`),
 ];
 /** These name the person in some exports and count the rows in others. */
 const MAYBE_PERSON = /^(code|id|no|number|idnumber|uid|user|employee|person)$/;
+/** Realtime's software calls the id a card number. Others mean a real card, and have an id too. */
+const LAST_RESORT = [new RegExp(`^card${NUMBER}$`), new RegExp(`^pay${NUMBER}$`)];
+/** A report's further punches of the day: Punch2, Out1, 2nd In. */
+export const NUMBERED_PUNCH = /^(punch|in|out|time)\d\d?(time)?$|^\d(st|nd|rd|th)(in|out|punch)$/;
+const ROWS_TO_TELL = 8;
 const NEVER_PERSON =
   /^(s|sr|sl|tm|gm|mc)no$|serial|index|row|log|device|machine|terminal|location|card|mobile|phone|verify|mode|status|state|work|dept|department/;
 
 export const TERMINAL_VOCABULARY: Vocabulary<TerminalRole> = {
-  person: [...SURE_PERSON, MAYBE_PERSON],
+  person: [...SURE_PERSON, MAYBE_PERSON, ...LAST_RESORT],
   date: [
-    /^(punch|log|att|attendance|check|event|transaction|swipe|record)?(timestamp|date(and)?time)(ist)?$/,
-    /^(punch|log|att|attendance|check|event|transaction|swipe|record|work)?date([dmy]{6,8})?$/,
+    /^(punch|log|att|attendance|check|e|event|transaction|swipe|record)?(timestamp|date(and)?time)(ist)?$/,
+    /^(punch|log|att|attendance|check|e|event|transaction|swipe|record|work|process)?date([dmy]{6,8})?$/,
   ],
   time: [
-    /^(punch|log|att|attendance|check|event|transaction|swipe|record)?time(ist|hhmm(ss)?)?$/,
+    /^(punch)?records$|^(all)?punches$/,
+    /^(punch|log|att|attendance|check|e|event|transaction|swipe|record)?time(ist|hhmm(ss)?)?$/,
     /^(a|actual|first|clock|check|punch|time)?in(time|punch)?$|^first(punch|checkin)$|^arrival(time)?$/,
+    NUMBERED_PUNCH,
   ],
   outTime: [
     /^(a|actual|last|clock|check|punch|time)?out(time|punch)?$|^last(punch|checkout)$|^departure(time)?$/,
   ],
-  name: [/^(swimmer|emp(loyee)?|user|person|student|staff|member|first|full)?name$/],
+  name: [/^(swimmer|emp(loyee)?|user|usr|s|person|student|staff|member|first|full)?name$/],
 };
 
 const mostly = (values: string[], fits: (value: string) => boolean): boolean =>
@@ -44,7 +52,7 @@ const onlyOne = (columns: number[]): number | undefined =>
 function countsRows(values: string[]): boolean {
   const first = Number(values[0]);
   const step = Number(values[1]) - first;
-  if (values.length < (first === 1 ? 3 : 8) || Math.abs(step) !== 1) return false;
+  if (values.length < (first === 1 ? 3 : ROWS_TO_TELL) || Math.abs(step) !== 1) return false;
   return values.every((value, row) => Number(value) === first + row * step);
 }
 
@@ -72,7 +80,7 @@ function findMoment(table: Table, all: number[]): Columns<TerminalRole> {
   const dates = holding((value) => readStamp(value) !== null);
   // A spreadsheet writes midnight after a bare date, which is not a time of punching.
   const stamps = holding((value) => Boolean(readStamp(value)?.time));
-  const times = holding((value) => readTime(value) !== null).filter(
+  const times = holding((value) => readTimes(value).length > 0).filter(
     (at) => !dates.includes(at) || named("time").includes(at),
   );
   const outTime = named("outTime").find((at) => stamps.includes(at) || times.includes(at));
@@ -93,7 +101,8 @@ function findMoment(table: Table, all: number[]): Columns<TerminalRole> {
 function findPerson(table: Table, all: number[], date: number | undefined): number | undefined {
   const isNumber = (value: string): boolean => readSwimmerNumber(value) !== null;
   const sure = columnsNamed(table.headings, SURE_PERSON);
-  const surest = sure.find((column) => sampleOf(table, column).some(isNumber));
+  const holdsNumbers = (column: number): boolean => sampleOf(table, column).some(isNumber);
+  const surest = sure.find(holdsNumbers);
   if (surest !== undefined) return surest;
 
   const possible = all.filter((column) => {
@@ -103,10 +112,14 @@ function findPerson(table: Table, all: number[], date: number | undefined): numb
   });
   const maybe = columnsNamed(table.headings, [MAYBE_PERSON]).filter((at) => possible.includes(at));
   if (maybe.length > 0) return onlyOne(maybe);
-  if (sure.length > 0) return sure[0];
+  const [last] = columnsNamed(table.headings, LAST_RESORT).filter(holdsNumbers);
+  if (last !== undefined || sure.length > 0) return last ?? sure[0];
   if (table.headings.some(Boolean)) return onlyOne(possible);
   // Logs with no header put the person before the time and their flags after it.
-  return date === 0 ? onlyOne(possible) : onlyOne(possible.filter((at) => at < (date ?? 0)));
+  const placed = date === 0 ? possible : possible.filter((at) => at < (date ?? 0));
+  if (placed.length < 2 || table.sample.length < ROWS_TO_TELL) return onlyOne(placed);
+  // A number that never changes is the terminal's own.
+  return onlyOne(placed.filter((at) => new Set(sampleOf(table, at)).size > 1));
 }
 
 /** Leaves out whatever it cannot be sure of, so that the user is asked rather than misled. */

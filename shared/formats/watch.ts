@@ -98,7 +98,7 @@ function readFigures(
   delimiter: string,
   unit: DistanceUnit,
 ): Omit<WatchLap, "n"> | string {
-  const distance = readNumber(cell("distance").replace(/\s?[a-z]+$/i, ""), delimiter);
+  const distance = readNumber(cell("distance").replace(/\s?[a-z]{1,10}$/i, ""), delimiter);
   const ownUnit = /[a-z]$/i.test(cell("distance")) ? unitIn(cell("distance")) : unit;
   if (distance === null || !ownUnit) return "The distance is missing or not a number of metres.";
   if (distance <= 0) return "The distance must be more than 0.";

@@ -2,21 +2,8 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { LIMITS } from "../../limits";
 import { instantOf, toIso } from "../../rules/calendar";
-import { decideDateOrder } from "../dates";
-import { openTerminalFile, readTerminalLog, UNREADABLE } from "../terminal";
-import { findTerminalColumns } from "../terminalColumns";
-import { sample, TERMINAL_SAMPLES, textFile } from "./files";
-
-async function read(bytes, { columns, order } = {}) {
-  const table = openTerminalFile(bytes);
-  const log = await readTerminalLog(table, columns ?? findTerminalColumns(table));
-  const dates = decideDateOrder(log.punches, order);
-  const punches = log.punches.map(
-    ({ number, date, time }) =>
-      `${number} ${toIso(instantOf(date[dates.order]) + time).slice(0, 16)}`,
-  );
-  return { punches, lines: log.punches.map((punch) => punch.line), rejected: log.rejected, dates };
-}
+import { UNREADABLE } from "../terminal";
+import { readPunches as read, sample, TERMINAL_SAMPLES, textFile } from "./files";
 
 test.each(TERMINAL_SAMPLES)("%s holds the same twelve punches", async (name) => {
   const { punches, rejected } = await read(sample(name));
