@@ -4,9 +4,16 @@ import type { Day } from "../rules/calendar";
 import { foldName } from "../rules/people";
 import { isEmpty, readSwimmerNumber, withoutNumberFormat } from "./cells";
 import { cellAt, columnsByName, requireColumns, type Columns, type Vocabulary } from "./columns";
-import { dayIn, decideDateOrder, stampReader, type DateOrder, type OrderVerdict } from "./dates";
+import {
+  dayIn,
+  decideDateOrder,
+  stampReader,
+  type DateOrder,
+  type DateReading,
+  type OrderVerdict,
+} from "./dates";
 import { FileProblem, type RejectedRow } from "./problems";
-import { openTable, sampleOf, type Table } from "./table";
+import { openTable, sampleOf, type Pause, type Table } from "./table";
 
 const SWIMMER = "(the)?(swimmer|student|child|member|trainee|athlete|player|candidate)s?";
 const GUARDIAN = "(the)?(parent|guardian|father|mother|husband)s?";
@@ -115,12 +122,13 @@ function readSwimmer(
   return { ...details.data, batchName: words("batch").slice(0, LIMITS.nameLength) };
 }
 
-export function readSwimmerList(
+export async function readSwimmerList(
   table: Table,
   columns: Columns<ListRole>,
   today: Day,
   dateOrder?: DateOrder,
-): SwimmerList {
+  pause?: Pause,
+): Promise<SwimmerList> {
   requireColumns(columns, {
     name: "the swimmer's name",
     dob: "the date of birth",
@@ -130,11 +138,13 @@ export function readSwimmerList(
   });
   const readStamp = stampReader();
   const rows = [];
+  const dated: { line: number; date: DateReading }[] = [];
   for (const { line, cells } of table.rows()) {
     const cell = (role: ListRole): string => {
       const text = cellAt(cells, columns[role]);
       return isEmpty(text) ? "" : text;
     };
+    await pause?.();
     // Ruled sheets have rows with nothing but a serial number.
     if (cells.filter(Boolean).length === 1 && /^\d+$/.test(cells[0] ?? "")) continue;
     if (rows.push({ line, cell }) > LIMITS.swimmerListRows) {
@@ -143,18 +153,15 @@ export function readSwimmerList(
         `A list can hold ${LIMITS.swimmerListRows.toLocaleString("en-IN")} swimmers at most. Split the file.`,
       );
     }
+    for (const stamp of [readStamp(cell("dob")), readStamp(cell("joinedOn"))]) {
+      if (stamp) dated.push({ line, date: stamp.date });
+    }
   }
-  const dates = decideDateOrder(
-    rows.flatMap(({ line, cell }) =>
-      [readStamp(cell("dob")), readStamp(cell("joinedOn"))].flatMap((stamp) =>
-        stamp ? [{ line, date: stamp.date }] : [],
-      ),
-    ),
-    dateOrder,
-  );
+  const dates = decideDateOrder(dated, dateOrder);
 
   const list: SwimmerList = { swimmers: [], rejected: [], dates };
   for (const { line, cell } of rows) {
+    await pause?.();
     const swimmer = readSwimmer(cell, (role) => dayIn(readStamp(cell(role)), dates.order), today);
     if (typeof swimmer === "string") list.rejected.push({ line, reason: swimmer });
     else list.swimmers.push({ line, ...swimmer });

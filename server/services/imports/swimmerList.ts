@@ -6,14 +6,14 @@ import {
   readSwimmerList,
   type ListedSwimmer,
 } from "@shared/formats/swimmerList";
-import { inChunks } from "../../db/queries";
+import { among, inChunks } from "../../db/queries";
 import { invalid } from "../../errors";
 import { inTransaction, type Context, type MemberContext } from "../context";
 import { enrolledOn } from "../enrolments";
 import { registerSwimmer } from "../swimmers";
 import { chosenColumns, rememberColumns } from "./columnChoices";
 import { planList, type ListBatch, type ListPlan } from "./listPlan";
-import { giveWay } from "./pacing";
+import { giveWay, pacer } from "./pacing";
 import { rejectionsOf } from "./rejections";
 
 type Options = QueryOf<typeof importsApi.swimmers>;
@@ -26,9 +26,18 @@ async function planFor(
   batches: ListBatch[],
   { batchId, joinedOn = today }: Options,
 ): Promise<ListPlan> {
+  const births = swimmers.map(({ dob }) => dob);
+  const numbers = swimmers.flatMap(({ terminalId }) => terminalId ?? []);
   const registered = await db
     .selectFrom("swimmers")
     .select(["name", "dob", "code", "terminalId"])
+    .where((eb) =>
+      eb.or([
+        among(db, "dob", births),
+        among(db, "code", numbers),
+        among(db, "terminalId", numbers),
+      ]),
+    )
     .execute();
   const fallbackBatch = batches.find(({ id }) => id === batchId);
   const dated = swimmers.map((swimmer) => ({ ...swimmer, joinedOn: swimmer.joinedOn ?? joinedOn }));
@@ -89,13 +98,14 @@ export async function importSwimmerList(
   const table = openSwimmerList(bytes);
   const columns =
     (await chosenColumns(ctx, "swimmers", table, options.columns)) ?? findListColumns(table);
-  const list = readSwimmerList(table, columns, ctx.today, options.dateOrder);
+  const list = await readSwimmerList(table, columns, ctx.today, options.dateOrder, pacer());
   const batches = await ctx.db
     .selectFrom("batches")
     .select(["id", "name", "capacity", "endsOn"])
     .where("archivedOn", "is", null)
     .orderBy("name")
     .execute();
+  await giveWay();
   const plan = await planFor(ctx, list.swimmers, batches, options);
   const running = batches.filter(({ endsOn }) => endsOn === null || endsOn >= ctx.today);
 

@@ -86,9 +86,10 @@ test("a damaged watch file gives only laps that can be saved", () =>
   }));
 
 test("a damaged swimmer list gives only swimmers that can be registered", () =>
-  survives(["swimmers.csv"], (bytes) => {
+  survives(["swimmers.csv"], async (bytes) => {
     const table = openSwimmerList(bytes);
-    for (const swimmer of readSwimmerList(table, findListColumns(table), "2026-06-01").swimmers) {
+    const { swimmers } = await readSwimmerList(table, findListColumns(table), "2026-06-01");
+    for (const swimmer of swimmers) {
       expect(swimmer.name).toMatch(/^[^\0\uFFFD]+$/);
       expect(swimmer.guardianContact).toMatch(/^\+91\d{10}$/);
       expect(swimmer.dob < "2026-06-01").toBe(true);

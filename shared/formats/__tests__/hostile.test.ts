@@ -17,9 +17,9 @@ const READERS = {
   },
   list: {
     header: "Name,DOB,Gender,Parent,Mobile",
-    accepted(bytes) {
+    async accepted(bytes) {
       const table = openSwimmerList(bytes);
-      return readSwimmerList(table, findListColumns(table), "2026-06-01").swimmers;
+      return (await readSwimmerList(table, findListColumns(table), "2026-06-01")).swimmers;
     },
   },
   watch: {

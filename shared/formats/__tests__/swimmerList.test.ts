@@ -2,14 +2,14 @@ import { expect, test } from "vitest";
 import { findListColumns, identityOf, openSwimmerList, readSwimmerList } from "../swimmerList";
 import { sample, textFile } from "./files";
 
-function read(bytes) {
+async function read(bytes) {
   const table = openSwimmerList(bytes);
   return readSwimmerList(table, findListColumns(table), "2026-06-01");
 }
 const HEADER = "Name,DOB,Gender,Guardian,Phone";
 
-test("an office's list is read as it is kept", () => {
-  const { swimmers, rejected } = read(sample("swimmers.csv"));
+test("an office's list is read as it is kept", async () => {
+  const { swimmers, rejected } = await read(sample("swimmers.csv"));
   expect(
     swimmers.map((s) => [s.line, s.name, s.dob, s.gender, s.guardianContact, s.terminalId]),
   ).toEqual([
@@ -23,8 +23,8 @@ test("an office's list is read as it is kept", () => {
   expect(rejected).toEqual([{ line: 8, reason: expect.stringMatching(/date of birth/) }]);
 });
 
-test("split names, two mobiles, notes and a joining date are understood", () => {
-  const { swimmers, rejected } = read(
+test("split names, two mobiles, notes and a joining date are understood", async () => {
+  const { swimmers, rejected } = await read(
     textFile(
       "Sr,First Name,Last Name,Date of Birth (DD/MM/YYYY),M/F,Guardian,Father's Name,Father's Mobile No.,Medical History,Date of Joining",
       '1,Asha,Sample,4-Mar-85,G,,Parent One,9000000001 / 9000000002,"Asthma,',
@@ -54,19 +54,19 @@ test.each([
   ["Asha,2014-03-04,,Parent,9000000001", /gender/],
   ["Asha,2014-03-04,F,,9000000001", /guardian's name/],
   ["Asha,2014-03-04,F,Parent,9.19E+11", /mobile/],
-])("%s is rejected", (row, reason) => {
-  expect(read(textFile(HEADER, row)).rejected).toEqual([
+])("%s is rejected", async (row, reason) => {
+  expect((await read(textFile(HEADER, row))).rejected).toEqual([
     { line: 2, reason: expect.stringMatching(reason) },
   ]);
 });
 
-test("a name saved in an old Windows character set is rejected, not garbled", () => {
+test("a name saved in an old Windows character set is rejected, not garbled", async () => {
   const file = Buffer.from(`${HEADER}\nRenée,2014-03-04,F,Parent,9000000001`, "latin1");
-  expect(read(file).rejected[0].reason).toMatch(/CSV UTF-8/);
+  expect((await read(file)).rejected[0].reason).toMatch(/CSV UTF-8/);
 });
 
-test("a missing column is named", () => {
-  expect(() => read(textFile("Name,DOB,Gender,Guardian", "Asha,2014-03-04,F,Parent"))).toThrow(
-    /guardian's mobile/,
-  );
+test("a missing column is named", async () => {
+  await expect(
+    read(textFile("Name,DOB,Gender,Guardian", "Asha,2014-03-04,F,Parent")),
+  ).rejects.toThrow(/guardian's mobile/);
 });

@@ -5,7 +5,7 @@ import { planList } from "../listPlan";
 
 const today = "2026-06-01";
 const table = openSwimmerList(sample("swimmers.csv"));
-const { swimmers } = readSwimmerList(table, findListColumns(table), today);
+const { swimmers } = await readSwimmerList(table, findListColumns(table), today);
 const juniors = { id: "juniors", name: "Morning Juniors", endsOn: null };
 const plan = (around, rows = swimmers) =>
   planList(rows, { batches: [juniors], registered: [], today, ...around });
