@@ -1,15 +1,15 @@
 import type { UseMutationResult } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import type { Endpoint, RequestOf, ResponseOf } from "@shared/contract/endpoint";
 import { importsApi, type TerminalImport } from "@shared/contract/imports";
 import { swimmersApi } from "@shared/contract/swimmers";
 import type { Transfer } from "@/lib/api/http";
-import { useApiList, useApiQuery, type ApiList } from "./useApi";
+import { useApiList, type ApiList } from "./useApi";
 import { useOnlineCall } from "./useWrite";
 
 type Call<E extends Endpoint> = UseMutationResult<ResponseOf<E>, Error, RequestOf<E> & Transfer>;
 
-const PROGRESS_POLL_MS = 700;
+const PROGRESS_POLL_MS = 300;
 
 export const useImports = (): ApiList<TerminalImport> =>
   useApiList(importsApi.list, { query: { limit: 20 } });
@@ -24,16 +24,28 @@ export const useLinkTerminalId = (): Call<typeof swimmersApi.update> =>
 
 /** How much of the newest import the server has stored, from 0 to 1. */
 export function useStoredShare(watching: boolean): number {
-  const { data, refetch } = useApiQuery(
-    importsApi.list,
-    { query: { limit: 1 } },
-    { enabled: false },
-  );
+  const { mutate: ask } = useOnlineCall(importsApi.list);
+  const [share, setShare] = useState(0);
   useEffect(() => {
     if (!watching) return undefined;
-    const timer = setInterval(refetch, PROGRESS_POLL_MS);
-    return () => clearInterval(timer);
-  }, [watching, refetch]);
-  const newest = data?.items[0];
-  return newest?.status === "saving" ? newest.progress : 0;
+    let stopped = false;
+    function poll(): void {
+      if (stopped) return;
+      ask(
+        { query: { limit: 1 } },
+        {
+          onSuccess({ items: [newest] }) {
+            if (!stopped && newest?.status === "saving") setShare(newest.progress);
+          },
+          onSettled: () => setTimeout(poll, PROGRESS_POLL_MS),
+        },
+      );
+    }
+    poll();
+    return () => {
+      stopped = true;
+      setShare(0);
+    };
+  }, [watching, ask]);
+  return share;
 }

@@ -3,20 +3,9 @@ import { useTranslation } from "react-i18next";
 import type { Columns } from "@shared/formats/columns";
 import { Banner, Button, ListRow, Loading, Sheet } from "@/components";
 import type { PickedFile } from "@/lib/device/types";
-import type { FileHead, FileKind } from "./readers";
+import type { ColumnField, FileLayout } from "./layout";
+import type { FileHead } from "./readers";
 import { problemOf } from "./useImportFlow";
-
-export interface ColumnField {
-  role: string;
-  label: string;
-  required?: boolean;
-}
-
-/** What one kind of file holds. */
-export interface FileLayout {
-  kind: FileKind;
-  fields: ColumnField[];
-}
 
 interface Props {
   file: PickedFile;

@@ -7,13 +7,13 @@ import {
   Card,
   EmptyState,
   ListRow,
-  ProgressBar,
   RowGroup,
   Screen,
-  Text,
   type IconName,
 } from "@/components";
-import { ColumnsSheet, type FileLayout } from "./ColumnsSheet";
+import { ColumnsSheet } from "./ColumnsSheet";
+import { ImportProgress, type Progress } from "./ImportProgress";
+import type { FileLayout } from "./layout";
 import type { ImportFlow, ReadingChoices } from "./useImportFlow";
 
 interface Props<Review> {
@@ -29,8 +29,8 @@ interface Props<Review> {
   children?: ReactNode;
   /** Pinned under the review: the save button, and what it depends on. */
   footer?: ReactNode;
-  /** How far saving has come, from 0 to 1, while it goes on. */
-  saving?: number;
+  /** How far saving has come, while it goes on. */
+  saving?: Progress;
 }
 
 /** The frame of every import: choose a file, review what was understood, save. */
@@ -43,15 +43,7 @@ export function ImportFlowScreen<Review extends { columns: Columns }>(
   const [picking, setPicking] = useState(false);
   const busy = checking || saving !== undefined;
   const progress = busy && (
-    <>
-      <Text variant="label" aria-live="polite">
-        {t(checking ? "flow.checking" : "flow.saving")}
-      </Text>
-      <ProgressBar
-        label={t("flow.progress")}
-        percent={checking ? 10 + sent * 70 : (saving ?? 0) * 100}
-      />
-    </>
+    <ImportProgress doing={checking ? "checking" : "saving"} sent={sent} {...saving} />
   );
 
   const remedy = (): ReactNode => {

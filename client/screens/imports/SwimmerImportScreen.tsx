@@ -4,6 +4,7 @@ import type { SwimmerListReport } from "@shared/contract/imports";
 import { formatNumber } from "@shared/rules/numbers";
 import { Button, ListRow, RowGroup } from "@/components";
 import { ImportFlowScreen } from "@/components/imports/ImportFlowScreen";
+import { fileLayout } from "@/components/imports/layout";
 import {
   SwimmerListReviewPanel,
   type ListChoices,
@@ -14,15 +15,10 @@ import type { PickedFile } from "@/lib/device/types";
 import { toast, toastFailure } from "@/lib/feedback";
 import type { ScreenProps } from "@/navigation/routes";
 
-const NEEDED = ["name", "dob", "gender", "guardianName", "guardianContact"] as const;
-const OPTIONAL = [
-  "batch",
-  "terminalId",
-  "medicalNotes",
-  "joinedOn",
-  "middleName",
-  "surname",
-] as const;
+const COLUMNS = {
+  needed: ["name", "dob", "gender", "guardianName", "guardianContact"],
+  optional: ["batch", "terminalId", "medicalNotes", "joinedOn", "middleName", "surname"],
+} as const;
 
 export default function SwimmerImportScreen({
   navigation,
@@ -60,15 +56,8 @@ export default function SwimmerImportScreen({
       icon="users"
       prompt={t("list.prompt")}
       flow={flow}
-      layout={{
-        kind: "swimmers",
-        fields: [...NEEDED, ...OPTIONAL].map((role, index) => ({
-          role,
-          label: t(`list.columns.${role}`),
-          required: index < NEEDED.length,
-        })),
-      }}
-      saving={saving.isPending ? sent / 2 : undefined}
+      layout={fileLayout("swimmers", COLUMNS, (role) => t(`list.columns.${role}`))}
+      saving={saving.isPending ? { sent } : undefined}
       footer={
         <>
           {count > 0 && (

@@ -5,6 +5,7 @@ import { formatNumber } from "@shared/rules/numbers";
 import { Button } from "@/components";
 import { ImportFlowScreen } from "@/components/imports/ImportFlowScreen";
 import { ImportHistory } from "@/components/imports/ImportHistory";
+import { fileLayout } from "@/components/imports/layout";
 import { TerminalReviewPanel, type Decisions } from "@/components/imports/TerminalReviewPanel";
 import {
   readingQuery,
@@ -14,10 +15,8 @@ import {
 import { useStoredShare, useTerminalImport } from "@/hooks/imports";
 import { toast, toastFailure } from "@/lib/feedback";
 
-const ROLES = ["person", "date", "time", "outTime", "name"] as const;
+const COLUMNS = { needed: ["person", "date"], optional: ["time", "outTime", "name"] } as const;
 const UNDECIDED: Decisions = { leaveOut: [], assign: [] };
-/** The part of the progress bar that sending the file takes. */
-const UPLOAD_SHARE = 0.3;
 
 /** Worked out here, so that ticking a box does not send a long file again. */
 function changesAfter(
@@ -72,16 +71,9 @@ export default function TerminalImportScreen(): ReactElement {
       icon="hard-drive"
       prompt={t("terminal.prompt")}
       flow={flow}
-      layout={{
-        fields: ROLES.map((role) => ({
-          role,
-          label: t(`terminal.columns.${role}`),
-          required: role === "person" || role === "date",
-        })),
-        kind: "terminal",
-      }}
+      layout={fileLayout("terminal", COLUMNS, (role) => t(`terminal.columns.${role}`))}
       idle={<ImportHistory />}
-      saving={saving.isPending ? sent * UPLOAD_SHARE + stored * (1 - UPLOAD_SHARE) : undefined}
+      saving={saving.isPending ? { sent, stored } : undefined}
       footer={
         <Button
           icon="check"

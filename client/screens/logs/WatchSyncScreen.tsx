@@ -12,6 +12,7 @@ import { Banner, Button, Segmented } from "@/components";
 import { DateField, toggled, useSubmit, useZodForm } from "@/components/form";
 import { DateOrderBanner } from "@/components/imports/DateOrderBanner";
 import { ImportFlowScreen } from "@/components/imports/ImportFlowScreen";
+import { fileLayout } from "@/components/imports/layout";
 import { RejectedRows } from "@/components/imports/RejectedRows";
 import { ReviewCounts } from "@/components/imports/ReviewCounts";
 import { type ReadingChoices, useImportFlow } from "@/components/imports/useImportFlow";
@@ -25,8 +26,7 @@ import { recallColumns, rememberColumns } from "@/lib/logs/watchColumns";
 import type { ScreenProps } from "@/navigation/routes";
 
 const UNITS = ["m", "yd"] as const;
-const COLUMNS = ["distance", "duration", "date", "lap", "strokes"] as const;
-const NEEDED_COLUMNS = 2;
+const COLUMNS = { needed: ["distance", "duration"], optional: ["date", "lap", "strokes"] } as const;
 const dateForm = z.object({ date: day });
 
 type Choices = ReadingChoices & { unit?: (typeof UNITS)[number] };
@@ -103,14 +103,7 @@ export default function WatchSyncScreen({
       icon="watch"
       prompt={t("watch.prompt")}
       flow={flow}
-      layout={{
-        kind: "watch",
-        fields: COLUMNS.map((role, index) => ({
-          role,
-          label: t(`watch.columns.${role}`),
-          required: index < NEEDED_COLUMNS,
-        })),
-      }}
+      layout={fileLayout("watch", COLUMNS, (role) => t(`watch.columns.${role}`))}
       footer={
         <>
           {!!obstacle && <Banner tone="bad" message={obstacle} />}
