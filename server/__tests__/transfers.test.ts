@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
-import { addDays, eachDay } from "@shared/rules/calendar";
+import { eachDay } from "@shared/rules/calendar";
 import { startServer } from "./harness";
 
 const server = await startServer();
@@ -41,13 +41,36 @@ test("S5: after any transfers, in any order of dates, each day has the batch las
   );
 });
 
+test("A3: backdated transfers turn marks into visits and back, and lose none", async () => {
+  const past = `from=${JOINED}&to=2026-06-01`;
+  const { items } = await admin.get(`/sessions?${past}`);
+  const sessions = items.filter(({ batchName }) => batchName === "A" || batchName === "B");
+  const { id: swimmerId } = await register();
+  const mark = { swimmerId, status: "present", method: "tap", markedAt: "2026-06-01T06:00:00Z" };
+  for (const { id } of sessions) await admin.post("/attendance", { ...mark, sessionId: id });
+  for (const [name, day, present] of [
+    ["B", "2026-05-30", 5],
+    ["C", "2026-05-29", 1],
+    ["B", JOINED, 5],
+    ["C", JOINED, 0],
+  ] as const) {
+    await move({ id: swimmerId }, name, day);
+    const counts = { present, extra: 10 - present };
+    expect(await admin.get(`/attendance/summary?${past}`)).toMatchObject(counts);
+    expect(await admin.get(`/attendance/summary?${past}&swimmerId=${swimmerId}`)).toMatchObject(
+      counts,
+    );
+    expect((await admin.get(`/attendance?swimmerId=${swimmerId}`)).items).toHaveLength(10);
+  }
+});
+
 test("S5: bringing a transfer forward leaves a second batch that ends the same day alone", async () => {
   const swimmer = await register();
   const dryland = (change) => admin.post("/enrolments", { swimmerIds: [swimmer.id], ...change });
   await dryland({ toBatchId: batches.Dryland.id, effectiveOn: JOINED });
   await dryland({ fromBatchId: batches.Dryland.id, effectiveOn: "2026-06-05" });
   await move(swimmer, "B", "2026-06-05");
-  await move(swimmer, "C", addDays("2026-06-05", -2));
+  await move(swimmer, "C", "2026-06-03");
   expect((await placesOf(swimmer)).slice(5)).toEqual([
     "A,Dryland",
     "C,Dryland",
