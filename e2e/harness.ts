@@ -1,6 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { test as base } from "@playwright/test";
 import { TOKEN_STORE_HEADER } from "@shared/contract/auth";
-import { dayOf } from "@shared/rules/calendar";
+import { addDays, dayOf, instantOf } from "@shared/rules/calendar";
 import { startServer } from "@server/__tests__/harness";
 
 export { expect } from "@playwright/test";
@@ -8,7 +9,13 @@ export const today = () => dayOf(Date.now());
 
 /** Each test gets the real server, on a database of its own, serving the exported app. */
 export const test = base.extend<any>({
-  server: async ({ browserName: _ }, provide) => {
+  server: async ({ browserName: _ }, provide, testInfo) => {
+    // A test takes "today" to be one day, so it waits for a midnight that it might run into.
+    const untilMidnight = instantOf(addDays(today(), 1)) - Date.now();
+    if (untilMidnight < testInfo.timeout) {
+      testInfo.setTimeout(testInfo.timeout + untilMidnight);
+      await sleep(untilMidnight + 1000);
+    }
     const server = await startServer({ realClock: true });
     await provide(server);
     await server.close();
