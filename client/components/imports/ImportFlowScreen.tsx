@@ -83,7 +83,7 @@ export function ImportFlowScreen<Review extends { columns: Columns }>(
   return (
     <Screen
       title={title}
-      subtitle={review ? t("flow.nothingSaved") : undefined}
+      subtitle={review ? t(saving ? "flow.stay" : "flow.nothingSaved") : undefined}
       onBack={saving === undefined ? flow.reset : undefined}
       footer={progress || (review && footer)}
     >
