@@ -43,8 +43,8 @@ export function linesOf(bytes: Uint8Array): string[] {
   if (otherKind) throw new FileProblem("unreadable_file", otherKind[1]);
   const lines = text.split(/\r\r?\n|\r|\n/, LIMITS.fileLines + 1);
   if (lines.length > LIMITS.fileLines) throw tooManyRows();
-  // A spreadsheet may write out a million empty rows after the last full one.
-  return lines.slice(0, lines.findLastIndex((line) => /[^\s,;|]/.test(line)) + 1);
+  // A spreadsheet may write out a million empty rows, which are cheaper to skip once emptied.
+  return lines.map((line) => (/[^\s,;|]/.test(line) ? line : ""));
 }
 
 /** A spreadsheet that held each line in one cell saves it inside quotes. */
@@ -97,6 +97,7 @@ export function* rowsOf(lines: string[], delimiter: string, from = 0): Generator
   }
 
   for (let next = from; next < lines.length;) {
+    while (lines[next] === "") next++;
     const start = next;
     const block = lines.slice(start, start + LINES_PER_BLOCK).map((line) => clean(line));
     const blank = block.map((text) => BLANK_LINE.test(text));
