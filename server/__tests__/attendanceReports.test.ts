@@ -80,6 +80,26 @@ test("A2 and A3 groups pool their counts, and a guest stays outside them", async
   expect((await admin.get("/dashboard")).attendanceTodayPct).toBe(100);
 });
 
+test("a swimmer's marks are all found as backdated moves make them a guest and a member", async () => {
+  const scene = await registerScene(server, ["Asha"]);
+  const { admin, sessions, swimmers, dailyBatch, sessionsOf, summary } = scene;
+  const [{ id, batchId }] = swimmers;
+  const squad = await dailyBatch({ name: "Squad" });
+  server.setTime("2026-06-10");
+  await take(scene, sessions, swimmers[0], "PPP");
+  await take(scene, await sessionsOf(squad), swimmers[0], "P");
+
+  for (const [to, counts] of [
+    [batchId, { present: 3, extra: 1 }],
+    [squad.id, { present: 1, extra: 3 }],
+    [batchId, { present: 3, extra: 1 }],
+  ]) {
+    await admin.patch(`/swimmers/${id}`, { batchId: to, effectiveOn: "2026-06-01" });
+    expect(await summary(`swimmerId=${id}`)).toMatchObject(counts);
+    expect((await admin.get(`/attendance?swimmerId=${id}`)).items).toHaveLength(4);
+  }
+});
+
 test("a swimmer's login sees its own calendar and figures, and nobody else's", async () => {
   const scene = await registerScene(server);
   const [asha, kabir] = scene.swimmers;
