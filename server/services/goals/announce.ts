@@ -16,11 +16,27 @@ function wording({ metric, event, current, target }: GoalRow, name: string): str
   return `${name} ${deed}. The target was ${formatFigure(metric, target)}.`;
 }
 
+/** Half an import can meet an attendance goal that the whole misses. The job tells those later. */
+async function withWholeRecords({ db }: Context, rows: GoalRow[]): Promise<GoalRow[]> {
+  if (!rows.some(({ metric }) => metric === "attendancePct")) return rows;
+  const unfinished = await db
+    .selectFrom("imports")
+    .select(["firstDay", "lastDay"])
+    .where("status", "!=", "saved")
+    .execute();
+  const isWaiting = ({ startsOn, deadline }: GoalRow): boolean =>
+    unfinished.some(
+      ({ firstDay, lastDay }) => (firstDay ?? "") <= deadline && startsOn <= (lastDay ?? ""),
+    );
+  return rows.filter((row) => row.metric !== "attendancePct" || !isWaiting(row));
+}
+
 /** Tells the swimmer's logins, the goal's author and the batch's coach, once for each target. */
 export async function announceGoals(ctx: Context, rows: readonly GoalRow[]): Promise<void> {
   const { db } = ctx;
-  const due = rows.filter(
-    (row) => isAchievedForGood(row, ctx.today) && row.announcedTarget !== row.target,
+  const due = await withWholeRecords(
+    ctx,
+    rows.filter((row) => isAchievedForGood(row, ctx.today) && row.announcedTarget !== row.target),
   );
   if (due.length === 0) return;
   const swimmerIds = due.map(({ swimmerId }) => swimmerId);

@@ -57,3 +57,25 @@ test("one file sent twice at once marks everyone once", async () => {
   expect(await summary(a)).toMatchObject({ held: 212, present: 53, late: 53 });
   expect((await listed(a)).every(({ status }) => status === "saved")).toBe(true);
 });
+
+test("a goal that half an import meets is not announced, and one that the whole meets is", async () => {
+  const academy = await terminalAcademy(server);
+  const { admin, swimmers } = academy;
+  const terms = { metric: "attendancePct", startsOn: "2026-06-01", deadline: "2026-11-30" };
+  for (const { id: swimmerId } of [swimmers[101], swimmers[103]])
+    await admin.post("/goals", { ...terms, swimmerId, baseline: 50, target: 90 });
+  const leavingInAugust = textFile(
+    ...eachDay("2026-06-01", "2026-11-30").map((day) => `101,${day} 05:25`),
+    ...eachDay("2026-06-01", "2026-08-01").map((day) => `103,${day} 05:25`),
+  );
+  async function announced() {
+    await server.runJobs();
+    const { items } = await admin.get("/notifications");
+    return items.filter(({ topic }) => topic === "goal").map(({ body }) => body);
+  }
+
+  await failingAt(4, () => academy.add(leavingInAugust));
+  expect(await announced()).toEqual([]);
+  await academy.add(leavingInAugust);
+  expect(await announced()).toEqual([expect.stringContaining("Swimmer 101 attended 100%")]);
+});
