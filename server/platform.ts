@@ -19,7 +19,7 @@ export interface Platform {
   /** Tests have every answer checked against the contract. */
   checkAnswers?: boolean;
 }
-export type PlatformOptions = Partial<Pick<Platform, "clock" | "gatewayUrl" | "checkAnswers">> & {
+type PlatformOptions = Partial<Pick<Platform, "clock" | "gatewayUrl" | "checkAnswers">> & {
   inMemory?: boolean;
 };
 

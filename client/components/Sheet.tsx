@@ -10,7 +10,7 @@ import { Overlay } from "./Overlay";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 
-export interface SheetProps {
+interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;

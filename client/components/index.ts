@@ -9,7 +9,6 @@ export { DeleteButton } from "./DeleteButton";
 export { EmptyState } from "./EmptyState";
 export { Icon, IconTile, type IconName } from "./Icon";
 export { Input } from "./Input";
-export { Legend } from "./Legend";
 export { DetailRow, ListRow } from "./ListRow";
 export { ListScreen } from "./ListScreen";
 export { DayGrid, MonthCalendar } from "./MonthCalendar";

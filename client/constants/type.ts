@@ -2,7 +2,7 @@ import { Platform, type TextStyle } from "react-native";
 
 // A browser draws text before the font arrives, so it needs a stand-in.
 const standIn = Platform.OS === "web" ? ", system-ui, sans-serif" : "";
-export const FONT = {
+const FONT = {
   semibold: `Montserrat_600SemiBold${standIn}`,
   bold: `Montserrat_700Bold${standIn}`,
 } as const;

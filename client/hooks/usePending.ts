@@ -13,7 +13,7 @@ import { useInView } from "./useApi";
 
 const listenToNothing = () => (): void => undefined;
 
-export type WriteTo<E extends Endpoint> = Omit<Write, "body"> & { body: BodyOf<E> };
+type WriteTo<E extends Endpoint> = Omit<Write, "body"> & { body: BodyOf<E> };
 
 /** Every unsent write, oldest first; with `readAt`, also those sent since that read started. */
 export function useWrites(readAt: number = Infinity): Write[] {

@@ -9,10 +9,10 @@ import { newId } from "@/lib/device/ids";
 import { createdId, type NewWrite } from "@/lib/outbox/write";
 import { useWorkspace } from "@/lib/session";
 
-export type QueuedRequest<E extends Endpoint> = RequestOf<E> & Pick<NewWrite, "label" | "mergeKey">;
+type QueuedRequest<E extends Endpoint> = RequestOf<E> & Pick<NewWrite, "label" | "mergeKey">;
 
 /** `id` is that of the record created or changed, which is known offline too. */
-export type Saved<T> = { id: string } & (
+type Saved<T> = { id: string } & (
   { status: "saved"; record: T } | { status: "queued"; record?: undefined }
 );
 

@@ -3,7 +3,7 @@ import type { KeyValueStore } from "./ports";
 const KEY = "server-clock";
 const DRIFT_WORTH_SAVING_MS = 1000;
 
-export interface ServerClock {
+interface ServerClock {
   restore(): Promise<void>;
   observe(serverTime: number): void;
   now(): number;

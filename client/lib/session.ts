@@ -3,7 +3,7 @@ import type { Membership } from "@shared/contract/auth";
 import { ApiError } from "./api/failure";
 import type { Workspace } from "./workspace";
 
-export interface Session {
+interface Session {
   status: "loading" | "signedOut" | "noMember" | "ready";
   email: string | null;
   member: Membership | null;

@@ -20,7 +20,7 @@ const SQL_TYPES = {
 };
 type ColumnType = keyof typeof SQL_TYPES;
 
-export interface TableDesign {
+interface TableDesign {
   /** `?` allows null. */
   columns: Record<string, ColumnType | `${ColumnType}?`>;
   /** `["id"]` unless given. */

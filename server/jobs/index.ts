@@ -6,7 +6,7 @@ import { billSwimmers } from "../services/fees/billing";
 import { pollLinks } from "../services/fees/links";
 import { tidyAcademy } from "./tidy";
 
-export interface Job {
+interface Job {
   /** Called for each academy, in a transaction. It must be safe to run again. */
   run(ctx: Context): Promise<unknown>;
   /** The job opens its own transactions, because it waits on the network. */

@@ -8,7 +8,7 @@ import { once } from "./idempotency";
 import { parseInput } from "./input";
 import { checkReferences, loadRecord } from "./references";
 
-export interface RawCall {
+interface RawCall {
   id?: string;
   query?: unknown;
   body?: unknown;

@@ -34,7 +34,7 @@ interface MemberCall<E extends Endpoint, T extends TableName> extends Input<E> {
   file: Upload;
   idempotencyKey?: string;
 }
-export interface OpenCall<E extends Endpoint> extends Input<E> {
+interface OpenCall<E extends Endpoint> extends Input<E> {
   platform: Platform;
   id: string;
   raw: Buffer;

@@ -5,7 +5,7 @@ import { toIso } from "@shared/rules/calendar";
 import { paginate, preparedRows, type NewRow } from "../db/queries";
 import type { Context, MemberContext } from "./context";
 
-export interface Notifier {
+interface Notifier {
   /** To members by uid, or to a swimmer's logins by the swimmer's id. Each `id` reaches a user once. */
   schedule(
     userIds: string | string[],

@@ -11,7 +11,7 @@ export const SERVER_TIME_HEADER = "X-Server-Time";
 export const IDEMPOTENCY_HEADER = "Idempotency-Key";
 
 const BAD_EMAIL = "Enter a valid email address.";
-export const email = z
+const email = z
   .string(BAD_EMAIL)
   .trim()
   .toLowerCase()

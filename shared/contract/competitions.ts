@@ -24,7 +24,7 @@ export const competition = result.extend({
 export type Competition = z.infer<typeof competition>;
 
 const BAD_RANK = "Enter a place from 1 to 9,999.";
-export const competitionDetails = resultDetails.extend({
+const competitionDetails = resultDetails.extend({
   meet: requiredText("Enter the meet's name."),
   level: meetLevel,
   rank: z.int(BAD_RANK).min(1, BAD_RANK).max(9999, BAD_RANK).nullish(),

@@ -25,7 +25,7 @@ export const feePlanDetails = z.object({
     .max(LIMITS.feePaise, "Enter ₹10,00,000 at most."),
   period: feePeriod,
 });
-export const newFeePlan = feePlanDetails.extend({ id: clientId });
+const newFeePlan = feePlanDetails.extend({ id: clientId });
 
 export const feePlansApi = {
   list: endpoint({

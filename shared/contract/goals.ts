@@ -10,8 +10,7 @@ export const goalMetric = z.enum(
 );
 export type GoalMetric = z.infer<typeof goalMetric>;
 
-export const goalStatus = z.enum(["active", "achieved", "missed"]);
-export type GoalStatus = z.infer<typeof goalStatus>;
+const goalStatus = z.enum(["active", "achieved", "missed"]);
 /** `waiting` has no result yet, so it is neither on track nor behind. */
 export const goalStanding = z.enum(["achieved", "onTrack", "behind", "waiting", "missed"]);
 export type GoalStanding = z.infer<typeof goalStanding>;
@@ -98,7 +97,7 @@ const goalFigures = z.object({
   baseline: z.number("Enter the baseline."),
   target: z.number("Enter the target."),
 });
-export const goalDetails = goalFigures.extend({
+const goalDetails = goalFigures.extend({
   event: swimEvent.nullish(),
   /** The academy's pool when left out. */
   course: course.nullish(),

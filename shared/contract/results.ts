@@ -15,7 +15,7 @@ export const swimEvent = z
   });
 
 const BAD_TIME = "Enter a time above zero and under 60 minutes, such as 1:05.20.";
-export const swimTime = z.int(BAD_TIME).positive(BAD_TIME).lt(SWIM_TIME_LIMIT_MS, BAD_TIME);
+const swimTime = z.int(BAD_TIME).positive(BAD_TIME).lt(SWIM_TIME_LIMIT_MS, BAD_TIME);
 
 /** What a time trial and a competition result have in common. */
 export const result = z.object({

@@ -3,8 +3,7 @@ import { END_AFTER_START, endsAfterStart, warnings } from "./batches";
 import { endpoint } from "./endpoint";
 import { clientId, clockTime, day, id, note, pageOf, pageQuery, requiredText } from "./fields";
 
-export const sessionStatus = z.enum(["planned", "held", "cancelled"]);
-export type SessionStatus = z.infer<typeof sessionStatus>;
+const sessionStatus = z.enum(["planned", "held", "cancelled"]);
 
 export const session = z.object({
   id,

@@ -48,7 +48,7 @@ const tidied = (tidy: (typed: string) => string | null, message: string): z.ZodS
     .refine((typed) => tidy(typed) !== null, message)
     .overwrite((typed) => tidy(typed) ?? typed);
 
-export const terminalId = tidied(normaliseSwimmerNumber, "A terminal id is a number above zero.");
+const terminalId = tidied(normaliseSwimmerNumber, "A terminal id is a number above zero.");
 
 export const swimmerDetails = z.object({
   name: requiredText("Enter the swimmer's name."),

@@ -17,7 +17,6 @@ export const batchTrial = resultDetails.pick({ event: true, course: true, date: 
     .min(1, "Enter at least one time.")
     .max(LIMITS.swimmersPerSave, "Save fewer times at once."),
 });
-export type BatchTrial = z.output<typeof batchTrial>;
 
 export const trialsApi = {
   list: endpoint({

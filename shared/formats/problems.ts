@@ -1,7 +1,6 @@
 import { LIMITS } from "../limits";
 
-export type FileProblemCode =
-  "unreadable_file" | "file_too_large" | "columns_needed" | "mixed_dates";
+type FileProblemCode = "unreadable_file" | "file_too_large" | "columns_needed" | "mixed_dates";
 
 /** The whole file cannot be read. The message tells the user what to do about it. */
 export class FileProblem extends Error {

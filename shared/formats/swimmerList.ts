@@ -40,7 +40,7 @@ const VOCABULARY = {
   medicalNotes: [/^(medical|health)(notes?|history|conditions?|issues?|info)?$|^allergies$/],
   joinedOn: [/^(doj|joined(on)?|(joining|admission|join)date|dateof(joining|admission))$/],
 } satisfies Vocabulary<string>;
-export type ListRole = keyof typeof VOCABULARY;
+type ListRole = keyof typeof VOCABULARY;
 
 export interface ListedSwimmer {
   line: number;
@@ -56,7 +56,7 @@ export interface ListedSwimmer {
   joinedOn?: Day;
 }
 
-export interface SwimmerList {
+interface SwimmerList {
   swimmers: ListedSwimmer[];
   rejected: RejectedRow[];
   dates: OrderVerdict;

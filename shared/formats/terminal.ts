@@ -18,7 +18,7 @@ export interface WrittenPunch {
   time: number;
 }
 
-export interface TerminalLog {
+interface TerminalLog {
   rowCount: number;
   punches: WrittenPunch[];
   rejected: RejectedRow[];

@@ -19,10 +19,10 @@ import {
 import type { RejectedRow } from "./problems";
 import { openTable, type Table } from "./table";
 
-export type WatchRole = "date" | "lap" | "distance" | "duration" | "strokes" | "stroke";
-export type DistanceUnit = "m" | "yd" | "km";
+type WatchRole = "date" | "lap" | "distance" | "duration" | "strokes" | "stroke";
+type DistanceUnit = "m" | "yd" | "km";
 
-export interface WatchLap {
+interface WatchLap {
   n: number;
   distanceM: number;
   /** Keeps its fractions of a second. */
@@ -50,7 +50,7 @@ export interface WatchFile {
   dates: OrderVerdict;
 }
 
-export interface WatchChoices {
+interface WatchChoices {
   columns?: Columns<WatchRole>;
   /** For a file that states no unit; metres by default. */
   unit?: DistanceUnit;

@@ -16,7 +16,7 @@ export interface HistoryMark {
   /** Withdraws that mark, as if it had never been made. */
   undoes?: string | null;
 }
-export type InForce<M extends HistoryMark> = M & { status: AttendanceStatus };
+type InForce<M extends HistoryMark> = M & { status: AttendanceStatus };
 
 export const LOW_ATTENDANCE_PCT = 75;
 export const ABSENCES_RUNNING = 3;
@@ -58,7 +58,7 @@ export interface Tally {
   late: number;
 }
 
-export interface Counts extends Tally {
+interface Counts extends Tally {
   /** Unmarked swimmers included. */
   absent: number;
   pct: number | null;

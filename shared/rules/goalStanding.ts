@@ -4,7 +4,7 @@ import { addDays, type Day } from "./calendar";
 import { goalProgress } from "./goals";
 
 type Decided = GoalTerms & GoalOutcome;
-export type BoardFacts = Pick<
+type BoardFacts = Pick<
   Decided,
   "metric" | "startsOn" | "deadline" | "achievedOn" | "lastResultOn" | "onTrackUntil"
 >;

@@ -5,7 +5,7 @@ import { daysBetween } from "./calendar";
 import { formatNumber, formatPercent } from "./numbers";
 import { formatSwimTime, SWIM_TIME_LIMIT_MS } from "./swimTimes";
 
-export type GoalProblems = Partial<Record<"event" | "baseline" | "target" | "deadline", string>>;
+type GoalProblems = Partial<Record<"event" | "baseline" | "target" | "deadline", string>>;
 
 interface Scale {
   min: number;

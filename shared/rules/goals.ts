@@ -40,7 +40,7 @@ const NEAR_MISSES_SHOWN = 5;
 /** Absorbs floating-point error in a ratio, so that exactly half way counts as half way. */
 const SLACK = 1e-9;
 
-export const lowerIsBetter = (aim: Aim): boolean =>
+const lowerIsBetter = (aim: Aim): boolean =>
   aim.metric === "eventTime" || (aim.metric === "weight" && aim.target < aim.baseline);
 
 const reaches = (aim: Aim, value: number, mark: number): boolean =>

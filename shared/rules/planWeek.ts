@@ -4,7 +4,7 @@ import type { ClockTime } from "./calendar";
 type CountedPlan = Pick<Plan, "session" | "assignees" | "distanceM">;
 
 /** The batches that swim a plan as a whole. A cancelled session's batch does not. */
-export function batchesOfPlan({ session, assignees }: CountedPlan): string[] {
+function batchesOfPlan({ session, assignees }: CountedPlan): string[] {
   const ofSession = session && !session.cancelled ? [session.batchId] : [];
   return [...new Set([...ofSession, ...assignees.batchIds])];
 }

@@ -17,7 +17,7 @@ export interface Punch {
   assignedTo?: string;
 }
 
-export interface PunchMark {
+interface PunchMark {
   status: "present" | "late";
   markedAt: number;
 }

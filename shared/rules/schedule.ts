@@ -14,7 +14,7 @@ import {
 /** Sessions exist through this day. */
 export const horizonOf = (today: Day): Day => addDays(today, 55);
 
-export interface Timetabled {
+interface Timetabled {
   id: string;
   startsOn: Day;
   endsOn: Day | null;

@@ -12,7 +12,7 @@ export const RACE_DISTANCES: Record<Stroke, readonly number[]> = {
 
 /** A distance and a stroke, written `50 free`. */
 export type SwimEvent = string;
-export interface EventParts {
+interface EventParts {
   distanceM: number;
   stroke: Stroke;
 }

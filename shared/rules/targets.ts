@@ -3,7 +3,7 @@ import type { WorkoutRow } from "../contract/workout";
 import { eventOf, type SwimEvent } from "./swimTimes";
 import { flattenRows } from "./workout";
 
-export type Effort = Pick<Target, "event" | "effortPct">;
+type Effort = Pick<Target, "event" | "effortPct">;
 
 /** What a row is paced by. Kick, pull and drill are not raced, so no best stands behind them. */
 export function effortOf(row: WorkoutRow): Effort | null {

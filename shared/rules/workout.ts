@@ -2,7 +2,7 @@ import type { Intensity, SetStroke, SwimMode, WorkoutRow, WorkoutSet } from "../
 
 /** A row's position: its index, then its index inside each round. */
 export type RowPath = number[];
-export interface PlacedRow {
+interface PlacedRow {
   row: WorkoutRow;
   path: RowPath;
   /** How often the rounds around it repeat it. */
@@ -45,7 +45,7 @@ function rowSeconds(row: WorkoutRow): number {
   return isSet(row) ? row.reps * (row.sendOffS ?? workSeconds(row) + (row.restS ?? 0)) : 0;
 }
 
-export interface WorkoutTotals {
+interface WorkoutTotals {
   distanceM: number;
   /** An estimate: send-offs as written, and a steady club pace where there is none. */
   durationS: number;
@@ -80,7 +80,7 @@ export function workoutTotals(rows: WorkoutRow[]): WorkoutTotals {
 
 export const workoutMetres = (rows: WorkoutRow[]): number => workoutTotals(rows).distanceM;
 
-export interface WorkoutSection {
+interface WorkoutSection {
   /** Null for the rows before the first heading. */
   title: string | null;
   rows: WorkoutRow[];

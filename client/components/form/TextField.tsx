@@ -4,7 +4,7 @@ import { parseNumber } from "@shared/rules/numbers";
 import { Input, type InputProps } from "../Input";
 import { Field, type FieldProps } from "./Field";
 
-export type TypedFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+type TypedFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<InputProps, "value" | "onChangeText" | "error">;
 
 interface Reading<Value> {

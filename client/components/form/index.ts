@@ -7,6 +7,5 @@ export { FormScreen, FormSheet } from "./FormScreen";
 export { SelectBox } from "./SelectBox";
 export { OptionSheet, SelectField } from "./SelectField";
 export { NumberField, ParsedField, TextField } from "./TextField";
-export { useDiscardGuard } from "./useDiscardGuard";
 export { useSubmit } from "./useSubmit";
 export { useZodForm } from "./useZodForm";

@@ -11,7 +11,7 @@ export interface ReadingChoices {
   dateOrder?: DateOrder;
 }
 
-export interface ImportProblem {
+interface ImportProblem {
   code: string | undefined;
   message: string;
 }

@@ -19,7 +19,7 @@ export interface TokenStore {
   save(tokens: Tokens | null): Promise<void>;
 }
 
-export interface AuthOptions {
+interface AuthOptions {
   http: Http;
   tokenStore: TokenStore;
   storage: KeyValueStore;
@@ -28,7 +28,7 @@ export interface AuthOptions {
   onAccount: (account: Account | null) => void;
 }
 
-export interface Auth {
+interface Auth {
   /** Sends with the access token, refreshing it once. With `uid`, only ever as that member. */
   send(request: HttpRequest, uid?: string): Promise<unknown>;
   refresh(): Promise<void>;

@@ -25,7 +25,7 @@ export interface HttpRequest extends Transfer {
   idempotencyKey?: string;
 }
 
-export interface HttpOptions {
+interface HttpOptions {
   baseURL: string;
   headers?: Record<string, string>;
   timeoutMs?: number;

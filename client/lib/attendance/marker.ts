@@ -7,7 +7,7 @@ import type { OwnMark, ShownRow, UnseenWrite } from "./overlay";
 type Change = Pick<OwnMark, "swimmerId" | "status"> &
   Partial<Pick<OwnMark, "method" | "fill" | "undoes">>;
 
-export interface MarkerPorts {
+interface MarkerPorts {
   sessionId: string;
   /** The rows as shown, with these writes, which are still being stored, laid over them too. */
   rows(storing: UnseenWrite[]): ShownRow[];

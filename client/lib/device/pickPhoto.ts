@@ -9,8 +9,7 @@ const LONGEST_SIDE = 1024;
 const JPEG_QUALITY = 0.8;
 
 export type PhotoOrigin = "camera" | "library";
-export type PickedPhoto =
-  { status: "picked"; bytes: Uint8Array } | { status: "cancelled" | "denied" };
+type PickedPhoto = { status: "picked"; bytes: Uint8Array } | { status: "cancelled" | "denied" };
 
 /** A small JPEG. Drawing it anew also drops the place where it was taken. */
 export async function pickPhoto(origin: PhotoOrigin): Promise<PickedPhoto> {

@@ -16,7 +16,7 @@ export type OutboxEvent =
   | { type: "failed"; write: Write; failure: Failure }
   | { type: "photoDropped"; write: Write };
 
-export interface ReplayPorts {
+interface ReplayPorts {
   store: WriteStore;
   send(request: HttpRequest): Promise<unknown>;
   uploadPhoto(url: string): Promise<string>;
@@ -26,7 +26,7 @@ export interface ReplayPorts {
   isRunning(): boolean;
 }
 
-export interface Replay {
+interface Replay {
   /** Sends all that can go now. Gives the wait until the next try, or null when none is due. */
   drain(): Promise<number | null>;
   endBackoff(): void;

@@ -36,7 +36,7 @@ export const createdId = ({ method, body }: NewWrite): string | undefined =>
 const mentionedIds = ({ targetId, body }: Write): string[] =>
   JSON.stringify([targetId, body]).match(UUID) ?? [];
 
-export interface Holds {
+interface Holds {
   add(write: Write): void;
   /** The write that must go through before this one may. */
   blockerOf(write: Write): Write | undefined;

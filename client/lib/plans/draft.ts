@@ -5,7 +5,7 @@ import { writeWorkout } from "@shared/formats/workout/write";
 /** One workout in the editor. The view in use holds it; the other is made on switching. */
 export type WorkoutDraft = { view: "rows"; rows: WorkoutRow[] } | { view: "text"; text: string };
 
-export interface DraftReading extends WorkoutReading {
+interface DraftReading extends WorkoutReading {
   /** Why the plan as a whole cannot be saved. */
   planFault: string | null;
   /** Messages by the row's path, such as `2.0`. */

@@ -3,7 +3,7 @@ import type { BodyOf, QueryOf } from "@shared/contract/endpoint";
 import { isWriteTo, type SyncState } from "../outbox/overlay";
 import type { Write } from "../outbox/write";
 
-export interface CompletionState {
+interface CompletionState {
   completion: Completion | null;
   sync?: SyncState;
 }

@@ -8,7 +8,7 @@ import { currentWorkspace } from "../session";
 import type { Workspace } from "../workspace";
 
 /** An answer, with the outbox's tick from when it was asked for. */
-export interface Read<T> {
+interface Read<T> {
   value: T;
   startedAt: number;
 }

@@ -9,7 +9,7 @@ import { headcountsIn } from "./rosters";
 import { IS_GUEST } from "./guests";
 
 export type Scope = DayRange & { batchId?: string };
-export type SessionTally = Tally & { batchId: string; date: Day; extra: number };
+type SessionTally = Tally & { batchId: string; date: Day; extra: number };
 
 export function heldSessions(
   { db }: Context,

@@ -24,7 +24,7 @@ export interface PunchEffect {
   punchWins: boolean;
 }
 
-export type Findings = Pick<
+type Findings = Pick<
   TerminalReport,
   | "matched"
   | "repeats"
@@ -36,12 +36,12 @@ export type Findings = Pick<
   | "unclear"
 >;
 
-export interface FindingsInput {
+interface FindingsInput {
   swimmerNames: Map<string, string>;
   graceMinutes: number;
 }
 
-export interface FindingsBook {
+interface FindingsBook {
   add(days: Map<Day, FilePunch[]>, rematched: Rematch, effects: PunchEffect[]): void;
   close(): Findings;
 }

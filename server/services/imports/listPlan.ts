@@ -10,7 +10,7 @@ export interface ListBatch {
   endsOn: Day | null;
 }
 
-export interface ListSurroundings {
+interface ListSurroundings {
   batches: ListBatch[];
   /** For rows that name no batch. */
   fallbackBatch: ListBatch | undefined;

@@ -21,7 +21,7 @@ export interface Placement {
   unknown: Map<string, number[]>;
 }
 
-export interface PlacementInput {
+interface PlacementInput {
   punches: WrittenPunch[];
   order: DateOrder;
   /** By code and by terminal id. */

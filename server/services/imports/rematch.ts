@@ -21,7 +21,7 @@ export interface Rematch {
   deciding: PunchBook;
 }
 
-export interface RematchInput {
+interface RematchInput {
   timetable: Timetable;
   /** The punches being added or taken away. Only their swimmers are looked at. */
   changing: Map<Day, SheetPunch[]>;

@@ -13,7 +13,7 @@ export interface SessionRow {
 }
 
 /** Both days are included; `to` is null while the swimmer is still in the batch. */
-export interface EnrolmentRow {
+interface EnrolmentRow {
   swimmerId: string;
   batchId: string;
   from: Day;

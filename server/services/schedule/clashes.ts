@@ -3,7 +3,7 @@ import type { Day } from "@shared/rules/calendar";
 import { groupBy, overlaps, type Timing } from "@shared/rules/schedule";
 import type { Context } from "../context";
 
-export interface Booking extends Timing {
+interface Booking extends Timing {
   id: string;
   batchId: string;
   batchName: string;
