@@ -74,7 +74,7 @@ test("a goal that half an import meets is not announced, and one that the whole 
     return items.filter(({ topic }) => topic === "goal").map(({ body }) => body);
   }
 
-  await failingAt(4, () => academy.add(leavingInAugust));
+  await failingAt(3, () => academy.add(leavingInAugust));
   expect(await announced()).toEqual([]);
   await academy.add(leavingInAugust);
   expect(await announced()).toEqual([expect.stringContaining("Swimmer 101 attended 100%")]);
