@@ -24,7 +24,7 @@ const barOf = (page) => page.getByRole("progressbar", { name: /50.*free in 30\.0
 const openTab = (page, name) =>
   page.getByRole("tab", { name }).or(page.getByRole("link", { name })).click();
 
-async function addFromProgress(page, action) {
+async function add(page, action) {
   await page.getByRole("button", { name: "Add", exact: true }).click();
   await page.getByRole("button", { name: new RegExp(`^${action}`) }).click();
 }
@@ -35,7 +35,7 @@ async function chooseSwimmer(page, name) {
 }
 
 async function enterTrial(page, name, digits) {
-  await addFromProgress(page, "Time trial");
+  await add(page, "Time trial");
   await chooseSwimmer(page, name);
   await page.getByRole("textbox", { name: "Time" }).fill(digits);
   await page.getByRole("button", { name: "Save", exact: true }).click();
@@ -44,7 +44,7 @@ async function enterTrial(page, name, digits) {
 test("Acceptance 8: goal from trial", async ({ academy, open }) => {
   const { coach, asha } = await squadOfTwo(academy);
   const page = await open(coach, "/app/progress");
-  await addFromProgress(page, "Goal");
+  await add(page, "Goal");
   await chooseSwimmer(page, asha.name);
   await page.getByRole("textbox", { name: "Baseline" }).fill("3200");
   await page.getByRole("textbox", { name: "Target" }).fill("3000");
@@ -84,7 +84,7 @@ test("a batch trial taken offline moves the bar at once and syncs later", async 
   const goal = await setGoal(asha);
   const page = await open(coach, "/app/progress");
   await expect(barOf(page)).toBeVisible();
-  await addFromProgress(page, "Batch trial");
+  await add(page, "Batch trial");
   await page.getByRole("button", { name: asha.name }).click();
   await page.context().setOffline(true);
   for (const key of [..."3100", "Next", ..."4250", "Next"])
@@ -143,7 +143,7 @@ test("a batch goal set offline is on the board, and can be extended there", asyn
   await expect(page.getByText(asha.name)).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
   await openTab(page, "Progress");
-  await addFromProgress(page, "Batch goal");
+  await add(page, "Batch goal");
   await press(page, "Batch");
   await page.getByRole("radio", { name: "Morning Juniors" }).click();
   await page.getByRole("button", { name: /^Event:/ }).click();
@@ -188,6 +188,54 @@ test("a batch trial keeps its times over a restart, but not a date alone", async
   await expect
     .poll(async () => (await coach.get("/trials")).items)
     .toMatchObject([{ date: today(), timeMs: 31_000 }]);
+});
+
+test("a coach who has only seen Home can take a trial with no signal", async ({
+  academy,
+  open,
+}) => {
+  const { coach, asha } = await squadOfTwo(academy);
+  const page = await open(coach);
+  await page.waitForFunction(
+    () =>
+      navigator.serviceWorker.controller &&
+      Object.values(localStorage).join().includes("guardianName"),
+  );
+  await page.context().setOffline(true);
+  await add(page, "Batch trial");
+  await page.getByRole("button", { name: asha.name }).click();
+  for (const key of [..."3100", "Hide the number pad", "Save 1 time"]) await press(page, key);
+  await expect(shown(page, "1 pending sync")).toBeVisible();
+});
+
+test("a trial is corrected offline, where a future date is refused at once", async ({
+  academy,
+  open,
+}) => {
+  const { coach, asha } = await squadOfTwo(academy);
+  await coach.post("/trials", {
+    swimmerId: asha.id,
+    event: "50 free",
+    date: today(),
+    timeMs: 41_000,
+  });
+  const page = await open(coach, `/app/swimmers/${asha.id}?tab=trials`);
+  const row = page.getByRole("button", { name: /41\.00/ });
+  await row.waitFor();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await row.click();
+  await page.getByRole("textbox", { name: "Time" }).fill("3100");
+  await page.getByRole("textbox", { name: "Date" }).fill(addDays(today(), 2));
+  await press(page, "Save");
+  await expect(shown(page, "Choose today or an earlier day.")).toBeVisible();
+  await page.getByRole("textbox", { name: "Date" }).fill(addDays(today(), -1));
+  await press(page, "Save");
+  await expect(shown(page, /Pending sync.*31\.00/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await coach.get("/trials")).items)
+    .toMatchObject([{ timeMs: 31_000 }]);
 });
 
 test("Acceptance 10: privacy between academies and swimmers", async ({ server, academy, open }) => {

@@ -5,6 +5,7 @@ import type { Course } from "@shared/contract/fields";
 import { type BestTime, type Result, resultsApi } from "@shared/contract/results";
 import { type NewTrial, type Trial, trialsApi } from "@shared/contract/trials";
 import type { Day } from "@shared/rules/calendar";
+import { isOffline } from "@/lib/api/failure";
 import { type Overlaid, overlay, type SyncState } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
 import { type ApiList, type ApiQuery, useApiList, useApiQuery } from "./useApi";
@@ -96,11 +97,25 @@ export function useCompetitions(
   return { ...list, items, data: list.data && items };
 }
 
-export const useTrial = (id = ""): ApiQuery<Trial> =>
-  useApiQuery(trialsApi.get, { id }, { enabled: !!id });
+/** With no signal, a result's row in a stored list stands in, so that it can still be corrected. */
+function orListed<T extends Result>(query: ApiQuery<T>, id: string, listed: T[]): ApiQuery<T> {
+  if (query.data || !isOffline(query.error)) return query;
+  return { ...query, data: listed.find((result) => result.id === id) };
+}
 
-export const useCompetition = (id = ""): ApiQuery<Competition> =>
-  useApiQuery(competitionsApi.get, { id }, { enabled: !!id });
+export function useTrial(id = "", swimmerId?: string): ApiQuery<Trial> {
+  const listed = useApiList(trialsApi.list, { query: { swimmerId } }, { enabled: false }).items;
+  return orListed(useApiQuery(trialsApi.get, { id }, { enabled: !!id }), id, listed);
+}
+
+export function useCompetition(id = "", swimmerId?: string): ApiQuery<Competition> {
+  const own = useApiList(competitionsApi.list, { query: { swimmerId } }, { enabled: false }).items;
+  const all = useApiList(competitionsApi.list, {}, { enabled: false }).items;
+  return orListed(useApiQuery(competitionsApi.get, { id }, { enabled: !!id }), id, [
+    ...own,
+    ...all,
+  ]);
+}
 
 export const useAcademyCourse = (): Course | undefined =>
   useApiQuery(academyApi.get, {}).data?.course;

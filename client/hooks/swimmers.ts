@@ -9,7 +9,7 @@ const CHANGES = { update: swimmersApi.update };
 
 /** One swimmer. Until that is fetched, and so offline too, their row in the full list stands in. */
 export function useSwimmer(id: string): ApiQuery<Overlaid<Swimmer>> {
-  const query = useApiQuery(swimmersApi.get, { id });
+  const query = useApiQuery(swimmersApi.get, { id }, { enabled: !!id });
   const everyone = useApiList(swimmersApi.list, {}, { all: true, enabled: false });
   const known = query.data ?? everyone.items.find((swimmer) => swimmer.id === id);
   const readAt = query.data ? query.readAt : everyone.readAt;

@@ -14,7 +14,7 @@ export const swimEvent = z
     return parts ? eventOf(parts.distanceM, parts.stroke) : typed;
   });
 
-const BAD_TIME = "Enter a time above zero and under 60 minutes, such as 1:05.20.";
+const BAD_TIME = "Enter a time such as 1:05.20. Seconds and minutes stop at 59.";
 const swimTime = z.int(BAD_TIME).positive(BAD_TIME).lt(SWIM_TIME_LIMIT_MS, BAD_TIME);
 
 /** What a time trial and a competition result have in common. */

@@ -17,13 +17,13 @@ export interface InvoiceSheetProps {
 }
 
 export function PaymentSheet({ invoice, onClose }: InvoiceSheetProps): ReactElement {
-  const { t } = useTranslation("fees");
+  const { t } = useTranslation(["fees", "common"]);
   const today = useToday();
   // One id for the sheet: saving again after a refusal must not record the money twice.
   const [id] = useState(newId);
   const schema = newPayment
     .pick({ method: true, reference: true })
-    .extend({ paidOn: day.refine((chosen) => chosen <= today, t("payment.future")) });
+    .extend({ paidOn: day.refine((chosen) => chosen <= today, t("common:form.future")) });
   const form = useZodForm(schema, { method: "cash", paidOn: today });
   const { control } = form;
   const pay = useSave(invoicesApi.pay);

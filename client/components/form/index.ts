@@ -7,5 +7,6 @@ export { FormScreen, FormSheet } from "./FormScreen";
 export { SelectBox } from "./SelectBox";
 export { OptionSheet, SelectField } from "./SelectField";
 export { NumberField, ParsedField, TextField } from "./TextField";
+export { upToToday } from "./upToToday";
 export { useSubmit } from "./useSubmit";
 export { useZodForm } from "./useZodForm";

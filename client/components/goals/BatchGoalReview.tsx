@@ -113,7 +113,7 @@ export function BatchGoalReview({ aim, onBack, onSaved }: Props): ReactElement {
       hasGoal && t("batchGoal.hasGoal"),
     ]
       .filter(Boolean)
-      .join(" · ");
+      .join("\n");
 
   return (
     <Screen

@@ -29,7 +29,7 @@ function MilestoneDialog(props: { milestone: Milestone; onDone?: () => void }): 
     <RecordDialog
       icon={milestone.icon}
       title={milestone.title}
-      message={`${milestone.swimmerName} · ${milestone.detail}`}
+      message={`${milestone.swimmerName}\n${milestone.detail}`}
       figures={milestone.figures}
       action={
         milestone.shareable

@@ -61,7 +61,12 @@ export function CompetitionCard({ race, named, onShare }: Props): ReactElement {
             icon="edit-2"
             tone="neutral"
             label={t("competition.editNamed", { name })}
-            onPress={() => navigation.navigate("CompetitionForm", { competitionId: race.id })}
+            onPress={() =>
+              navigation.navigate("CompetitionForm", {
+                competitionId: race.id,
+                swimmerId: race.swimmerId,
+              })
+            }
           />
         )}
       </Row>

@@ -19,7 +19,7 @@ const WAVES = [
 ];
 
 const Line = ({ style, ...text }: TextProps): ReactElement => (
-  <Text allowFontScaling={false} style={[styles.line, style]} {...text} />
+  <Text allowFontScaling={false} style={[{ color: DARK.text }, style, styles.line]} {...text} />
 );
 
 /** The picture that is shared. It is dark in either theme, so that it is the same for everyone. */
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   },
   line: {
     alignSelf: "stretch",
-    color: DARK.text,
+    fontVariant: ["proportional-nums"],
     textAlign: "center",
     paddingHorizontal: SPACE.lg,
   },

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { batchTrial } from "@shared/contract/trials";
-import { DateField, FormSheet, useZodForm } from "@/components/form";
+import { DateField, FormSheet, upToToday, useZodForm } from "@/components/form";
 import { useToday } from "@/lib/clock";
 import type { TrialDraft } from "@/lib/goals/trialDraft";
 import { RaceField } from "./RacePicker";
@@ -13,7 +13,7 @@ interface Props {
   onClose: () => void;
 }
 
-const trialSetup = batchTrial.omit({ times: true }).required();
+const trialSetup = upToToday(batchTrial.omit({ times: true }).required());
 
 export function TrialSetupSheet({ setup, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation(["goals", "common"]);

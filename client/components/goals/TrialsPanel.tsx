@@ -78,7 +78,7 @@ export default function TrialsPanel({ swimmerId }: { swimmerId: string }): React
                     value={formatSwimTime(trial.timeMs)}
                     onPress={
                       staff && !trial.sync
-                        ? () => navigation.navigate("TrialForm", { trialId: trial.id })
+                        ? () => navigation.navigate("TrialForm", { trialId: trial.id, swimmerId })
                         : undefined
                     }
                   >

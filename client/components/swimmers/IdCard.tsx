@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
   },
   band: { backgroundColor: LIGHT.water },
   code: { paddingBottom: SPACE.xl, borderTopWidth: 1, borderColor: LIGHT.hairline },
-  digits: { letterSpacing: 3 },
+  // A browser's export cannot draw tabular figures, and would leave gaps between the digits.
+  digits: { letterSpacing: 3, fontVariant: ["proportional-nums"] },
 });

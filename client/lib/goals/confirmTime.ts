@@ -16,5 +16,6 @@ export async function confirmTime({
     message: t("goals:tooFast.message"),
     confirmLabel: t("goals:tooFast.save"),
     cancelLabel: t("goals:tooFast.correct"),
+    destructive: true,
   });
 }

@@ -68,7 +68,7 @@ export const medalMilestone = (race: Competition): Milestone => ({
   ...swimMilestone(race, { label: t("goals:field.level"), value: t(`goals:level.${race.level}`) }),
   icon: "award",
   title: t("goals:milestone.medal", { medal: t(`goals:medal.${race.medal}`) }),
-  detail: `${race.meet} · ${raceName(race)}`,
+  detail: `${raceName(race)}\n${race.meet}`,
 });
 
 /** What a saved result earned. A first swim of an event beats nothing, so it earns no dialog. */

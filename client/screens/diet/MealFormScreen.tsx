@@ -5,7 +5,7 @@ import { day } from "@shared/contract/fields";
 import { clockTimeOf, type Day, formatDayMonth } from "@shared/rules/calendar";
 import { DeleteButton, EmptyState, QueryState, Screen } from "@/components";
 import { HelpingFields } from "@/components/diet/HelpingFields";
-import { ChoiceField, DateField, FormScreen, useZodForm } from "@/components/form";
+import { ChoiceField, DateField, FormScreen, upToToday, useZodForm } from "@/components/form";
 import { useMealsOfWeek } from "@/hooks/diet";
 import { useSwimmer } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
@@ -29,7 +29,7 @@ function MealForm(props: Props & { date: Day; meal?: Meal }): ReactElement {
   const today = useToday();
   const staff = useMember().role !== "swimmer";
   const swimmerName = useSwimmer(route.params.swimmerId).data?.name;
-  const form = useZodForm(mealDetails, meal ?? { date, slot: likelySlot(), items: [] });
+  const form = useZodForm(upToToday(mealDetails), meal ?? { date, slot: likelySlot(), items: [] });
   const { control } = form;
   const create = useSave(mealsApi.create);
   const update = useSave(mealsApi.update);

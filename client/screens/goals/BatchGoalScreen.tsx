@@ -1,3 +1,4 @@
+import { t as translate } from "i18next";
 import { useEffect, useState, type ReactElement } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -13,11 +14,18 @@ import { RaceField, USUAL_EVENT } from "@/components/goals/RacePicker";
 import { useToday } from "@/lib/clock";
 import type { ScreenProps } from "@/navigation/routes";
 
+const MOST_PERCENT_FASTER = 50;
+
 const aimForm = batchGoal
   .omit({ swimmers: true })
   .required({ startsOn: true })
-  .extend({ batchId: id, percent: z.number().positive().max(100) })
+  .extend({ batchId: id, percent: z.number() })
   .superRefine((aim, context) => {
+    const most = aim.metric === "eventTime" ? MOST_PERCENT_FASTER : 100;
+    if (aim.percent <= 0 || aim.percent > most) {
+      const message = translate("goals:batchGoal.percentRange", { most });
+      context.addIssue({ code: "custom", path: ["percent"], message });
+    }
     const { deadline } = goalProblems({ baseline: 0, target: 0, ...aim });
     if (deadline) context.addIssue({ code: "custom", path: ["deadline"], message: deadline });
   });

@@ -9,12 +9,20 @@ import {
   newCompetition,
 } from "@shared/contract/competitions";
 import { Banner, WhenLoaded } from "@/components";
-import { ChoiceField, FormScreen, NumberField, TextField, useZodForm } from "@/components/form";
+import {
+  ChoiceField,
+  FormScreen,
+  NumberField,
+  TextField,
+  upToToday,
+  useZodForm,
+} from "@/components/form";
 import { useCelebration } from "@/components/goals/Celebration";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";
 import { DeleteResult, ResultFields } from "@/components/goals/ResultFields";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useCompetition } from "@/hooks/results";
+import { useSwimmer } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { toastSaved } from "@/lib/feedback";
@@ -25,7 +33,7 @@ import { useMember } from "@/lib/session";
 import type { ScreenProps } from "@/navigation/routes";
 
 type Props = ScreenProps<"CompetitionForm">;
-const competitionForm = newCompetition.required({ course: true });
+const competitionForm = upToToday(newCompetition.required({ course: true }));
 
 function CompetitionForm({
   route,
@@ -36,6 +44,7 @@ function CompetitionForm({
   const today = useToday();
   const ownId = useMember().swimmerId;
   const swimmerId = ownId ?? route.params?.swimmerId;
+  const swimmer = useSwimmer(swimmerId ?? "").data;
   const form = useZodForm(
     competitionForm,
     race ?? { swimmerId, event: USUAL_EVENT, date: today, medal: "none" },
@@ -51,7 +60,7 @@ function CompetitionForm({
     <FormProvider {...form}>
       <FormScreen
         title={t(race ? "competition.edit" : "competition.new")}
-        subtitle={race?.swimmerName}
+        subtitle={race?.swimmerName ?? (ownId ? undefined : swimmer?.name)}
         form={form}
         actions={race && <DeleteResult remove={(label) => remove({ id: race.id, label })} />}
         onSubmit={async (body) => {
@@ -92,7 +101,7 @@ function CompetitionForm({
 export default function CompetitionFormScreen(props: Props): ReactElement {
   const { t } = useTranslation("goals");
   const competitionId = props.route.params?.competitionId;
-  const query = useCompetition(competitionId);
+  const query = useCompetition(competitionId, props.route.params?.swimmerId);
   if (!competitionId) return <CompetitionForm {...props} />;
   return (
     <WhenLoaded title={t("competition.edit")} query={query}>

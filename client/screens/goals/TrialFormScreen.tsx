@@ -3,13 +3,13 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { newTrial, type Trial, trialsApi } from "@shared/contract/trials";
 import { WhenLoaded } from "@/components";
-import { FormScreen, useZodForm } from "@/components/form";
+import { FormScreen, upToToday, useZodForm } from "@/components/form";
 import { useCelebration } from "@/components/goals/Celebration";
 import { USUAL_EVENT } from "@/components/goals/RacePicker";
 import { DeleteResult, ResultFields } from "@/components/goals/ResultFields";
 import { SwimmerField } from "@/components/swimmers/SwimmerPicker";
 import { useTrial } from "@/hooks/results";
-import { useAllSwimmers } from "@/hooks/swimmers";
+import { useSwimmer } from "@/hooks/swimmers";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { toastSaved } from "@/lib/feedback";
@@ -19,14 +19,14 @@ import { resultLabel } from "@/lib/goals/wording";
 import type { ScreenProps } from "@/navigation/routes";
 
 type Props = ScreenProps<"TrialForm">;
-const trialForm = newTrial.required({ course: true });
+const trialForm = upToToday(newTrial.required({ course: true }));
 
 function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): ReactElement {
   const { t } = useTranslation("goals");
   const today = useToday();
   const { swimmerId, event = USUAL_EVENT, course } = route.params ?? {};
   const form = useZodForm(trialForm, trial ?? { swimmerId, event, course, date: today });
-  const swimmer = useAllSwimmers().find(({ id }) => id === swimmerId);
+  const swimmer = useSwimmer(swimmerId ?? "").data;
   const create = useSave(trialsApi.create);
   const update = useSave(trialsApi.update);
   const remove = useSave(trialsApi.remove);
@@ -64,7 +64,7 @@ function TrialForm({ route, navigation, trial }: Props & { trial?: Trial }): Rea
 export default function TrialFormScreen(props: Props): ReactElement {
   const { t } = useTranslation("goals");
   const trialId = props.route.params?.trialId;
-  const query = useTrial(trialId);
+  const query = useTrial(trialId, props.route.params?.swimmerId);
   if (!trialId) return <TrialForm {...props} />;
   return (
     <WhenLoaded title={t("trial.edit")} query={query}>

@@ -10,7 +10,14 @@ import {
 } from "@shared/contract/activities";
 import { formatDay } from "@shared/rules/calendar";
 import { Card, DeleteButton, Screen } from "@/components";
-import { ChoiceField, DateField, FieldPair, NumberField, useZodForm } from "@/components/form";
+import {
+  ChoiceField,
+  DateField,
+  FieldPair,
+  NumberField,
+  upToToday,
+  useZodForm,
+} from "@/components/form";
 import { Editing, RecordForm } from "@/components/logs/RecordForm";
 import { LapRows, SwimFigures } from "@/components/logs/SwimLaps";
 import { PLAN_ICONS } from "@/components/plans/wording";
@@ -23,7 +30,7 @@ import type { ScreenProps } from "@/navigation/routes";
 const activityForm = z.preprocess(
   (values: z.input<typeof newActivity>) =>
     values.kind === "dryland" ? { ...values, distanceM: 0, strokes: null } : values,
-  newActivity,
+  upToToday(newActivity),
 );
 
 function ActivityForm({

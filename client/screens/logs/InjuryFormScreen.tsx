@@ -7,7 +7,7 @@ import {
   newInjury,
   SEVERITIES,
 } from "@shared/contract/injuries";
-import { ChoiceField, DateField, TextField, useZodForm } from "@/components/form";
+import { ChoiceField, DateField, TextField, upToToday, useZodForm } from "@/components/form";
 import { Editing, RecordForm } from "@/components/logs/RecordForm";
 import { useInjuries } from "@/hooks/logs";
 import { useSave } from "@/hooks/useWrite";
@@ -18,7 +18,7 @@ function InjuryForm({ swimmerId, record }: { swimmerId: string; record?: Injury 
   const { t } = useTranslation("logs");
   const today = useToday();
   const form = useZodForm(
-    newInjury,
+    upToToday(newInjury),
     record ?? { swimmerId, bodyPart: "", date: today, status: "active", notes: "" },
   );
   const { control } = form;
