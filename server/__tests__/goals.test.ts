@@ -123,6 +123,14 @@ describe("a time goal", () => {
     expect((await coach.get("/notifications")).items).toEqual([]);
   });
 
+  test("is news for the first swim of a day that meets it, and not for a faster one", async () => {
+    const { setGoal, trial } = await openPool();
+    await setGoal();
+    expect((await trial(30_400)).achievedGoals).toHaveLength(0);
+    expect((await trial(29_800)).achievedGoals).toHaveLength(1);
+    expect(await trial(29_500)).toMatchObject({ personalBest: true, achievedGoals: [] });
+  });
+
   test("is announced once to the swimmer and the coach", async () => {
     const { coach, swimmer, setGoal, trial } = await openPool();
     const goal = await setGoal();

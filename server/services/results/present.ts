@@ -44,7 +44,8 @@ export async function presentWithNews(
 ): Promise<(PresentedResult & ResultNews)[]> {
   const swims = await swimsAround(ctx, rows);
   const saved = new Set(rows.map(({ id }) => id));
-  const otherBests = fastestOf(swims.filter(({ id }) => !saved.has(id)));
+  const others = swims.filter(({ id }) => !saved.has(id));
+  const otherBests = fastestOf(others);
   const achievedThatDay = await ctx.db
     .selectFrom("goals")
     .selectAll()
@@ -67,7 +68,14 @@ export async function presentWithNews(
         goal.event === result.event &&
         goal.course === result.course &&
         goal.current === result.timeMs &&
-        !result.disqualified,
+        !result.disqualified &&
+        // A final that is faster still does not achieve again what the heat did.
+        !others.some(
+          (swim) =>
+            raceKey(swim) === raceKey(result) &&
+            swim.date === goal.achievedOn &&
+            swim.timeMs <= goal.target,
+        ),
     ),
   }));
 }
