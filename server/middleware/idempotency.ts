@@ -1,6 +1,7 @@
 import { DONE } from "@shared/contract/fields";
 import { DAY_MS } from "@shared/rules/calendar";
-import { inChunks, prepared, type NewRow } from "../db/queries";
+import { prepared } from "../db/prepared";
+import { inChunks, type NewRow } from "../db/queries";
 import { conflict } from "../errors";
 import type { Context, MemberContext } from "../services/context";
 import { seal, unseal } from "../services/seal";

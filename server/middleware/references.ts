@@ -1,5 +1,6 @@
 import { LIMITS } from "@shared/limits";
-import { among, prepared, type TableName } from "../db/queries";
+import { prepared } from "../db/prepared";
+import { among, type TableName } from "../db/queries";
 import { denied, tooLarge } from "../errors";
 import type { MemberContext } from "../services/context";
 import { eachText } from "./input";

@@ -2,13 +2,14 @@ import { attendanceApi as api } from "@shared/contract/attendance";
 import { monthRange } from "@shared/rules/calendar";
 import { summarise, summaryOf, swimmerSessions, tallyOf } from "../services/attendance/counts";
 import { saveMarks } from "../services/attendance/marking";
+import { monthCsv } from "../services/attendance/monthCsv";
 import {
   listMarks,
   readHistory,
   readPoolside,
   readRegister,
 } from "../services/attendance/register";
-import { listAtRisk, listNotTaken, monthCsv, readBreakdown } from "../services/attendance/reports";
+import { listAtRisk, listNotTaken, readBreakdown } from "../services/attendance/reports";
 import { swimmerInView } from "../services/context";
 import { EVERYONE, route, STAFF, type Route } from "./route";
 

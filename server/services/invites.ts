@@ -3,7 +3,7 @@ import { DONE, type Done, type Page, type PageQuery } from "@shared/contract/fie
 import type { IssuedInvite, OpenInvite } from "@shared/contract/members";
 import { LIMITS } from "@shared/limits";
 import { DAY_MS, toIso } from "@shared/rules/calendar";
-import { paginate } from "../db/queries";
+import { paginate } from "../db/paginate";
 import type { Context, MemberContext } from "./context";
 import { digest } from "./digest";
 

@@ -1,7 +1,8 @@
 import type { QueryOf } from "@shared/contract/endpoint";
 import { DONE, type Done, type Page } from "@shared/contract/fields";
 import type { Member, membersApi } from "@shared/contract/members";
-import { paginate, type Row } from "../db/queries";
+import { paginate } from "../db/paginate";
+import type { Row } from "../db/queries";
 import { conflict } from "../errors";
 import type { Context, MemberContext } from "./context";
 

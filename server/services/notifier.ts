@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 import { DONE, type Done, type Page, type PageQuery } from "@shared/contract/fields";
 import type { AppNotification } from "@shared/contract/notifications";
 import { toIso } from "@shared/rules/calendar";
-import { paginate, preparedRows, type NewRow } from "../db/queries";
+import { paginate } from "../db/paginate";
+import { preparedRows } from "../db/prepared";
+import type { NewRow } from "../db/queries";
 import type { Context, MemberContext } from "./context";
 
 interface Notifier {

@@ -1,6 +1,7 @@
 import { sql, type Compilable, type Expression } from "kysely";
 import type { HistoryMark } from "@shared/rules/attendance";
-import { among, prepared } from "../../db/queries";
+import { prepared } from "../../db/prepared";
+import { among } from "../../db/queries";
 import type { AcademyDb } from "../../db/schema";
 import type { Context } from "../context";
 import { loadPunches, type DecidingPunch } from "./punches";

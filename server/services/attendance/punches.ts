@@ -1,4 +1,5 @@
-import { among, prepared, preparedRows } from "../../db/queries";
+import { prepared, preparedRows } from "../../db/prepared";
+import { among } from "../../db/queries";
 import type { StoredPunch } from "../../db/schema/attendance";
 import type { Context } from "../context";
 

@@ -1,7 +1,8 @@
 import { attended, markInForce } from "@shared/rules/attendance";
 import { earlierDay, laterDay } from "@shared/rules/calendar";
 import { groupBy } from "@shared/rules/schedule";
-import { prepared, preparedRows, type Row } from "../../db/queries";
+import { prepared, preparedRows } from "../../db/prepared";
+import type { Row } from "../../db/queries";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
 import { recomputeGoals } from "../goals/recompute";

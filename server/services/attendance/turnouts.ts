@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import { among, prepared, preparedRows, type NewRow, type Row } from "../../db/queries";
+import { prepared, preparedRows } from "../../db/prepared";
+import { among, type NewRow, type Row } from "../../db/queries";
 import type { Context } from "../context";
 
 export type MarkedSession = Pick<Row<"sessions">, "id" | "batchId" | "date" | "status"> & {

@@ -4,7 +4,8 @@ import type { FeeAssignment, feeAssignmentsApi as api } from "@shared/contract/f
 import { DONE, type Done, type Page } from "@shared/contract/fields";
 import { LIMITS } from "@shared/limits";
 import { addMonths, type Day } from "@shared/rules/calendar";
-import { insertAll, paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
+import { insertAll } from "../../db/queries";
 import { conflict, invalid } from "../../errors";
 import { type Context, type MemberContext, swimmerInView } from "../context";
 import { inBatch } from "../swimmers";

@@ -4,7 +4,7 @@ import type { Goal, GoalPage, goalsApi } from "@shared/contract/goals";
 import { goalPoints, nearMisses, nearMissRange } from "@shared/rules/goals";
 import type { MemberContext } from "../context";
 import type { GoalRow } from "../../db/schema/goals";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import { inAudience, onlyOne } from "../results/audience";
 import { loadRecords } from "./records";
 import { presentGoals } from "./rows";

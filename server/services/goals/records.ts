@@ -2,7 +2,8 @@ import { sql } from "kysely";
 import type { GoalMetric } from "@shared/contract/goals";
 import { type DayRange, monthOf } from "@shared/rules/calendar";
 import type { GoalRecords } from "@shared/rules/goals";
-import { among, prepared } from "../../db/queries";
+import { prepared } from "../../db/prepared";
+import { among } from "../../db/queries";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
 

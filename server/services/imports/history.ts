@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from "@shared/contract/fields";
 import type { TerminalImport } from "@shared/contract/imports";
 import { toIso } from "@shared/rules/calendar";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import { inTransaction, type Context, type MemberContext } from "../context";
 import { inDayRuns, rematchDays, storePunches, unlinkSheets } from "./ledger";
 import { giveWay } from "./pacing";

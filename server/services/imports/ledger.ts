@@ -1,5 +1,6 @@
 import { earlierDay, laterDay, type Day } from "@shared/rules/calendar";
-import { among, prepared } from "../../db/queries";
+import { prepared } from "../../db/prepared";
+import { among } from "../../db/queries";
 import { loadAcademy } from "../academy";
 import { loadPunches, savePunches } from "../attendance/punches";
 import { settleSessions, type Settled } from "../attendance/settle";

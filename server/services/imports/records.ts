@@ -1,5 +1,5 @@
 import { addDays, earlierDay, type DayRange } from "@shared/rules/calendar";
-import { prepared } from "../../db/queries";
+import { prepared } from "../../db/prepared";
 import type { Context } from "../context";
 import { pacer } from "./pacing";
 import { timetableOf, type SessionRow, type Timetable } from "./timetable";

@@ -9,7 +9,8 @@ import {
   newHealthMetric,
 } from "@shared/contract/health";
 import { bmiOf } from "@shared/rules/health";
-import { paginate, type Row } from "../../db/queries";
+import { paginate } from "../../db/paginate";
+import type { Row } from "../../db/queries";
 import { HttpError } from "../../errors";
 import { type Context, type MemberContext, swimmerInView } from "../context";
 import { recomputeGoals } from "../goals/recompute";

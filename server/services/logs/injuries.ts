@@ -7,7 +7,8 @@ import {
   type NewInjury,
   newInjury,
 } from "@shared/contract/injuries";
-import { paginate, type Row } from "../../db/queries";
+import { paginate } from "../../db/paginate";
+import type { Row } from "../../db/queries";
 import { denied } from "../../errors";
 import { type MemberContext, swimmerInView } from "../context";
 import { edited, requirePast } from "./checks";

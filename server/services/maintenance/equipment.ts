@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { BodyOf } from "@shared/contract/endpoint";
 import { DONE, type Done, type Page, type PageQuery } from "@shared/contract/fields";
 import type { Equipment, equipmentApi } from "@shared/contract/maintenance";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import { conflict } from "../../errors";
 import type { Context } from "../context";
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { BodyOf } from "@shared/contract/endpoint";
 import { DONE, type Done, type Page, type PageQuery } from "@shared/contract/fields";
 import type { PlanTemplate, planTemplatesApi } from "@shared/contract/plans";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import type { Context } from "../context";
 import { contentColumns } from "./write";
 

@@ -7,7 +7,7 @@ import { loadAcademy } from "../academy";
 import { type MemberContext, swimmerInView } from "../context";
 import type { ResultRow } from "../../db/schema/goals";
 import { denied, invalid } from "../../errors";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import {
   activeSwimmersOf,
   audienceOf,

@@ -1,7 +1,7 @@
 import type { QueryOf } from "@shared/contract/endpoint";
 import type { Page } from "@shared/contract/fields";
 import type { Session, sessionsApi } from "@shared/contract/sessions";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import { denied, invalid } from "../../errors";
 import { type MemberContext, swimmerInView } from "../context";
 import { enrolledOn } from "../enrolments";

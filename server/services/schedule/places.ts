@@ -2,7 +2,7 @@ import type { Warning } from "@shared/contract/batches";
 import type { Enrolment, EnrolmentChange } from "@shared/contract/enrolments";
 import { DONE, type Done, type Page, type PageQuery } from "@shared/contract/fields";
 import { laterDay } from "@shared/rules/calendar";
-import { paginate } from "../../db/queries";
+import { paginate } from "../../db/paginate";
 import { conflict } from "../../errors";
 import type { Context } from "../context";
 import {
