@@ -27,6 +27,8 @@ interface ChipProps {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
+  /** Shares its line equally with the chips beside it. */
+  even?: boolean;
   role?: "button" | "radio" | "checkbox";
 }
 
@@ -44,6 +46,7 @@ export function Chip(props: ChipProps): ReactElement {
       }}
       style={[
         styles.chip,
+        props.even && styles.even,
         selected
           ? { backgroundColor: colors.tint.accent, borderColor: colors.accent }
           : { backgroundColor: colors.card, borderColor: colors.hairline },
@@ -96,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1.5,
   },
+  even: { flexGrow: 1, flexBasis: 60, paddingHorizontal: SPACE.xs },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
   stripContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg },
 });

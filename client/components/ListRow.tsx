@@ -36,8 +36,11 @@ export function ListRow(props: Props): ReactElement {
     ...(choice && { role: choice.role, "aria-checked": choice.checked }),
   };
   return (
-    <Row gap="none" testID={props.testID}>
-      <Frame style={[styles.row, !!props.children && styles.roomy]} {...pressable}>
+    <Row gap="none" testID={props.testID} style={action && styles.withAction}>
+      <Frame
+        style={[styles.row, !!props.children && styles.roomy, action && styles.withAction]}
+        {...pressable}
+      >
         {leading ?? (icon && <IconTile name={icon} tone={tone} size={40} />)}
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   roomy: { paddingVertical: SPACE.md },
+  withAction: { paddingRight: SPACE.xs },
   extra: { marginTop: SPACE.xs, gap: SPACE.xs },
   label: { maxWidth: "55%" },
   value: { minWidth: 0 },

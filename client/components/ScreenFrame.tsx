@@ -56,31 +56,48 @@ function Title({ title, subtitle, compact }: FrameProps): ReactElement {
   );
 }
 
-function Actions({ actions }: FrameProps): ReactElement {
-  const signedIn = useSession(({ status }) => status === "ready");
+function Badge(): ReactElement | null {
+  return useSession(({ status }) => status === "ready") ? <SyncBadge /> : null;
+}
+
+/** A first screen has no top bar. Its badge goes on the grey line, so the title keeps its room. */
+function RootHeading({ title, subtitle, actions }: FrameProps): ReactElement {
   return (
-    <Row gap="none" style={styles.actions}>
-      {signedIn && <SyncBadge />}
-      {actions}
-    </Row>
+    <Stack gap="xs" style={styles.rootHeading}>
+      <Row align="flex-start">
+        <Title title={title} />
+        <Row gap="none" style={styles.actions}>
+          {actions}
+        </Row>
+      </Row>
+      <Row>
+        <Text tone="neutral" grow>
+          {subtitle}
+        </Text>
+        <View style={styles.badge}>
+          <Badge />
+        </View>
+      </Row>
+    </Stack>
   );
 }
 
-/** The large title that scrolls with the content. It holds the actions when there is no top bar. */
+/** The large title that scrolls with the content. */
 export function ScreenHeading(props: FrameProps): ReactElement | null {
   const back = useBack(props);
   if (props.compact) return null;
+  if (!back) return <RootHeading {...props} />;
   return (
-    <Row gap="md" align={back ? "center" : "flex-start"} style={!back && styles.rootHeading}>
+    <Row gap="md">
       {props.leading}
       <Title {...props} />
-      {!back && <Actions {...props} />}
     </Row>
   );
 }
 
 /** Pads scrolling content so that its end clears the add button. */
-export const contentPadding = ({ add }: FrameProps): ViewStyle => ({
+export const contentPadding = ({ add, compact, pinned }: FrameProps): ViewStyle => ({
+  paddingTop: compact && !pinned ? SPACE.md : 0,
   paddingHorizontal: SPACE.lg,
   paddingBottom: SPACE.xl + (add?.length ? SIZE.addButton + SPACE.sm : 0),
 });
@@ -105,7 +122,10 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
           <Row gap="xs" style={[styles.bar, !back && styles.barWithoutBack]}>
             {back && <IconButton icon="arrow-left" label={t("back")} onPress={back} />}
             {compact ? <Title {...props} /> : <View style={styles.fill} />}
-            <Actions {...props} />
+            <Row gap="none" style={styles.actions}>
+              <Badge />
+              {props.actions}
+            </Row>
           </Row>
         )}
         {!!pinned && <Stack style={styles.pinned}>{pinned}</Stack>}
@@ -128,7 +148,8 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", maxWidth: SIZE.content, alignSelf: "center" },
   bar: { minHeight: SIZE.button, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
   barWithoutBack: { paddingLeft: SPACE.lg },
-  actions: { marginRight: -SPACE.sm, marginVertical: -SPACE.xs },
+  actions: { marginRight: -SPACE.sm, marginVertical: -6 },
+  badge: { marginVertical: -SPACE.md },
   rootHeading: { paddingTop: SPACE.xl },
   pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },

@@ -1,10 +1,9 @@
 import { useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { SIZE, SPACE } from "@/constants";
+import { SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import type { ChoiceProps } from "./Chips";
-import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { Tab } from "./Tab";
 
 /** How much of the earlier tabs stays in view beside the chosen one. */
 const LEAD_IN = 120;
@@ -29,10 +28,9 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
       {props.options.map(({ value, label }) => {
         const selected = value === props.value;
         return (
-          <Touchable
+          <Tab
             key={String(value)}
-            role="tab"
-            aria-selected={selected}
+            {...{ label, selected }}
             onLayout={({ nativeEvent }) => {
               offsets.current.set(value, nativeEvent.layout.x);
               if (selected) reveal(value, false);
@@ -42,11 +40,7 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
               reveal(value, true);
             }}
             style={[styles.tab, { borderColor: selected ? colors.accent : colors.canvas }]}
-          >
-            <Text variant="label" tone={selected ? "accent" : "neutral"}>
-              {label}
-            </Text>
-          </Touchable>
+          />
         );
       })}
     </ScrollView>
@@ -57,8 +51,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg, borderBottomWidth: 1 },
   content: { paddingHorizontal: SPACE.xs },
   tab: {
-    minHeight: SIZE.target,
-    justifyContent: "center",
     paddingHorizontal: SPACE.md,
     borderBottomWidth: 2,
   },

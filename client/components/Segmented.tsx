@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SIZE, SPACE } from "@/constants";
+import { RADIUS, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import type { ChoiceProps } from "./Chips";
-import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { Tab } from "./Tab";
 
 /** Two to four views of the same thing. */
 export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
@@ -19,20 +18,15 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
       {props.options.map(({ value, label }) => {
         const selected = value === props.value;
         return (
-          <Touchable
+          <Tab
             key={String(value)}
-            role="tab"
-            aria-selected={selected}
+            {...{ label, selected }}
             onPress={() => props.onChange(value)}
             style={[
               styles.segment,
               { borderColor: track, backgroundColor: selected ? colors.card : track },
             ]}
-          >
-            <Text variant="label" tone={selected ? "accent" : "neutral"} align="center">
-              {label}
-            </Text>
-          </Touchable>
+          />
         );
       })}
     </View>
@@ -43,8 +37,6 @@ const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: RADIUS.card },
   segment: {
     flex: 1,
-    minHeight: SIZE.target,
-    justifyContent: "center",
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.card,
     borderWidth: 3,

@@ -35,7 +35,9 @@ export function useBatches(archived = false): ApiList<Overlaid<Batch>> {
 export function useBatch(id: string | undefined): ApiQuery<Overlaid<Batch>> {
   const listed = useBatches().items.find((batch) => batch.id === id);
   const query = useApiQuery(batchesApi.get, { id: id ?? "" }, { enabled: !!id && !listed });
-  return { ...query, data: listed ?? query.data };
+  const read = { ...query, data: query.data && [query.data] };
+  const [fetched] = useOverlay(read, { update: batchesApi.update }).items;
+  return { ...query, data: listed ?? fetched };
 }
 
 export const useBatchOptions = (): { value: string; label: string }[] =>

@@ -46,7 +46,11 @@ export function BreakdownReport({ breakdown, onBatch }: Props): ReactElement {
           <TrendChart
             label={t("reports.trendLabel")}
             series={[{ label: t("title"), points: trendOf(days) }]}
-            reference={{ label: formatPercent(LOW_ATTENDANCE_PCT), value: LOW_ATTENDANCE_PCT }}
+            reference={{
+              label: t("reports.riskLine", { percent: formatPercent(LOW_ATTENDANCE_PCT) }),
+              value: LOW_ATTENDANCE_PCT,
+            }}
+            ceiling={100}
             formatValue={formatPercent}
           />
         </Card>

@@ -12,7 +12,8 @@ export function CountTiles({ summary }: { summary: Summary }): ReactElement {
       <StatTile
         icon="percent"
         tone="water"
-        label={summary.extra > 0 ? t("withExtra", { count: summary.extra }) : t("title")}
+        label={t("title")}
+        hint={summary.extra > 0 ? t("withExtra", { count: summary.extra }) : undefined}
         value={formatPercent(summary.pct)}
       />
       {STATUSES.map((status) => (

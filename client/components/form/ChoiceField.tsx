@@ -14,9 +14,9 @@ export const toggled = <Value,>(chosen: readonly Value[], value: Value): Value[]
   chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
 
 export function ChoiceField<Values extends FieldValues, Output>(
-  props: FieldProps<Values, Output> & OptionProps,
+  props: FieldProps<Values, Output> & OptionProps & { even?: boolean },
 ): ReactElement {
-  const { control, name, options, multiple, ...labels } = props;
+  const { control, name, options, multiple, even, ...labels } = props;
   const { field, fieldState } = useController({ control, name });
   const chosen: unknown[] = multiple ? (field.value ?? []) : [field.value];
   return (
@@ -28,6 +28,7 @@ export function ChoiceField<Values extends FieldValues, Output>(
             role={multiple ? "checkbox" : "radio"}
             label={label}
             icon={icon}
+            even={even}
             selected={chosen.includes(value)}
             onPress={() => field.onChange(multiple ? toggled(chosen, value) : value)}
           />

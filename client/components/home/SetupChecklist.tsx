@@ -18,15 +18,13 @@ export function SetupChecklist(): ReactElement {
   return (
     <Section title={t("setup.title")}>
       <RowGroup>
-        {admin && (
-          <ListRow
-            icon="layers"
-            title={t("setup.batch")}
-            meta={t("setup.batchHint")}
-            trailing={hasBatch && done}
-            onPress={() => navigation.navigate("BatchForm")}
-          />
-        )}
+        <ListRow
+          icon="layers"
+          title={t("setup.batch")}
+          meta={t("setup.batchHint")}
+          trailing={hasBatch && done}
+          onPress={() => navigation.navigate("BatchForm")}
+        />
         <ListRow
           icon="user-plus"
           title={t("setup.swimmers")}

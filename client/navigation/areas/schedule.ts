@@ -64,7 +64,7 @@ export const schedule: Area<ScheduleParams> = {
     },
     {
       group: "training",
-      order: 12,
+      order: 20,
       roles: STAFF,
       icon: "slash",
       title: () => t("schedule:closures.title"),

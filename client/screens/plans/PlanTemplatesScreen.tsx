@@ -38,7 +38,7 @@ export default function PlanTemplatesScreen({
             onPress: () => navigation.navigate("PlanTemplateEditor", { templateId: template.id }),
           }}
         >
-          <SyncPill sync={template.sync} />
+          {template.sync && <SyncPill sync={template.sync} />}
         </ListRow>
       )}
     />

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { day as dayField } from "@shared/contract/fields";
-import { Button, EmptyState, FilterChips, QueryState, Row, Screen } from "@/components";
+import { Button, EmptyState, QueryState, Row, Screen } from "@/components";
 import { PlansByDay } from "@/components/plans/PlansByDay";
 import { useCopyLastWeek } from "@/components/plans/useCopyLastWeek";
 import { WeekMetresCard } from "@/components/plans/WeekMetresCard";
 import { WeekStepper } from "@/components/plans/WeekStepper";
-import { useBatchNames } from "@/hooks/batches";
+import { BatchFilter } from "@/components/schedule/BatchFilter";
 import { usePlansOfWeek } from "@/hooks/plans";
 import { useToday } from "@/lib/clock";
 import type { ScreenProps } from "@/navigation/routes";
@@ -16,7 +16,6 @@ export default function PlansScreen({ route, navigation }: ScreenProps<"Plans">)
   const today = useToday();
   const day = dayField.safeParse(route.params?.date).data ?? today;
   const [batchId, setBatchId] = useState<string>();
-  const batches = [...useBatchNames()].map(([value, label]) => ({ value, label }));
   const week = usePlansOfWeek(day);
   const copyLastWeek = useCopyLastWeek(day, batchId);
   const plans = week.items.filter(
@@ -30,16 +29,9 @@ export default function PlansScreen({ route, navigation }: ScreenProps<"Plans">)
   } as const;
 
   return (
-    <Screen title={t("title")} add={plans.length > 0 ? [write] : []}>
+    <Screen title={t("title")} subtitle={t("hint")} add={plans.length > 0 ? [write] : []}>
       <WeekStepper day={day} onChange={(date) => navigation.setParams({ date })} />
-      {batches.length > 1 && (
-        <FilterChips<string | undefined>
-          label={t("editor.batches")}
-          options={[{ value: undefined, label: t("week.allBatches") }, ...batches]}
-          value={batchId}
-          onChange={setBatchId}
-        />
-      )}
+      <BatchFilter value={batchId} onChange={setBatchId} />
       <Row wrap>
         <Button {...copyLastWeek} small variant="secondary" />
         <Button

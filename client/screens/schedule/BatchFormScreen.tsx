@@ -97,6 +97,7 @@ function BatchForm({ batch }: { batch?: Batch }): ReactElement {
             label={t("field.weekdays")}
             options={WEEKDAY_OPTIONS}
             multiple
+            even
           />
           <HoursFields control={control} start={`${prefix}start`} end={`${prefix}end`} />
         </Card>

@@ -18,6 +18,7 @@ import {
 } from "@/components";
 import { BatchSwimmers } from "@/components/schedule/BatchSwimmers";
 import { PlacesBar } from "@/components/schedule/PlacesBar";
+import { WaitingChanges } from "@/components/schedule/WaitingChanges";
 import { hoursOf, weekdaysOf } from "@/components/schedule/wording";
 import { useBatch } from "@/hooks/batches";
 import { useSave } from "@/hooks/useWrite";
@@ -79,6 +80,7 @@ function BatchDetails({ batch }: { batch: Batch }): ReactElement {
 
   return (
     <>
+      <WaitingChanges />
       {batch.archived && (
         <Banner
           message={t("batch.isArchived")}
@@ -91,18 +93,20 @@ function BatchDetails({ batch }: { batch: Batch }): ReactElement {
         {!!batch.endsOn && <DetailRow label={t("field.endsOn")} value={formatDay(batch.endsOn)} />}
       </Card>
       <Timetable batch={batch} />
-      <Button
-        variant="secondary"
-        icon="calendar"
-        label={t("batch.calendar")}
-        onPress={() =>
-          navigation.navigate(
-            "Tabs",
-            { screen: "Schedule", params: { batchId: id } },
-            { pop: true },
-          )
-        }
-      />
+      {!batch.archived && (
+        <Button
+          variant="secondary"
+          icon="calendar"
+          label={t("batch.calendar")}
+          onPress={() =>
+            navigation.navigate(
+              "Tabs",
+              { screen: "Schedule", params: { batchId: id } },
+              { pop: true },
+            )
+          }
+        />
+      )}
       <BatchSwimmers batchId={id} />
       {!batch.archived && (
         <Button

@@ -1,6 +1,8 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { closureForm, closuresApi, type NewClosure } from "@shared/contract/closures";
+import { day } from "@shared/contract/fields";
 import { DateField, FormScreen, TextField, useZodForm } from "@/components/form";
 import { BatchField } from "@/components/schedule/fields";
 import { useSave } from "@/hooks/useWrite";
@@ -16,6 +18,12 @@ export default function ClosureFormScreen({
   const save = useSave(closuresApi.create);
   const form = useZodForm(closureForm, { from: today, to: today, reason: "", batchIds: [] });
   const { control } = form;
+
+  // Most closures last a day, so the last day follows the first until it is set.
+  const from = day.safeParse(useWatch({ control, name: "from" })).data;
+  useEffect(() => {
+    if (from && !form.getFieldState("to").isDirty) form.resetField("to", { defaultValue: from });
+  }, [form, from]);
 
   async function submit(body: NewClosure): Promise<void> {
     const label = t("closures.saved", { reason: body.reason });

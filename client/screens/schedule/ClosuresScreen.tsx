@@ -31,7 +31,7 @@ export default function ClosuresScreen({ navigation }: ScreenProps<"Closures">):
   function metaOf({ from, to, batchIds }: Closure): string {
     const dates = [...new Set([from, to])].map(formatDay).join(" – ");
     const batches = batchIds.map((id) => names.get(id) ?? t("batches.archived")).join(", ");
-    return `${dates} · ${batches || t("home:allBatches")}`;
+    return `${dates}\n${batches || t("home:allBatches")}`;
   }
 
   return (
@@ -49,13 +49,14 @@ export default function ClosuresScreen({ navigation }: ScreenProps<"Closures">):
           tone="bad"
           title={closure.reason}
           meta={metaOf(closure)}
-          trailing={<SyncPill sync={closure.sync} />}
           action={{
             icon: "trash-2",
             label: t("closures.remove", { reason: closure.reason }),
             onPress: () => void remove(closure).catch(toastFailure),
           }}
-        />
+        >
+          {closure.sync && <SyncPill sync={closure.sync} />}
+        </ListRow>
       )}
     />
   );

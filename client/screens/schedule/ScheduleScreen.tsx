@@ -11,6 +11,7 @@ import {
 } from "@shared/rules/calendar";
 import { groupBy, type SessionState, stateOf } from "@shared/rules/schedule";
 import {
+  Button,
   Card,
   DayGrid,
   EmptyState,
@@ -18,11 +19,14 @@ import {
   IconButton,
   MonthCalendar,
   QueryState,
+  Row,
   Screen,
   Segmented,
+  Stack,
 } from "@/components";
 import { WeekStepper } from "@/components/plans/WeekStepper";
 import { SessionsByDay } from "@/components/schedule/SessionCard";
+import { WaitingChanges } from "@/components/schedule/WaitingChanges";
 import { STATE_LOOKS } from "@/components/schedule/wording";
 import { SPACE } from "@/constants";
 import { useBatches } from "@/hooks/batches";
@@ -85,13 +89,6 @@ export default function ScheduleScreen({ route, navigation }: TabProps<"Schedule
       add={useAddActions("Schedule")}
       actions={
         <>
-          {date !== today && (
-            <IconButton
-              icon="corner-up-left"
-              label={t("calendar.today")}
-              onPress={() => select(today)}
-            />
-          )}
           <IconButton
             icon="clipboard"
             label={t("calendar.plans")}
@@ -105,15 +102,25 @@ export default function ScheduleScreen({ route, navigation }: TabProps<"Schedule
         </>
       }
     >
-      <Segmented
-        label={t("calendar.view")}
-        value={view}
-        onChange={setView}
-        options={[
-          { value: "week", label: t("calendar.week") },
-          { value: "month", label: t("calendar.month") },
-        ]}
-      />
+      <Row>
+        <Stack grow>
+          <Segmented
+            label={t("calendar.view")}
+            value={view}
+            onChange={setView}
+            options={[
+              { value: "week", label: t("calendar.week") },
+              { value: "month", label: t("calendar.month") },
+            ]}
+          />
+        </Stack>
+        <Button
+          small
+          variant="secondary"
+          label={t("calendar.today")}
+          onPress={() => select(today)}
+        />
+      </Row>
       {batches.items.length > 0 && (
         <FilterChips
           label={t("home:batchFilter")}
@@ -143,6 +150,7 @@ export default function ScheduleScreen({ route, navigation }: TabProps<"Schedule
           <DayGrid {...days} days={eachDay(range.from, range.to)} />
         </Card>
       )}
+      <WaitingChanges />
       <QueryState query={list}>
         {() =>
           shown.length === 0 ? (
