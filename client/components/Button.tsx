@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
 import { RADIUS, SIZE, SPACE, type Tone } from "@/constants";
 import { useColors } from "@/hooks/useColors";
@@ -28,6 +28,11 @@ interface ButtonProps extends Action {
 
 const MODES = { primary: "contained", secondary: "outlined", text: "text" } as const;
 
+/** Paper's own spinner is a progress bar with no name. */
+const Spinner = ({ color, size }: { color: string; size: number }): ReactElement => (
+  <ActivityIndicator aria-hidden color={color} style={{ width: size, height: size }} />
+);
+
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, icon, variant = "primary", tone = "accent", small, busy, grow } = props;
   const colors = useColors();
@@ -36,10 +41,9 @@ export function Button(props: ButtonProps): ReactElement {
     <View style={grow && styles.grow}>
       <PaperButton
         mode={MODES[variant]}
-        icon={icon}
+        icon={busy ? Spinner : icon}
         compact
         disabled={props.disabled || busy}
-        loading={busy}
         accessibilityLabel={props["aria-label"] ?? label}
         onPress={() => onPress()}
         buttonColor={{ primary: colors[tone], secondary: colors.card, text: undefined }[variant]}

@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { RADIUS, SIZE, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
+import { useIsWide } from "@/hooks/useIsWide";
 import { haptics } from "@/lib/haptics";
 import { Icon, type IconName } from "./Icon";
+import { Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -60,28 +62,35 @@ export function Chip(props: ChipProps): ReactElement {
   );
 }
 
-/** A line of chips that scrolls sideways, out to the screen's edges. */
+/** A line of chips that scrolls out to the screen's edges. A mouse cannot swipe, so there it wraps. */
 export function FilterChips<Value>(props: ChoiceProps<Value>): ReactElement {
+  const group = { role: "radiogroup", "aria-label": props.label } as const;
+  const chips = props.options.map(({ value, label, icon }) => (
+    <Chip
+      key={String(value)}
+      role="radio"
+      label={label}
+      icon={icon}
+      selected={value === props.value}
+      onPress={() => props.onChange(value)}
+    />
+  ));
+  if (useIsWide())
+    return (
+      <Row wrap {...group}>
+        {chips}
+      </Row>
+    );
   return (
     <ScrollView
+      {...group}
       horizontal
-      role="radiogroup"
-      aria-label={props.label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      {props.options.map(({ value, label, icon }) => (
-        <Chip
-          key={String(value)}
-          role="radio"
-          label={label}
-          icon={icon}
-          selected={value === props.value}
-          onPress={() => props.onChange(value)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }

@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { RADIUS, SIZE, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
@@ -12,24 +19,41 @@ interface Props {
   above?: ReactNode;
 }
 
+/** Tells the overlay beneath that it is covered, so that screen readers keep to the top one. */
+const CoverBeneath = createContext<((covered: boolean) => void) | null>(null);
+
 /** A card over the dimmed screen: the frame of sheets and dialogs. */
 export function Overlay({ title, onClose, placement, children, above }: Props): ReactElement {
   const colors = useColors();
+  const [covered, setCovered] = useState(false);
+  const coverBeneath = useContext(CoverBeneath);
+  useEffect(() => {
+    coverBeneath?.(true);
+    return () => coverBeneath?.(false);
+  }, [coverBeneath]);
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+    <CoverBeneath value={setCovered}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        aria-hidden={covered}
+        aria-label={title}
+        onRequestClose={onClose}
       >
-        <View style={[styles.stage, placement === "bottom" ? styles.low : styles.middle]}>
-          <View style={[styles.card, styles[placement], { backgroundColor: colors.card }]}>
-            {children}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        >
+          <View style={[styles.stage, placement === "bottom" ? styles.low : styles.middle]}>
+            <View style={[styles.card, styles[placement], { backgroundColor: colors.card }]}>
+              {children}
+            </View>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        </View>
-        {above}
-      </KeyboardAvoidingView>
-    </Modal>
+          {above}
+        </KeyboardAvoidingView>
+      </Modal>
+    </CoverBeneath>
   );
 }
 

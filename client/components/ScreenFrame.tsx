@@ -32,6 +32,8 @@ export interface FrameProps {
   onBack?: () => void;
 }
 
+const COLUMN = { width: "100%", maxWidth: SIZE.content, alignSelf: "center" } as const;
+
 function useBack({ onBack }: FrameProps): (() => void) | undefined {
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -95,8 +97,9 @@ export function ScreenHeading(props: FrameProps): ReactElement | null {
   );
 }
 
-/** Pads scrolling content so that its end clears the add button. */
+/** Centres and pads scrolling content, so that the margins scroll too and its end clears the add button. */
 export const contentPadding = ({ add, compact, pinned }: FrameProps): ViewStyle => ({
+  ...COLUMN,
   paddingTop: compact && !pinned ? SPACE.md : 0,
   paddingHorizontal: SPACE.lg,
   paddingBottom: SPACE.xl + (add?.length ? SIZE.addButton + SPACE.sm : 0),
@@ -117,7 +120,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
       role="main"
       style={[styles.fill, { backgroundColor: colors.canvas }]}
     >
-      <View style={[styles.column, safeArea]}>
+      <View style={[styles.fill, safeArea]}>
         {(back || compact) && (
           <Row gap="xs" style={[styles.bar, !back && styles.barWithoutBack]}>
             {back && <IconButton icon="arrow-left" label={t("back")} onPress={back} />}
@@ -145,12 +148,11 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { flex: 1, width: "100%", maxWidth: SIZE.content, alignSelf: "center" },
-  bar: { minHeight: SIZE.button, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
+  bar: { ...COLUMN, minHeight: SIZE.button, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
   barWithoutBack: { paddingLeft: SPACE.lg },
   actions: { marginRight: -SPACE.sm, marginVertical: -6 },
   badge: { marginVertical: -SPACE.md },
   rootHeading: { paddingTop: SPACE.xl },
-  pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
-  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },
+  pinned: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  footer: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },
 });

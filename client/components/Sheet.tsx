@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SIZE, SPACE } from "@/constants";
+import { SPACE } from "@/constants";
+import { useIsWide } from "@/hooks/useIsWide";
 import { IconButton, type Action } from "./Button";
 import { FeedbackHost } from "./FeedbackHost";
 import { ListRow } from "./ListRow";
@@ -27,13 +28,13 @@ interface SheetProps {
 function OpenSheet(props: SheetProps): ReactElement {
   const { title, onClose, header, footer, flush, tall, children } = props;
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   return (
     <Overlay
       title={title}
       onClose={onClose}
-      placement={width < SIZE.wide ? "bottom" : "center"}
+      placement={useIsWide() ? "center" : "bottom"}
       above={<FeedbackHost />}
     >
       <Stack gap="sm" style={[styles.sheet, { paddingBottom }, tall && { height }]}>

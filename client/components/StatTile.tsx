@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE, type Tone } from "@/constants";
+import { useIsWide } from "@/hooks/useIsWide";
 import { Card } from "./Card";
 import { IconTile, type IconName } from "./Icon";
 import { Row } from "./Stack";
@@ -17,7 +18,7 @@ interface Props {
 
 export function StatTile({ label, value, icon, tone, hint, onPress }: Props): ReactElement {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, useIsWide() && styles.wide]}>
       <Row>
         <Text
           variant={value.length > (icon ? 7 : 9) ? "heading" : "figure"}
@@ -36,7 +37,7 @@ export function StatTile({ label, value, icon, tone, hint, onPress }: Props): Re
   );
 }
 
-/** Tiles two abreast; an odd last one takes the whole line. */
+/** Tiles two abreast, or four on a wide screen; an odd last one takes the whole line. */
 export function StatGrid({ children }: { children: ReactNode }): ReactElement {
   return (
     <Row wrap gap="md" align="stretch">
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     padding: SPACE.md,
   },
+  wide: { flexBasis: 160 },
 });

@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components";
 import { RADIUS, SIZE, SPACE, TYPE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useMember } from "@/lib/session";
 import HomeScreen from "@/screens/home/HomeScreen";
 import MoreScreen from "@/screens/home/MoreScreen";
@@ -36,7 +37,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { role } = useMember();
-  const wide = useWindowDimensions().width >= SIZE.wide;
+  const wide = useIsWide();
   const height = SIZE.row + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator

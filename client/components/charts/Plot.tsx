@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts/dist/BarChart";
 import { LineChart } from "react-native-gifted-charts/dist/LineChart";
 import { SPACE, TYPE } from "@/constants";
@@ -19,6 +19,7 @@ const MOST_DOTS = 40;
 export default function Plot(props: PlotProps): ReactElement {
   const { series, kind, reference, formatValue, formatDay } = props;
   const colors = useColors();
+  const letterWidth = LETTER_WIDTH * useWindowDimensions().fontScale;
   const bars = kind === "bar";
   const points = series.flatMap((one) => one.points);
   const days = [...new Set(points.map(({ day }) => day))].sort();
@@ -31,7 +32,7 @@ export default function Plot(props: PlotProps): ReactElement {
   ];
   const { floor, step } = valueAxis(bars ? [0, ...values] : withMargin(values), props.ceiling);
   const ticks = Array.from({ length: SECTIONS + 1 }, (_, n) => formatValue(floor + n * step));
-  const axisWidth = Math.max(...ticks.map(({ length }) => length)) * LETTER_WIDTH + SPACE.sm;
+  const axisWidth = Math.max(...ticks.map(({ length }) => length)) * letterWidth + SPACE.sm;
   const width = props.width - axisWidth;
   // The library draws from zero, so it is given each value's height on the axis.
   const heightOf = (value: number): number => ((value - floor) / step / SECTIONS) * 100;
@@ -64,7 +65,7 @@ export default function Plot(props: PlotProps): ReactElement {
   const slot = width / days.length;
   const barWidth = Math.min(28, slot * 0.6);
   const fewBars = bars && days.length <= MOST_BAR_LABELS;
-  const crowded = fewBars && slot < 6 * LETTER_WIDTH + SPACE.xs;
+  const crowded = fewBars && slot < 6 * letterWidth + SPACE.xs;
   const shift = fewBars ? (slot - barWidth) / 2 : 0;
   const middle = span >= 4 ? [addDays(first, Math.round(span / 2))] : [];
   const ends = span === 0 ? [first] : [first, ...middle, addDays(first, span)];

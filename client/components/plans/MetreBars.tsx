@@ -14,7 +14,7 @@ export function MetreBars({ bars, full }: Props): ReactElement {
       {bars.map(({ label, metres }, index) => (
         <Stack key={index} gap="xs">
           <Row>
-            <Text variant="label" numberOfLines={1} grow>
+            <Text variant="label" grow>
               {label}
             </Text>
             <Text variant="meta">{formatMetres(metres)}</Text>

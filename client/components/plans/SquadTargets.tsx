@@ -41,7 +41,7 @@ export function SquadTargets({ rows, squad, large }: Props): ReactElement | null
       <Card testID="squad-targets">
         {paced.map(({ swimmerId, name, bestMs, targetMs }) => (
           <Row key={swimmerId} gap="md">
-            <Text variant={large ? "heading" : "body"} numberOfLines={1} grow>
+            <Text variant={large ? "heading" : "body"} grow>
               {name}
             </Text>
             {!large && (

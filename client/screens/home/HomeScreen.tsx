@@ -81,7 +81,7 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen
       title={swimmerId ? name : t("dashboard")}
-      subtitle={`${academyName} · ${date}`}
+      subtitle={`${date} · ${academyName}`}
       actions={
         <IconButton
           icon="bell"
