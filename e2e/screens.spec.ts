@@ -32,12 +32,19 @@ async function idsOf(admin, { id: swimmerId, batchId }) {
 }
 
 for (const role of ["admin", "coach", "swimmer"]) {
+  // The admin's walk has every screen of a coach's, and checks it in the dark.
+  const checks = { lightOnly: role === "coach" };
+
   test(`every screen of a busy academy, as ${role}`, async ({ server, open }) => {
     const demo = await seedDemo(server.platform, { swimmers: 8, batches: 2, days: 35 });
     const admin = await server.signIn(demo.admin.email);
     const others = { coach: demo.coaches[0], swimmer: demo.parent };
     const member = role === "admin" ? admin : await server.signIn(others[role].email);
-    const inspector = await inspectorOf(await open(member, "/app/", DEVICE), `busy-${role}`);
+    const inspector = await inspectorOf(
+      await open(member, "/app/", DEVICE),
+      `busy-${role}`,
+      checks,
+    );
     await walk(inspector, screensFor(role), await idsOf(admin, demo.swimmers[0]));
     expect(inspector.faults).toEqual([]);
   });
@@ -48,7 +55,11 @@ for (const role of ["admin", "coach", "swimmer"]) {
     const member = own
       ? await academy.login(own)
       : await (role === "coach" ? academy.coach() : academy.admin);
-    const inspector = await inspectorOf(await open(member, "/app/", DEVICE), `empty-${role}`);
+    const inspector = await inspectorOf(
+      await open(member, "/app/", DEVICE),
+      `empty-${role}`,
+      checks,
+    );
     const ofRecords = screensFor(role).filter(({ path }) => parametersOf(path).length > 0);
     await walk(
       inspector,

@@ -60,7 +60,7 @@ async function seriousFindings(options) {
 }
 
 /** Moves about an open app without reloading it, and gathers each screen's faults. */
-export async function inspectorOf(page, pictureName) {
+export async function inspectorOf(page, pictureName, { lightOnly = false } = {}) {
   const faults = [];
   const requests = new Set();
   let screen = "start";
@@ -109,6 +109,7 @@ export async function inspectorOf(page, pictureName) {
     note((await page.evaluate(rawWords)).map((word) => `shows "${word}"`));
     note(await page.evaluate(seriousFindings, {}));
     await takePictures();
+    if (lightOnly && !process.env.SCREENSHOTS) return;
     await flipScheme();
     note(await page.evaluate(seriousFindings, { runOnly: ["color-contrast"] }));
     await takePictures();
