@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import { usePhotoSource } from "@/hooks/usePhotoSource";
+import { sharedStyle } from "./sharedStyle";
 import { Text } from "./Text";
 
 interface Props {
@@ -34,7 +35,10 @@ function Photo({ url }: { url: string }): ReactElement | null {
 export function Avatar({ name, photoUrl, size = 40 }: Props): ReactElement {
   const backgroundColor = useColors().tint.water;
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[styles.circle, sharedStyle({ width: size, height: size, backgroundColor })]}
+    >
       <Text variant={size < 56 ? "label" : "figure"} tone="water" allowFontScaling={false}>
         {initialsOf(name)}
       </Text>

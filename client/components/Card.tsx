@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { Divider } from "react-native-paper";
 import { RADIUS, SHADOW, SPACE, type Tone } from "@/constants";
 import { useColors } from "@/hooks/useColors";
+import { sharedStyle } from "./sharedStyle";
 import { Row, Stack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -26,7 +27,10 @@ export function Card(props: CardProps): ReactElement {
   const colors = useColors();
   const style = [
     styles.card,
-    { backgroundColor: tint ? colors.tint[tint] : colors.card, borderColor: colors.hairline },
+    sharedStyle({
+      backgroundColor: tint ? colors.tint[tint] : colors.card,
+      borderColor: colors.hairline,
+    }),
     props.style,
   ];
   const Frame = onPress ? Touchable : View;

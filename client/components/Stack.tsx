@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { SPACE, type Space } from "@/constants";
+import { sharedStyle } from "./sharedStyle";
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -11,18 +12,22 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Stack(props: StackProps): ReactElement {
+function laidOut(props: StackProps, direction?: ViewStyle): ReactElement {
   const { gap = "md", pad, align, justify, grow, style, ...rest } = props;
-  const layout: ViewStyle = {
+  const layout = sharedStyle({
     gap: SPACE[gap],
     padding: pad && SPACE[pad],
     alignItems: align,
     justifyContent: justify,
-  };
-  return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
+    flex: grow ? 1 : undefined,
+    ...direction,
+  });
+  return <View {...rest} style={[layout, style]} />;
 }
 
-export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
-  const layout: ViewStyle = { flexDirection: "row", flexWrap: wrap ? "wrap" : "nowrap" };
-  return <Stack gap="sm" align="center" {...rest} style={[layout, style]} />;
+export const Stack = (props: StackProps): ReactElement => laidOut(props);
+
+export function Row({ wrap, ...rest }: StackProps & { wrap?: boolean }): ReactElement {
+  const direction = { flexDirection: "row", flexWrap: wrap ? "wrap" : undefined } as const;
+  return laidOut({ gap: "sm", align: "center", ...rest }, direction);
 }

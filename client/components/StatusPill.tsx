@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { RADIUS, SPACE, type Tone } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import { Icon, type IconName } from "./Icon";
+import { sharedStyle } from "./sharedStyle";
 import { Row } from "./Stack";
 import { Text } from "./Text";
 
@@ -17,7 +18,7 @@ export function StatusPill({ icon, label, tone = "neutral" }: Props): ReactEleme
   // The outer row keeps the pill as wide as its words inside a column.
   return (
     <Row>
-      <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
+      <Row gap="xs" style={[styles.pill, sharedStyle({ backgroundColor })]}>
         <Icon name={icon} size={13} tone={tone} />
         <Text variant="caption" tone={tone}>
           {label}
