@@ -24,37 +24,45 @@ import { useWriteAnswers, useWrites } from "./usePending";
 
 const NOBODY: RegisterSwimmer[] = [];
 
+/** A register as the server last gave it. */
+export type RegisterRead = Omit<OverlayInput, "writes"> & { readAt: number };
+
 export interface LiveRegister {
   session: RegisterSession;
   rows: ShownRow[];
   /** Everyone who could be a guest. */
-  swimmers: RegisterSwimmer[];
-  read: Omit<OverlayInput, "writes"> & { readAt: number };
+  swimmers: readonly RegisterSwimmer[];
 }
 
-function useLive(
+function useRead(
   register: Register | undefined,
   readAt: number,
   swimmers: RegisterSwimmer[] = NOBODY,
-): LiveRegister | undefined {
+): RegisterRead | undefined {
   const me = useMember();
-  const writes = useWrites(readAt);
-  return useMemo(() => {
-    if (!register) return undefined;
-    const read = { register, swimmers, me, readAt };
-    return { session: register.session, rows: overlayMarks({ ...read, writes }), swimmers, read };
-  }, [register, swimmers, me, readAt, writes]);
+  return useMemo(
+    () => register && { register, swimmers, me, readAt },
+    [register, swimmers, me, readAt],
+  );
 }
 
-/** A register from the copy kept for the poolside, with this device's marks laid over it. */
-export function useKeptRegister(pack: ApiQuery<Poolside>, id: string): LiveRegister | undefined {
+/** The register with this device's marks laid over it. Whatever uses this redraws at each tap. */
+export function useLiveRegister(read: RegisterRead): LiveRegister {
+  const writes = useWrites(read.readAt);
+  const { register, swimmers } = read;
+  const rows = useMemo(() => overlayMarks({ ...read, writes }), [read, writes]);
+  return { session: register.session, rows, swimmers };
+}
+
+/** A register from the copy kept for the poolside. */
+export function useKeptRegister(pack: ApiQuery<Poolside>, id: string): RegisterRead | undefined {
   const { data, readAt } = pack;
   const register = useMemo(() => data && unpackRegister(data, id), [data, id]);
-  return useLive(register, readAt, data?.swimmers);
+  return useRead(register, readAt, data?.swimmers);
 }
 
 /** Opens at once from whichever copy is newer, then follows other coaches' marks. */
-export function useRegister(id: string): ApiQuery<LiveRegister> {
+export function useRegister(id: string): ApiQuery<RegisterRead> {
   const fetched = useApiQuery(attendanceApi.register, { id }, { poll: true });
   // The kept copy is large, so it is renewed on opening and not after every tap.
   const { data: pack, readAt: packedAt } = useApiQuery(
@@ -70,17 +78,18 @@ export function useRegister(id: string): ApiQuery<LiveRegister> {
   return {
     ...fetched,
     readAt,
-    data: useLive(keptIsNewer ? kept : fetched.data, readAt, pack?.swimmers),
+    data: useRead(keptIsNewer ? kept : fetched.data, readAt, pack?.swimmers),
   };
 }
 
 function openMarker(
   { outbox }: Workspace,
-  opened: LiveRegister,
-): Marker & { follow: (register: LiveRegister) => void } {
-  let { read } = opened;
+  opened: RegisterRead,
+): Marker & { follow: (read: RegisterRead) => void } {
+  const { session } = opened.register;
+  let read = opened;
   const marker = createMarker({
-    sessionId: opened.session.id,
+    sessionId: session.id,
     enqueue: outbox.enqueue,
     nextStamp,
     newId,
@@ -97,18 +106,18 @@ function openMarker(
         count: marks.length,
         name: swimmer?.name ?? "",
         change: t(`attendance:status.${change}`),
-        batch: opened.session.batchName,
+        batch: session.batchName,
       });
     },
   });
-  return { ...marker, follow: (register) => void ({ read } = register) };
+  return { ...marker, follow: (newer) => void (read = newer) };
 }
 
 /** The same object for the screen's life, so that a tap draws only its own row again. */
-export function useMarker(register: LiveRegister): Marker {
+export function useMarker(read: RegisterRead): Marker {
   const workspace = useWorkspace();
-  const [marker] = useState(() => openMarker(workspace, register));
-  useLayoutEffect(() => marker.follow(register), [marker, register]);
+  const [marker] = useState(() => openMarker(workspace, read));
+  useLayoutEffect(() => marker.follow(read), [marker, read]);
   return marker;
 }
 

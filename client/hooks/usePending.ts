@@ -7,6 +7,7 @@ import {
   overlay,
   type OverlayRules,
 } from "@/lib/outbox/overlay";
+import { sentTo } from "@/lib/outbox/replay";
 import type { Write } from "@/lib/outbox/write";
 import { useWorkspace } from "@/lib/session";
 import { useInView } from "./useApi";
@@ -57,7 +58,7 @@ export function useWriteAnswers<E extends Endpoint>(
   useEffect(
     () =>
       outbox.onEvent((event) => {
-        if (event.type === "sent" && event.writes.every((write) => isWriteTo(write, endpoint))) {
+        if (sentTo(event, endpoint)) {
           answered(event.answer as ResponseOf<E>, event.writes as WriteTo<E>[]);
         }
       }),

@@ -2,14 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { t } from "i18next";
 import { academyApi } from "@shared/contract/academy";
+import { attendanceApi } from "@shared/contract/attendance";
 import { membersApi } from "@shared/contract/members";
 import { auth } from "./api/client";
 import { newId } from "./device/ids";
 import { exclusively, onOtherTabStore } from "./device/tabs";
 import { toastFailure } from "./feedback";
 import { openOutbox, type Outbox } from "./outbox/outbox";
-import { isWriteTo } from "./outbox/overlay";
-import type { OutboxEvent } from "./outbox/replay";
+import { type OutboxEvent, sentTo } from "./outbox/replay";
 import { outboxPrefix } from "./outbox/store";
 import { sweepHeldPhotos, waitingPhotos } from "./photos";
 import { dropStoredReads, openReadCache, type ReadCache } from "./queries/cache";
@@ -27,9 +27,7 @@ export interface Workspace {
 
 /** The member's and the academy's names come with the tokens, so a change to either renews them. */
 function renewNames(event: OutboxEvent): void {
-  const renames = [membersApi.updateProfile, academyApi.update];
-  const write = event.type === "sent" && event.writes[0];
-  if (write && renames.some((endpoint) => isWriteTo(write, endpoint)))
+  if (sentTo(event, membersApi.updateProfile) || sentTo(event, academyApi.update))
     auth.refresh().catch(console.warn);
 }
 
@@ -63,7 +61,9 @@ export async function openWorkspace(uid: string): Promise<Workspace> {
   const syncWhen = (ready: boolean): void => void (ready && outbox.syncNow());
   const subscriptions = [
     // A refusal, too, means that the server knows something this device does not.
-    outbox.onEvent(reads.invalidate),
+    outbox.onEvent((event) =>
+      sentTo(event, attendanceApi.mark) ? reads.invalidateAtLull() : reads.invalidate(),
+    ),
     outbox.onEvent(renewNames),
     outbox.onEvent(hintAtDroppedPhoto),
     onlineManager.subscribe(syncWhen),

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Avatar, Icon, IconButton, Row, Stack, Text, Touchable } from "@/components";
+import { sharedStyle } from "@/components/sharedStyle";
 import { SYNC_LOOKS } from "@/components/sync/SyncPill";
 import { RADIUS, SIZE, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
@@ -49,7 +50,11 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
   return (
     <Row
       gap="none"
-      style={[!first && styles.divided, { backgroundColor: ground, borderColor: colors.hairline }]}
+      style={[
+        styles.skippable,
+        !first && styles.divided,
+        sharedStyle({ backgroundColor: ground, borderColor: colors.hairline }),
+      ]}
     >
       <Touchable
         testID="register-row"
@@ -76,7 +81,7 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
           </Row>
         </Stack>
         <Stack gap="none" align="center" style={styles.status}>
-          <View style={[styles.tick, tick]}>
+          <View style={[styles.tick, sharedStyle(tick)]}>
             {look && <Icon name={look.icon} size={20} tone="onTone" />}
           </View>
           <Text variant="caption" tone={look?.tone ?? "neutral"} numberOfLines={1}>
@@ -103,7 +108,14 @@ export const RegisterRowView = memo(
     (before.row === after.row || JSON.stringify(before.row) === JSON.stringify(after.row)),
 );
 
+// A browser then neither lays out, paints nor hit-tests the rows that are out of view.
+const SKIPPED_OUT_OF_VIEW: object = {
+  contentVisibility: "auto",
+  containIntrinsicSize: `auto ${SIZE.row}px`,
+};
+
 const styles = StyleSheet.create({
+  skippable: Platform.OS === "web" ? SKIPPED_OUT_OF_VIEW : {},
   divided: { borderTopWidth: 1 },
   row: {
     flex: 1,
@@ -114,6 +126,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md,
     paddingVertical: SPACE.sm,
     userSelect: "none",
+    outlineOffset: -2,
   },
   status: { minWidth: SIZE.input },
   tick: {

@@ -33,8 +33,10 @@ interface Props {
 export function ScanMode({ register, marker, onClose }: Props): ReactElement {
   const { t } = useTranslation("attendance");
   const [code, setCode] = useState<string>();
-  const withCode = <S extends RegisterSwimmer>(some: S[], wanted?: string): S | undefined =>
-    some.find((swimmer) => swimmer.code === wanted);
+  const withCode = <S extends RegisterSwimmer>(
+    some: readonly S[],
+    wanted?: string,
+  ): S | undefined => some.find((swimmer) => swimmer.code === wanted);
   const admit = (id: string): void => void marker.scan(id).then(haptics.success, toastFailure);
 
   function onCode(text: string): void {

@@ -1,13 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { useSyncExternalStore, type ReactElement } from "react";
+import { useSyncExternalStore, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Icon, Row, Section, StatusPill, Text } from "@/components";
-import { useKeepPhotosOffline, useKeptRegister, useLostMarkNotice } from "@/hooks/register";
+import {
+  type RegisterRead,
+  useKeepPhotosOffline,
+  useKeptRegister,
+  useLiveRegister,
+  useLostMarkNotice,
+} from "@/hooks/register";
 import { type ApiQuery, useApiQuery } from "@/hooks/useApi";
 import { headcountOf, isUnderWay, sessionsAtHand } from "@/lib/attendance/sessions";
 import { serverNow, watchClock } from "@/lib/clock";
 import { useMember } from "@/lib/session";
-import type { HomeSectionProps } from "@/navigation/manifest";
 import { attendanceApi, type Poolside } from "@shared/contract/attendance";
 import { dayOf, MINUTE_MS } from "@shared/rules/calendar";
 import { HeadcountBar } from "./HeadcountBar";
@@ -15,18 +20,10 @@ import { whenHeld } from "./wording";
 
 const thisMinute = (): number => Math.floor(serverNow() / MINUTE_MS) * MINUTE_MS;
 
-interface CardProps {
-  pack: ApiQuery<Poolside>;
-  sessionId: string;
-  now: number;
-}
-
-function RegisterCard({ pack, sessionId, now }: CardProps): ReactElement | null {
+function RegisterCard({ read, now }: { read: RegisterRead; now: number }): ReactElement {
   const { t } = useTranslation("attendance");
   const navigation = useNavigation();
-  const register = useKeptRegister(pack, sessionId);
-  if (!register) return null;
-  const { session, rows } = register;
+  const { session, rows } = useLiveRegister(read);
   const count = headcountOf(rows);
   const begun = rows.some(({ mark }) => mark);
   const step = begun || session.date !== dayOf(now) ? "open" : "take";
@@ -43,7 +40,7 @@ function RegisterCard({ pack, sessionId, now }: CardProps): ReactElement | null 
           <StatusPill icon="clock" label={t("home.next")} />
         )
       }
-      onPress={() => navigation.navigate("Register", { sessionId })}
+      onPress={() => navigation.navigate("Register", { sessionId: session.id })}
     >
       {begun && <HeadcountBar count={count} />}
       <Row gap="xs">
@@ -56,8 +53,13 @@ function RegisterCard({ pack, sessionId, now }: CardProps): ReactElement | null 
   );
 }
 
+function KeptCard(props: { pack: ApiQuery<Poolside>; sessionId: string; now: number }): ReactNode {
+  const read = useKeptRegister(props.pack, props.sessionId);
+  return read && <RegisterCard read={read} now={props.now} />;
+}
+
 /** Home opens first, so this also stores the registers that the poolside will need. */
-export default function SessionsAtHand({ batchId }: HomeSectionProps): ReactElement | null {
+export default function SessionsAtHand({ batchId }: { batchId?: string }): ReactElement | null {
   const { t } = useTranslation("attendance");
   const { uid } = useMember();
   const now = useSyncExternalStore(watchClock, thisMinute);
@@ -71,7 +73,7 @@ export default function SessionsAtHand({ batchId }: HomeSectionProps): ReactElem
   return (
     <Section title={t("home.title")}>
       {sessions.map(({ id }) => (
-        <RegisterCard key={id} pack={pack} sessionId={id} now={now} />
+        <KeptCard key={id} pack={pack} sessionId={id} now={now} />
       ))}
     </Section>
   );

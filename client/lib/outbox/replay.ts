@@ -1,6 +1,7 @@
 import { type Endpoint, pathOf } from "@shared/contract/endpoint";
 import { type Failure, failureOf, isRefusal } from "../api/failure";
 import type { HttpRequest } from "../api/http";
+import { isWriteTo } from "./overlay";
 import { replacePhoto } from "./photoFields";
 import type { WriteStore } from "./store";
 import { createHolds, type Write } from "./write";
@@ -15,6 +16,13 @@ export type OutboxEvent =
   | { type: "sent"; writes: Write[]; answer: unknown }
   | { type: "failed"; write: Write; failure: Failure }
   | { type: "photoDropped"; write: Write };
+
+/** Whether the event is the server's answer to writes to this endpoint. */
+export const sentTo = (
+  event: OutboxEvent,
+  endpoint: Endpoint,
+): event is Extract<OutboxEvent, { type: "sent" }> =>
+  event.type === "sent" && event.writes.every((write) => isWriteTo(write, endpoint));
 
 interface ReplayPorts {
   store: WriteStore;

@@ -11,6 +11,7 @@ const KEPT_MS = 21 * DAY_MS;
 const FRESH_MS = 5000;
 const SAVE_AFTER_MS = 300;
 const REFETCH_AFTER_MS = 100;
+const LULL_MS = 1500;
 
 type Started = { startedAt?: number };
 
@@ -20,6 +21,8 @@ export interface ReadCache {
   lastReadAt: number;
   /** Marks every read stale, and refetches those in view. */
   invalidate(): void;
+  /** The same, but the refetch waits for a pause, so that it never holds up a run of taps. */
+  invalidateAtLull(): void;
   /** Drops every read, in memory and in storage. */
   forget(): Promise<void>;
   close(): void;
@@ -88,6 +91,12 @@ export async function openReadCache(uid: string): Promise<ReadCache> {
     await client.invalidateQueries();
   }
 
+  function invalidate(refetchAfterMs: number): void {
+    void client.invalidateQueries({ refetchType: "none" });
+    clearTimeout(refetchTimer);
+    refetchTimer = setTimeout(refetchInView, refetchAfterMs);
+  }
+
   const starts = client
     .getQueriesData<Started & { pages?: Started[] }>({})
     .flatMap(([, data]) => data?.pages ?? data ?? [])
@@ -96,11 +105,8 @@ export async function openReadCache(uid: string): Promise<ReadCache> {
   return {
     client,
     lastReadAt: Math.max(0, ...starts),
-    invalidate() {
-      void client.invalidateQueries({ refetchType: "none" });
-      clearTimeout(refetchTimer);
-      refetchTimer = setTimeout(refetchInView, REFETCH_AFTER_MS);
-    },
+    invalidate: () => invalidate(REFETCH_AFTER_MS),
+    invalidateAtLull: () => invalidate(LULL_MS),
     async forget() {
       await AsyncStorage.removeItem(key);
       await client.resetQueries();

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Banner, Card, deferred, EmptyState, QueryState, Screen, Text } from "@/components";
+import { Banner, deferred, QueryState, Screen } from "@/components";
 import { HeadcountBar } from "@/components/attendance/HeadcountBar";
 import { MarkSheet } from "@/components/attendance/MarkSheet";
 import {
@@ -11,30 +10,30 @@ import {
   RegisterTools,
   type Tool,
 } from "@/components/attendance/RegisterControls";
-import { RegisterRowView, type RowGestures } from "@/components/attendance/RegisterRowView";
+import { RegisterRows } from "@/components/attendance/RegisterRows";
+import type { RowGestures } from "@/components/attendance/RegisterRowView";
 import { ScanMode } from "@/components/attendance/ScanMode";
+import { Live, WithLiveRegister } from "@/components/attendance/WithLiveRegister";
 import { whenHeld } from "@/components/attendance/wording";
 import { isDenied } from "@/components/QueryState";
 import {
   type LiveRegister,
+  type RegisterRead,
   useLostMarkNotice,
   useMarker,
   useRegister,
-  useSteadyRows,
 } from "@/hooks/register";
 import { headcountOf } from "@/lib/attendance/sessions";
 import { useToday } from "@/lib/clock";
 import type { ScreenProps } from "@/navigation/routes";
-import { foldName } from "@shared/rules/people";
 
 const GuestPicker = deferred(() => import("@/components/attendance/GuestPicker"), null);
 
-function OpenRegister({ register }: { register: LiveRegister }): ReactElement {
+function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
   const { t } = useTranslation("attendance");
   const navigation = useNavigation();
-  const { session } = register;
-  const rows = useSteadyRows(register.rows);
-  const marker = useMarker(register);
+  const { session } = read.register;
+  const marker = useMarker(read);
   const [search, setSearch] = useState("");
   const [tool, setTool] = useState<Tool>();
   const [openedId, setOpenedId] = useState<string>();
@@ -49,17 +48,37 @@ function OpenRegister({ register }: { register: LiveRegister }): ReactElement {
 
   const future = session.date > useToday();
   const lock = session.status === "cancelled" ? "cancelled" : future ? "future" : undefined;
-  const count = headcountOf(rows);
-  const wanted = foldName(search);
-  const found = wanted
-    ? rows.filter(({ name, code }) => foldName(`${name} ${code}`).includes(wanted))
-    : rows;
-  const opened = rows.find(({ id }) => id === openedId);
   const closeTool = (): void => setTool(undefined);
   const closeSheet = (): void => setOpenedId(undefined);
 
+  function sheetOf({ rows }: LiveRegister): ReactNode {
+    const row = rows.find(({ id }) => id === openedId);
+    if (!row) return null;
+    return (
+      <MarkSheet
+        sessionId={session.id}
+        row={row}
+        onClose={closeSheet}
+        onSet={
+          lock
+            ? undefined
+            : (status) => {
+                closeSheet();
+                perform(marker.set(row.id, status));
+              }
+        }
+        onProfile={() => {
+          closeSheet();
+          navigation.navigate("Swimmer", { swimmerId: row.id, tab: "attendance" });
+        }}
+      />
+    );
+  }
+
   if (tool === "scan" && !lock)
-    return <ScanMode register={register} marker={marker} onClose={closeTool} />;
+    return (
+      <Live>{(live) => <ScanMode register={live} marker={marker} onClose={closeTool} />}</Live>
+    );
   return (
     <Screen
       compact
@@ -70,7 +89,7 @@ function OpenRegister({ register }: { register: LiveRegister }): ReactElement {
           {lock ? (
             <Banner tone="accent" message={t(`register.${lock}`)} />
           ) : (
-            <HeadcountBar count={count} />
+            <Live>{({ rows }) => <HeadcountBar count={headcountOf(rows)} />}</Live>
           )}
           <RegisterTools
             sessionId={session.id}
@@ -82,68 +101,43 @@ function OpenRegister({ register }: { register: LiveRegister }): ReactElement {
         </>
       }
       footer={
-        // "The rest" would also reach the rows that a search hides.
         !lock && (
-          <RegisterFooter
-            marker={marker}
-            canUndo={marker.canUndo()}
-            hasGaps={count.unmarked > 0 && !wanted}
-          />
+          <Live>
+            {({ rows }) => (
+              <RegisterFooter
+                marker={marker}
+                canUndo={marker.canUndo()}
+                // "The rest" would also reach the rows that a search hides.
+                hasGaps={headcountOf(rows).unmarked > 0 && !search.trim()}
+              />
+            )}
+          </Live>
         )
       }
     >
-      {found.length === 0 ? (
-        <EmptyState
-          icon="users"
-          message={t(wanted ? "register.noMatch" : "register.empty")}
-          action={
-            lock ? undefined : { label: t("register.addGuest"), onPress: () => setTool("guest") }
-          }
-        />
-      ) : (
-        <Card style={styles.rows}>
-          {found.map((row, index) => (
-            <RegisterRowView
-              key={row.id}
-              row={row}
-              first={index === 0}
-              locked={!!lock}
-              gestures={gestures}
-            />
-          ))}
-        </Card>
-      )}
-      {!lock && found.length > 0 && (
-        <Text variant="meta" align="center">
-          {t("register.hint")}
-        </Text>
-      )}
+      <Live>
+        {({ rows }) => (
+          <RegisterRows
+            rows={rows}
+            search={search}
+            locked={!!lock}
+            gestures={gestures}
+            onAddGuest={() => setTool("guest")}
+          />
+        )}
+      </Live>
       {tool === "guest" && (
-        <GuestPicker
-          register={register}
-          onChoose={(id) => perform(marker.set(id, "present"))}
-          onClose={closeTool}
-        />
+        <Live>
+          {(live) => (
+            <GuestPicker
+              register={live}
+              onChoose={(id) => perform(marker.set(id, "present"))}
+              onClose={closeTool}
+            />
+          )}
+        </Live>
       )}
-      {opened && (
-        <MarkSheet
-          sessionId={session.id}
-          row={opened}
-          onClose={closeSheet}
-          onSet={
-            lock
-              ? undefined
-              : (status) => {
-                  closeSheet();
-                  perform(marker.set(opened.id, status));
-                }
-          }
-          onProfile={() => {
-            closeSheet();
-            navigation.navigate("Swimmer", { swimmerId: opened.id, tab: "attendance" });
-          }}
-        />
-      )}
+      <Live>{sheetOf}</Live>
     </Screen>
   );
 }
@@ -154,12 +148,14 @@ export default function RegisterScreen({ route }: ScreenProps<"Register">): Reac
   const register = useRegister(sessionId);
   useLostMarkNotice();
   if (register.data && !isDenied(register.error))
-    return <OpenRegister key={sessionId} register={register.data} />;
+    return (
+      <WithLiveRegister key={sessionId} read={register.data}>
+        <OpenRegister read={register.data} />
+      </WithLiveRegister>
+    );
   return (
     <Screen compact title={t("register.title")}>
       <QueryState query={register}>{() => null}</QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ rows: { padding: 0, gap: 0 } });
