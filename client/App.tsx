@@ -1,7 +1,7 @@
 import { Montserrat_600SemiBold } from "@expo-google-fonts/montserrat/600SemiBold";
 import { Montserrat_700Bold } from "@expo-google-fonts/montserrat/700Bold";
 import Feather from "@expo/vector-icons/Feather";
-import { useFonts } from "expo-font";
+import { loadAsync, useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
@@ -22,6 +22,8 @@ import { RootNavigator } from "@/navigation/RootNavigator";
 if (Platform.OS === "web") enableScreens();
 
 const FONTS = { Montserrat_600SemiBold, Montserrat_700Bold, ...Feather.font };
+// Text that a browser lays out before it knows of the fonts is laid out twice.
+if (Platform.OS === "web") loadAsync(FONTS).catch(console.warn);
 const PAPER_SETTINGS = { icon: PaperIcon };
 
 export function App(): ReactElement {

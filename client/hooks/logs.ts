@@ -2,7 +2,7 @@ import { activitiesApi, type Activity, type ActivityWeek } from "@shared/contrac
 import { healthApi, type HealthMetric } from "@shared/contract/health";
 import { injuriesApi, type Injury } from "@shared/contract/injuries";
 import { wholeTotalOf } from "@shared/rules/activity";
-import type { DayRange } from "@shared/rules/calendar";
+import { type DayRange, inTimeOrder } from "@shared/rules/calendar";
 import { bmiOf } from "@shared/rules/health";
 import { type Overlaid, overlay } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
@@ -12,7 +12,7 @@ import { useOverlay, usePendingWrites, useWrites } from "./usePending";
 const ACTIVITIES_A_PAGE = 20;
 
 function newestFirst<T>(list: ApiList<T>, dateOf: (item: T) => string): ApiList<T> {
-  const items = [...list.items].sort((a, b) => dateOf(b).localeCompare(dateOf(a)));
+  const items = [...list.items].sort((a, b) => inTimeOrder(dateOf(b), dateOf(a)));
   return { ...list, items, data: list.data && items };
 }
 

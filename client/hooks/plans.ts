@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import type { BodyOf } from "@shared/contract/endpoint";
 import { day as dayField } from "@shared/contract/fields";
 import { type Plan, plansApi, type SquadMember } from "@shared/contract/plans";
-import { addDays, type Day, HOUR_MS, weekRange } from "@shared/rules/calendar";
+import { addDays, type Day, HOUR_MS, inTimeOrder, weekRange } from "@shared/rules/calendar";
 import { workoutMetres } from "@shared/rules/workout";
 import { useToday } from "@/lib/clock";
 import type { Overlaid } from "@/lib/outbox/overlay";
@@ -61,7 +61,7 @@ export function usePlansOfWeek(day: Day | undefined): ApiList<ShownPlan> {
     const ticked = completionAfter(writes, { planId: plan.id, swimmerId }, plan.mine.completion);
     return { ...plan, sync: ticked.sync, mine: { ...plan.mine, completion: ticked.completion } };
   };
-  const items = list.items.map(withOwnTick).sort((a, b) => startOf(a).localeCompare(startOf(b)));
+  const items = list.items.map(withOwnTick).sort((a, b) => inTimeOrder(startOf(a), startOf(b)));
   return { ...list, items, data: list.data && items };
 }
 

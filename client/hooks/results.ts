@@ -4,7 +4,7 @@ import type { ResponseOf } from "@shared/contract/endpoint";
 import type { Course } from "@shared/contract/fields";
 import { type BestTime, type Result, resultsApi } from "@shared/contract/results";
 import { type NewTrial, type Trial, trialsApi } from "@shared/contract/trials";
-import type { Day } from "@shared/rules/calendar";
+import { type Day, inTimeOrder } from "@shared/rules/calendar";
 import { isOffline } from "@/lib/api/failure";
 import { type Overlaid, overlay, type SyncState } from "@/lib/outbox/overlay";
 import { useMember } from "@/lib/session";
@@ -32,7 +32,7 @@ const draftResult = (body: NewTrial, source: Result["source"]): Result => ({
 });
 
 const newestFirst = <T extends Result>(results: T[]): T[] =>
-  [...results].sort((a, b) => b.date.localeCompare(a.date));
+  [...results].sort((a, b) => inTimeOrder(b.date, a.date));
 
 /** Trials saved on this device, singly or for a batch, that a read started at `readAt` may lack. */
 function useUnseenTrials(readAt: number): Overlaid<Result>[] {

@@ -5,6 +5,7 @@ import {
   type Day,
   type DayRange,
   instantOf,
+  inTimeOrder,
   mondayOf,
   weekRange,
 } from "@shared/rules/calendar";
@@ -74,7 +75,7 @@ export function useSessions(range: DayRange, enabled = true): ApiList<Overlaid<S
   });
   const items = list.items
     .filter(({ date }) => range.from <= date && date <= range.to)
-    .sort((a, b) => startOf(a).localeCompare(startOf(b)));
+    .sort((a, b) => inTimeOrder(startOf(a), startOf(b)));
   return { ...list, items, data: list.data && items };
 }
 

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { AppState } from "react-native";
 import { startSession } from "./account";
 import { prepareOfflineStart } from "./device/offlineStart";
@@ -8,9 +8,9 @@ import { createQueryClient } from "./queries/cache";
 import { useSession } from "./session";
 
 const signedOutClient = createQueryClient();
-let started: Promise<void> | undefined;
 
-async function start(): Promise<void> {
+/** Called before the first render, which can then draw Home at once. */
+export async function startData(): Promise<void> {
   // `isInternetReachable` is not used: an academy's server may be on a network with no internet.
   const report = ({ isConnected }: NetworkState): void =>
     onlineManager.setOnline(isConnected !== false);
@@ -21,13 +21,9 @@ async function start(): Promise<void> {
   await prepareOfflineStart().catch(console.warn);
 }
 
-/** Starts the session, and mounts its children afresh for each membership. */
+/** Mounts its children afresh for each membership. */
 export function DataProvider({ children }: { children: ReactNode }): ReactElement {
   const workspace = useSession((session) => session.workspace);
-  useEffect(() => {
-    started ??= start();
-  }, []);
-
   return (
     <QueryClientProvider key={workspace?.uid} client={workspace?.reads.client ?? signedOutClient}>
       {children}

@@ -42,11 +42,6 @@ export const PANEL_TABS = [
 ] as const;
 export type PanelTab = (typeof PANEL_TABS)[number];
 
-export interface HomeSectionProps {
-  /** The dashboard's filter. */
-  batchId?: string;
-}
-
 /** Everything that one area adds to the app. */
 export interface Area<Params> {
   screens: {
@@ -62,6 +57,5 @@ export interface Area<Params> {
   }[TabName][];
   moreRows?: (Link & { group: (typeof MORE_GROUPS)[number] })[];
   addActions?: (Link & { tabs: readonly TabName[] })[];
-  homeSections?: (Placed & { load: Loader<HomeSectionProps> })[];
   panels?: (Placed & { tab: PanelTab; load: Loader<{ swimmerId: string }> })[];
 }

@@ -44,9 +44,6 @@ export const TAB_ROOTS = AREAS.flatMap((area) => area.tabs ?? []).map((tab) => (
 }));
 export const MORE_ROWS = AREAS.flatMap((area) => area.moreRows ?? []);
 export const ADD_ACTIONS = AREAS.flatMap((area) => area.addActions ?? []);
-export const HOME_SECTIONS = AREAS.flatMap((area) => area.homeSections ?? []).map(
-  (section, key) => ({ ...section, key, Component: deferred(section.load, null) }),
-);
 export const PANELS = AREAS.flatMap((area) => area.panels ?? []).map((panel, key) => ({
   ...panel,
   key,

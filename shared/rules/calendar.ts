@@ -60,6 +60,8 @@ export const eachDay = (from: Day, to: Day): Day[] =>
   Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, n) => addDays(from, n));
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
+/** Orders dates and times as written. `localeCompare` would first load a collation table. */
+export const inTimeOrder = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(utcMidnight(day)).getUTCDay();

@@ -2,6 +2,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from "@testing-lib
 import "@/locales";
 import { App } from "@/App";
 import { auth, latestAccount } from "@/lib/api/client";
+import { startData } from "@/lib/DataProvider";
 import { signedInAs, writes } from "./cannedApi";
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -22,6 +23,7 @@ async function openAs(role) {
   await act(() => auth.adopt(signedInAs(role)));
 }
 
+beforeAll(startData);
 afterEach(() => act(async () => latestAccount.setState({ account: null })));
 
 test("an admin sees the dashboard, a swimmer's records and their ID card", async () => {

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from "@shared/rules/calendar";
+import { type Day, daysBetween, inTimeOrder } from "@shared/rules/calendar";
 
 export const SECTIONS = 3;
 const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 20];
@@ -35,7 +35,7 @@ export function alongDays(
   points: readonly { day: Day; value: number }[],
   days: Day[],
 ): { value: number; own: boolean }[] {
-  const sorted = [...points].sort((a, b) => a.day.localeCompare(b.day));
+  const sorted = [...points].sort((a, b) => inTimeOrder(a.day, b.day));
   let passed = 0;
   return days.map((day) => {
     while ((sorted[passed + 1]?.day ?? "9") <= day) passed += 1;

@@ -5,6 +5,7 @@ import { Card, EmptyState, QueryState, Section } from "@/components";
 import { useGoals } from "@/hooks/goals";
 import { useToday } from "@/lib/clock";
 import { useMember } from "@/lib/session";
+import { inTimeOrder } from "@shared/rules/calendar";
 import { NewAchievements } from "./Celebration";
 import { GoalCard } from "./GoalCard";
 
@@ -22,7 +23,7 @@ export default function GoalsPanel({ swimmerId, withPast = true }: Props): React
   const list = useGoals(swimmerId);
   const open = list.items
     .filter(({ deadline }) => deadline >= today)
-    .sort((a, b) => a.deadline.localeCompare(b.deadline));
+    .sort((a, b) => inTimeOrder(a.deadline, b.deadline));
   const past = withPast ? list.items.filter(({ deadline }) => deadline < today) : [];
   const add = {
     label: t("goal.new"),

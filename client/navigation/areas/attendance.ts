@@ -40,9 +40,6 @@ export const attendance: Area<AttendanceParams> = {
         navigation.navigate("Swimmer", { swimmerId, tab: "attendance" }),
     },
   ],
-  homeSections: [
-    { order: 5, roles: STAFF, load: () => import("@/components/attendance/SessionsAtHand") },
-  ],
   panels: [
     {
       tab: "attendance",

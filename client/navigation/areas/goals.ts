@@ -119,9 +119,6 @@ export const goals: Area<GoalsParams> = {
       open: (navigation) => navigation.navigate("CompetitionForm"),
     },
   ],
-  homeSections: [
-    { order: 40, roles: SWIMMER, load: () => import("@/components/goals/OwnGoalsSection") },
-  ],
   panels: [
     {
       tab: "overview",

@@ -67,7 +67,4 @@ export const plans: Area<PlansParams> = {
       open: (navigation) => navigation.navigate("PlanEditor"),
     },
   ],
-  homeSections: [
-    { order: 15, roles: EVERYONE, load: () => import("@/components/plans/TodaysPlanSection") },
-  ],
 };

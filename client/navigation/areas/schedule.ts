@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { type Area, STAFF, SWIMMER } from "../manifest";
+import { type Area, STAFF } from "../manifest";
 
 export type ScheduleParams = {
   Session: { sessionId: string };
@@ -100,9 +100,5 @@ export const schedule: Area<ScheduleParams> = {
       hint: () => t("schedule:closures.hint"),
       open: (navigation) => navigation.navigate("ClosureForm"),
     },
-  ],
-  homeSections: [
-    { order: 90, roles: STAFF, load: () => import("@/components/schedule/KeepScheduleOffline") },
-    { order: 10, roles: SWIMMER, load: () => import("@/components/schedule/NextSessionSection") },
   ],
 };

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
 import { IconButton, ListRow, QueryState, RowGroup, Screen, Section } from "@/components";
+import { CrashNotice } from "@/components/deferred";
 import { FigureCards } from "@/components/home/FigureCards";
 import { RecentTraining } from "@/components/home/RecentTraining";
 import { SetupChecklist } from "@/components/home/SetupChecklist";
@@ -10,16 +12,21 @@ import { useUnreadCount } from "@/hooks/notifications";
 import { useApiQuery } from "@/hooks/useApi";
 import { useToday } from "@/lib/clock";
 import { useMember } from "@/lib/session";
-import { HOME_SECTIONS, placedFor } from "@/navigation/registry";
+import { placedFor } from "@/navigation/registry";
 import { useAddActions } from "@/navigation/useLinks";
 import { dashboardApi } from "@shared/contract/dashboard";
 import { formatWeekday } from "@shared/rules/calendar";
+import { HOME_SECTIONS } from "./sections";
 
 /** Areas' sections of a lower order come before the dashboard's cards. */
 const CARDS_ORDER = 50;
 
 const drawn = (sections: typeof HOME_SECTIONS, batchId?: string): ReactElement[] =>
-  sections.map(({ key, Component }) => <Component key={key} batchId={batchId} />);
+  sections.map(({ order, Component }) => (
+    <ErrorBoundary key={order} FallbackComponent={CrashNotice}>
+      <Component batchId={batchId} />
+    </ErrorBoundary>
+  ));
 
 function StaffHome(): ReactElement {
   const { t } = useTranslation("home");
