@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SIZE } from "@/constants";
+import { useInView } from "@/hooks/useApi";
 import { useOnline } from "@/hooks/useOnline";
 import { useWrites } from "@/hooks/usePending";
 import { StatusPill } from "../StatusPill";
@@ -15,7 +16,9 @@ export function SyncBadge(): ReactElement | null {
   const navigation = useNavigation();
   const online = useOnline();
   const writes = useWrites();
-  if (writes.length === 0 && online) return null;
+  // A screen out of view does not follow the outbox, so its count would be out of date.
+  const inView = useInView();
+  if (!inView || (writes.length === 0 && online)) return null;
 
   const failed = writes.filter((write) => write.state === "failed").length;
   const state = failed > 0 ? "failed" : "pending";
