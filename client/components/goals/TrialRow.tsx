@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Swimmer } from "@shared/contract/swimmers";
@@ -13,10 +13,10 @@ interface Props {
   bestMs: number | undefined;
   /** The number pad is typing into this row. */
   active: boolean;
-  onPress: () => void;
+  onChoose: (swimmerId: string) => void;
 }
 
-export function TrialRow({ swimmer, event, digits, bestMs, active, onPress }: Props): ReactElement {
+function Entry({ swimmer, event, digits, bestMs, active, onChoose }: Props): ReactElement {
   const { t } = useTranslation("goals");
   const colors = useColors();
   const time = parseSwimTime(digits);
@@ -36,7 +36,7 @@ export function TrialRow({ swimmer, event, digits, bestMs, active, onPress }: Pr
         leading={<Avatar name={swimmer.name} photoUrl={swimmer.photoUrl} />}
         title={swimmer.name}
         meta={bestMs ? t("batchTrial.best", { time: formatSwimTime(bestMs) }) : undefined}
-        onPress={onPress}
+        onPress={() => onChoose(swimmer.id)}
         trailing={
           <Stack gap="none" align="flex-end">
             <Text variant={digits ? "strong" : "body"} tone={digits ? "text" : "neutral"}>
@@ -53,3 +53,6 @@ export function TrialRow({ swimmer, event, digits, bestMs, active, onPress }: Pr
     </View>
   );
 }
+
+/** A digit then redraws one row, not the batch. */
+export const TrialRow = memo(Entry);

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { trialsApi } from "@shared/contract/trials";
@@ -54,7 +54,7 @@ export default function BatchTrialScreen({
   // A swimmer who has a time stays listed when the coach turns to another batch.
   const roster = useAllSwimmers().filter(({ id }) => inBatch.has(id) || digits[id]);
   const bests = useBestTimes({ batchId, event, course }).items;
-  const [activeId, setActiveId] = useState<string>();
+  const [activeId, turnTo] = useState<string>();
   const [settingUp, setSettingUp] = useState(false);
   const [busy, setBusy] = useState(false);
   const active = roster.find(({ id }) => id === activeId);
@@ -63,12 +63,11 @@ export default function BatchTrialScreen({
 
   const list = useRef<ScrollView>(null);
   const listHeight = useRef(0);
-  function turnTo(swimmerId: string | undefined): void {
-    setActiveId(swimmerId);
-    const index = roster.findIndex(({ id }) => id === swimmerId);
-    if (index >= 0)
-      list.current?.scrollTo({ y: ((index - 1) * listHeight.current) / roster.length });
-  }
+  const place = roster.findIndex(({ id }) => id === activeId);
+  useEffect(() => {
+    if (place >= 0)
+      list.current?.scrollTo({ y: ((place - 1) * listHeight.current) / roster.length });
+  }, [place, roster.length]);
 
   const create = useSave(trialsApi.createMany);
   const { celebrate, dialog } = useCelebration();
@@ -109,13 +108,13 @@ export default function BatchTrialScreen({
         <IconButton
           icon="chevron-down"
           label={t("batchTrial.hidePad")}
-          onPress={() => setActiveId(undefined)}
+          onPress={() => turnTo(undefined)}
         />
       </Row>
       <NumberPad
         digits={digits[active.id] ?? ""}
         onChange={(typed) => change({ batchId, date, digits: { ...digits, [active.id]: typed } })}
-        onNext={() => turnTo(roster[roster.indexOf(active) + 1]?.id)}
+        onNext={() => turnTo(roster[place + 1]?.id)}
       />
     </>
   ) : (
@@ -172,7 +171,7 @@ export default function BatchTrialScreen({
                 digits={digits[swimmer.id] ?? ""}
                 bestMs={bests.find(({ swimmerId }) => swimmerId === swimmer.id)?.timeMs}
                 active={swimmer === active}
-                onPress={() => turnTo(swimmer.id)}
+                onChoose={turnTo}
               />
             ))}
           </RowGroup>
