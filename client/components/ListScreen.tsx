@@ -25,7 +25,7 @@ interface Props<Item> extends FrameProps {
 
 const KEEP_TOP = { disabled: true };
 
-export function ListScreen<Item>(props: Props<Item>): ReactElement {
+export default function ListScreen<Item>(props: Props<Item>): ReactElement {
   const { query, keyOf, renderItem, layout = "rows", header, empty, ...frame } = props;
   const colors = useColors();
   const refresh = usePullToRefresh();

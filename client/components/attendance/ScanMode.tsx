@@ -16,13 +16,17 @@ import {
 import type { LiveRegister } from "@/hooks/register";
 import type { Marker } from "@/lib/attendance/marker";
 import { headcountOf } from "@/lib/attendance/sessions";
+import { prepareQrReader } from "@/lib/device/qrReader";
 import { toastFailure } from "@/lib/feedback";
 import { haptics } from "@/lib/haptics";
 import type { RegisterSwimmer } from "@shared/contract/attendance";
 import { HeadcountBar } from "./HeadcountBar";
 import { STATUS_LOOKS } from "./wording";
 
-const Scanner = deferred(() => import("./Scanner"));
+const Scanner = deferred(async () => {
+  await prepareQrReader();
+  return import("./Scanner");
+});
 
 interface Props {
   register: LiveRegister;

@@ -5,9 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { EmptyState, Loading } from "@/components";
 import { LIGHT, RADIUS } from "@/constants";
 import { useColors } from "@/hooks/useColors";
-import { prepareQrReader } from "@/lib/device/qrReader";
-
-prepareQrReader();
 
 const QR_ONLY = { barcodeTypes: ["qr" as const] };
 /** A card is read twice a second, and counts again only after being out of sight for this long. */

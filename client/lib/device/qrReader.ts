@@ -1,2 +1,2 @@
 /** A phone's camera reads codes by itself. */
-export function prepareQrReader(): void {}
+export async function prepareQrReader(): Promise<void> {}
