@@ -19,8 +19,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 
 // A module is evaluated when it is first used, so that start-up runs only what Home needs.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// The phone bundles go without, since it adds to their bytecode.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
 });
 
 module.exports = config;
