@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { SIZE } from "@/constants";
+import { SIZE, SPACE } from "@/constants";
 import { useInView } from "@/hooks/useApi";
 import { useOnline } from "@/hooks/useOnline";
 import { useWrites } from "@/hooks/usePending";
@@ -40,4 +40,6 @@ export function SyncBadge(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ target: { minHeight: SIZE.target, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.target, justifyContent: "center", marginRight: SPACE.sm },
+});
