@@ -65,9 +65,6 @@ export const swimmers: Area<SwimmersParams> = {
       open: (navigation, swimmerId = "") => navigation.navigate("IdCard", { swimmerId }),
     },
   ],
-  homeSections: [
-    { order: 1000, roles: STAFF, load: () => import("@/components/swimmers/KeepSwimmersOffline") },
-  ],
   panels: [
     {
       tab: "overview",

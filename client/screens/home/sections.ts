@@ -7,6 +7,10 @@ import NextSessionSection from "@/components/schedule/NextSessionSection";
 import { EVERYONE, type Placed, STAFF, SWIMMER } from "@/navigation/manifest";
 
 const OwnGoalsSection = deferred(() => import("@/components/goals/OwnGoalsSection"), null);
+const KeepSwimmersOffline = deferred(
+  () => import("@/components/swimmers/KeepSwimmersOffline"),
+  null,
+);
 
 /** What the areas add to Home. Those at its top start with the app, and do not load on demand. */
 export const HOME_SECTIONS: (Placed & { Component: ComponentType<{ batchId?: string }> })[] = [
@@ -15,4 +19,5 @@ export const HOME_SECTIONS: (Placed & { Component: ComponentType<{ batchId?: str
   { order: 15, roles: EVERYONE, Component: TodaysPlanSection },
   { order: 40, roles: SWIMMER, Component: OwnGoalsSection },
   { order: 90, roles: STAFF, Component: KeepScheduleOffline },
+  { order: 1000, roles: STAFF, Component: KeepSwimmersOffline },
 ];
