@@ -6,7 +6,7 @@ export const id = z.guid("Choose one from the list.");
 export const clientId = z.guid("An id must be a UUID.").optional();
 
 export const day = z.iso
-  .date("Choose a date.")
+  .date({ error: ({ input }) => (input ? "That is not a valid date." : "Choose a date.") })
   .refine((value) => value >= "1900" && value < "2200", "Check the year.");
 export const month = z
   .string("Choose a month.")
