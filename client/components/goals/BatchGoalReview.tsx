@@ -7,9 +7,10 @@ import { formatEvent } from "@shared/rules/swimTimes";
 import { Button, ListRow, QueryState, RowGroup, Screen } from "@/components";
 import { FieldPair, FormSheet, useZodForm } from "@/components/form";
 import { useBaselines } from "@/hooks/goals";
+import { useBusyPress } from "@/hooks/useBusyPress";
 import { useSave } from "@/hooks/useWrite";
 import { newId } from "@/lib/device/ids";
-import { toastFailure, toastSaved } from "@/lib/feedback";
+import { toastSaved } from "@/lib/feedback";
 import { reportProblems } from "@/lib/goals/reportProblems";
 import { NoSwimmersYet } from "./BatchChoice";
 import { FigureField } from "./FigureField";
@@ -78,7 +79,6 @@ export function BatchGoalReview({ aim, onBack, onSaved }: Props): ReactElement {
   });
   const [changes, setChanges] = useState<Record<string, Partial<Line>>>({});
   const [editing, setEditing] = useState<Line>();
-  const [busy, setBusy] = useState(false);
   const change = ({ swimmerId }: Line, part: Partial<Line>): void =>
     setChanges({ ...changes, [swimmerId]: { ...changes[swimmerId], ...part } });
 
@@ -97,13 +97,13 @@ export function BatchGoalReview({ aim, onBack, onSaved }: Props): ReactElement {
 
   const create = useSave(goalsApi.createMany);
   async function save(): Promise<void> {
-    setBusy(true);
     const swimmers = chosen.map((one) => ({ ...one, id: newId() }));
     const label = t("batchGoal.label", { count: swimmers.length });
     const saved = await create({ body: { ...terms, swimmers }, label });
     toastSaved(saved, t("batchGoal.saved", { count: swimmers.length }));
     onSaved();
   }
+  const saving = useBusyPress(save);
 
   const describe = ({ figures, hasGoal }: Line): string =>
     [
@@ -128,12 +128,7 @@ export function BatchGoalReview({ aim, onBack, onSaved }: Props): ReactElement {
         <Button
           label={t("batchGoal.save", { count: chosen.length })}
           disabled={chosen.length === 0}
-          busy={busy}
-          onPress={() =>
-            void save()
-              .catch(toastFailure)
-              .finally(() => setBusy(false))
-          }
+          {...saving}
         />
       }
     >

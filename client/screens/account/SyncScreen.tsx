@@ -1,7 +1,8 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, ListScreen, Row, Text } from "@/components";
 import { SyncPill } from "@/components/sync/SyncPill";
+import { useBusyPress } from "@/hooks/useBusyPress";
 import { useOnline } from "@/hooks/useOnline";
 import { useWrites } from "@/hooks/usePending";
 import { describeFailure } from "@/lib/api/failure";
@@ -59,16 +60,13 @@ export default function SyncScreen(): ReactElement {
   const { outbox } = useWorkspace();
   const online = useOnline();
   const writes = useWrites();
-  const [busy, setBusy] = useState(false);
   const blockers = useMemo(() => blockedWrites(writes), [writes]);
   const failed = writes.filter((write) => write.state === "failed");
 
-  async function sendAll(): Promise<void> {
-    setBusy(true);
-    await outbox.retry(failed.map(({ id }) => id)).catch(toastFailure);
-    setBusy(false);
+  const sending = useBusyPress(async () => {
+    await outbox.retry(failed.map(({ id }) => id));
     if (outbox.all().some((write) => write.state !== "sent")) toastFailure(t("sync.someLeft"));
-  }
+  });
 
   return (
     <ListScreen
@@ -90,8 +88,7 @@ export default function SyncScreen(): ReactElement {
             icon="refresh-cw"
             label={t(failed.length > 0 ? "sync.retryAll" : "sync.now")}
             disabled={!online}
-            busy={busy}
-            onPress={sendAll}
+            {...sending}
           />
         )
       }

@@ -24,6 +24,7 @@ import { TrialSetupSheet } from "@/components/goals/TrialSetupSheet";
 import { SPACE } from "@/constants";
 import { useAcademyCourse, useBestTimes } from "@/hooks/results";
 import { useAllSwimmers, useSwimmerList } from "@/hooks/swimmers";
+import { useBusyPress } from "@/hooks/useBusyPress";
 import { useSave } from "@/hooks/useWrite";
 import { useToday } from "@/lib/clock";
 import { newId } from "@/lib/device/ids";
@@ -56,7 +57,6 @@ export default function BatchTrialScreen({
   const bests = useBestTimes({ batchId, event, course }).items;
   const [activeId, turnTo] = useState<string>();
   const [settingUp, setSettingUp] = useState(false);
-  const [busy, setBusy] = useState(false);
   const active = roster.find(({ id }) => id === activeId);
   const entered = roster.filter(({ id }) => digits[id]);
   const timeOf = (swimmerId: string): number | null => parseSwimTime(digits[swimmerId] ?? "");
@@ -86,7 +86,6 @@ export default function BatchTrialScreen({
     for (const { swimmerId, timeMs } of times) {
       if (!(await confirmTime({ event, timeMs }))) return turnTo(swimmerId);
     }
-    setBusy(true);
     const label = t("batchTrial.label", { event: formatEvent(event), count: times.length });
     const saved = await create({ body: { event, course, date, times }, label });
     setDraft({ ...draft, digits: {} });
@@ -95,6 +94,7 @@ export default function BatchTrialScreen({
     await celebrate(achieved.map((goal) => goalMilestone(goal, today)));
     navigation.goBack();
   }
+  const saving = useBusyPress(save);
 
   const footer = active ? (
     <>
@@ -121,12 +121,7 @@ export default function BatchTrialScreen({
     <Button
       label={t("batchTrial.save", { count: entered.length })}
       disabled={entered.length === 0}
-      busy={busy}
-      onPress={() =>
-        void save()
-          .catch(toastFailure)
-          .finally(() => setBusy(false))
-      }
+      {...saving}
     />
   );
 
