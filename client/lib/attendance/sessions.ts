@@ -35,13 +35,16 @@ export interface Headcount {
   absent: number;
   unmarked: number;
   roster: number;
+  /** The roster and the guests who came, so that a guest never stands in for a missing child. */
+  expected: number;
 }
 
 export function headcountOf(rows: readonly RegisterRow[]): Headcount {
-  const count = { here: 0, present: 0, late: 0, absent: 0, unmarked: 0, roster: 0 };
+  const count = { here: 0, present: 0, late: 0, absent: 0, unmarked: 0, roster: 0, expected: 0 };
   for (const { mark, guest } of rows) {
     if (attended(mark?.status)) count.here++;
     if (mark) count[mark.status]++;
+    if (!guest || attended(mark?.status)) count.expected++;
     if (guest) continue;
     count.roster++;
     if (!mark) count.unmarked++;
