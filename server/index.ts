@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { version } from "../package.json";
-import { backUp, restore } from "./db/backups";
+import { backUp, requireServerStopped, restore } from "./db/backups";
 import { copyToPostgres } from "./db/copy";
 import { sqliteFile } from "./db/database";
 import { SetupError } from "./errors";
@@ -52,6 +52,7 @@ async function backUpNow(settings: Settings): Promise<void> {
 async function restoreFrom(settings: Settings, file: string): Promise<void> {
   refusePostgres(settings);
   prepareDataDir(settings);
+  requireServerStopped(settings);
   await restore(settings, file, Date.now());
   console.log(`Restored into ${path.resolve(settings.DATA_DIR)}.`);
 }
@@ -60,6 +61,7 @@ async function moveToPostgres(settings: Settings): Promise<void> {
   if (!settings.DATABASE_URL)
     throw new SetupError("Set DATABASE_URL to the PostgreSQL database to fill.");
   requireSqliteFile(settings);
+  requireServerStopped(settings);
   const { database: from } = await openPlatform({ ...settings, DATABASE_URL: undefined });
   const { database: to } = await openPlatform(settings);
   console.log(`Copied ${await copyToPostgres(from, to)} rows. Keep DATABASE_URL set from now on.`);

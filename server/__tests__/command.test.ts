@@ -3,15 +3,16 @@ import { existsSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, expect, test } from "vitest";
+import { openPlatform } from "../platform";
 import { readSettings } from "../settings";
 
 const folder = mkdtempSync(path.join(tmpdir(), "swim-command-"));
 const absent = path.join(folder, "absent");
 afterAll(() => rmSync(folder, { recursive: true }));
 
-const run = (args, DATA_DIR = absent) =>
+const run = (args, DATA_DIR = absent, more = {}) =>
   spawnSync(process.execPath, ["--import", "tsx", "server/index.ts", ...args], {
-    env: { DATA_DIR, PORT: "0" },
+    env: { DATA_DIR, PORT: "0", ...more },
     encoding: "utf8",
     timeout: 100_000,
   });
@@ -44,4 +45,19 @@ test("a damaged database gets one line that names the setting", () => {
     status: 1,
     stderr: `Cannot use the database: file is not a database. Check DATA_DIR (${folder}).\n`,
   });
+});
+
+test("a restore and a move wait until the server has stopped", async () => {
+  const DATA_DIR = path.join(folder, "live");
+  const { database } = await openPlatform(readSettings({ DATA_DIR }));
+  const backup = run(["backup"], DATA_DIR).stdout.trim();
+  const refused = { status: 1, stderr: expect.stringContaining("Stop the server first") };
+  expect(run(["restore", backup], DATA_DIR)).toMatchObject(refused);
+  const DATABASE_URL = `postgres:///unused?host=${absent}`;
+  expect(run(["move-to-postgres"], DATA_DIR, { DATABASE_URL })).toMatchObject(refused);
+
+  await database.unscoped.destroy();
+  expect(run(["restore", backup], DATA_DIR).status).toBe(0);
+  writeFileSync(path.join(DATA_DIR, "academy.db"), "This is some other file.");
+  expect(run(["restore", backup], DATA_DIR).status).toBe(0);
 });

@@ -89,6 +89,21 @@ async function keepPresent(settings: Settings, now: number): Promise<void> {
   });
 }
 
+/** A running server holds a shared lock on its file, so the exclusive one is then refused. */
+export function requireServerStopped(settings: Settings): void {
+  if (!existsSync(sqliteFile(settings))) return;
+  const present = new Sqlite(sqliteFile(settings), { timeout: 0 });
+  try {
+    present.exec("pragma locking_mode = exclusive; begin exclusive; rollback");
+  } catch (error) {
+    // Any other failure is damage, which a restore is there to mend.
+    if ((error as { code?: string }).code?.startsWith("SQLITE_BUSY"))
+      throw new SetupError("The database is in use. Stop the server first. Nothing was changed.");
+  } finally {
+    present.close();
+  }
+}
+
 /** Replaces the database with a backup, keeping what it replaces. */
 export async function restore(settings: Settings, file: string, now: number): Promise<void> {
   const backup = openBackup(file);
