@@ -223,3 +223,42 @@ test("reports lead to a register not taken, and a swimmer sees their own figure"
     .poll(async () => (await coach.get(`/sessions/${sessions[0].id}`)).status)
     .toBe("held");
 });
+
+test("a finger marks once for a tap or a hold, and never for a scroll", async ({
+  academy,
+  open,
+}) => {
+  const { coach, swimmers, session, link } = await squad(academy, 30);
+  const phone = await open(coach, link, { hasTouch: true });
+  const devTools = await phone.context().newCDPSession(phone);
+  const finger = (type, ...touchPoints) =>
+    devTools.send("Input.dispatchTouchEvent", { type, touchPoints });
+  async function pointOn(n) {
+    const { x, y } = await row(phone, nameOf(n)).boundingBox();
+    return { x: x + 100, y: y + 20 };
+  }
+  await expect(row(phone, nameOf(29))).toBeAttached();
+
+  await row(phone, nameOf(0)).tap();
+  await expect(row(phone, nameOf(0), "Present")).toBeVisible();
+  await finger("touchStart", await pointOn(1));
+  await expect(row(phone, nameOf(1), "Absent")).toBeVisible();
+  await finger("touchEnd");
+
+  const from = await pointOn(6);
+  await finger("touchStart", from);
+  await Promise.all([40, 120, 240].map((up) => finger("touchMove", { ...from, y: from.y - up })));
+  await finger("touchEnd");
+  await expect(row(phone, nameOf(0))).not.toBeInViewport();
+  await row(phone, nameOf(29)).tap();
+
+  const historyOf = async ({ id }) =>
+    (await coach.get(`/attendance/history?sessionId=${session.id}&swimmerId=${id}`)).items.map(
+      ({ status }) => status,
+    );
+  await expect.poll(() => historyOf(swimmers[29])).toEqual(["present"]);
+  expect((await Promise.all(swimmers.slice(0, 29).map(historyOf))).flat()).toEqual([
+    "present",
+    "absent",
+  ]);
+});

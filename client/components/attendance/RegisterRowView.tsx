@@ -7,6 +7,7 @@ import { SYNC_LOOKS } from "@/components/sync/SyncPill";
 import { RADIUS, SIZE, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import type { ShownRow } from "@/lib/attendance/overlay";
+import { promptly } from "@/lib/device/presses";
 import { markLine, STATUS_LOOKS } from "./wording";
 
 export interface RowGestures {
@@ -24,6 +25,41 @@ interface Props {
 
 const HOLD_MS = 400;
 const TICK = 34;
+
+// A mark changes none of these three, so a tap does not draw them again.
+const SteadyAvatar = memo(Avatar);
+
+const NameLine = memo(function NameLine(props: {
+  name: string;
+  medical: boolean;
+  injured: boolean;
+}) {
+  return (
+    <Row gap="xs">
+      <Text variant="strong" numberOfLines={1}>
+        {props.name}
+      </Text>
+      {props.medical && <Icon name="heart" size={15} tone="bad" />}
+      {props.injured && <Icon name="alert-triangle" size={15} tone="accent" />}
+    </Row>
+  );
+});
+
+const DetailsButton = memo(function DetailsButton({
+  id,
+  name,
+  open,
+}: Pick<ShownRow, "id" | "name"> & Pick<RowGestures, "open">) {
+  const { t } = useTranslation("attendance");
+  return (
+    <IconButton
+      icon="more-vertical"
+      tone="neutral"
+      label={t("register.details", { name })}
+      onPress={() => open(id)}
+    />
+  );
+});
 
 // The name and its line are one line each, so that a mark never changes a row's height.
 function RowView({ row, first, locked, gestures }: Props): ReactElement {
@@ -60,19 +96,14 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
         testID="register-row"
         aria-label={spoken.filter(Boolean).join(", ")}
         delayLongPress={HOLD_MS}
-        onPress={() => (locked ? gestures.open(id) : gestures.tap(id))}
-        onLongPress={locked ? undefined : () => gestures.hold(id)}
+        {...(locked
+          ? { onPress: () => gestures.open(id) }
+          : promptly({ onPress: () => gestures.tap(id), onLongPress: () => gestures.hold(id) }))}
         style={styles.row}
       >
-        <Avatar name={name} photoUrl={row.photoUrl} size={SIZE.target} />
+        <SteadyAvatar name={name} photoUrl={row.photoUrl} size={SIZE.target} />
         <Stack gap="none" grow>
-          <Row gap="xs">
-            <Text variant="strong" numberOfLines={1}>
-              {name}
-            </Text>
-            {!!row.medicalNotes && <Icon name="heart" size={15} tone="bad" />}
-            {injured && <Icon name="alert-triangle" size={15} tone="accent" />}
-          </Row>
+          <NameLine name={name} medical={!!row.medicalNotes} injured={injured} />
           <Row gap="xs">
             {sync && <Icon name={SYNC_LOOKS[sync].icon} tone={SYNC_LOOKS[sync].tone} size={13} />}
             <Text variant="meta" numberOfLines={1}>
@@ -89,12 +120,7 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
           </Text>
         </Stack>
       </Touchable>
-      <IconButton
-        icon="more-vertical"
-        tone="neutral"
-        label={t("register.details", { name })}
-        onPress={() => gestures.open(id)}
-      />
+      <DetailsButton id={id} name={name} open={gestures.open} />
     </Row>
   );
 }

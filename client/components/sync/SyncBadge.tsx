@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SIZE, SPACE } from "@/constants";
@@ -15,7 +15,8 @@ export function SyncBadge(): ReactElement | null {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const online = useOnline();
-  const writes = useWrites();
+  // What was tapped is painted first.
+  const writes = useDeferredValue(useWrites());
   // A screen out of view does not follow the outbox, so its count would be out of date.
   const inView = useInView();
   if (!inView || (writes.length === 0 && online)) return null;

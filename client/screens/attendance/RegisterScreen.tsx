@@ -13,7 +13,7 @@ import {
 import { RegisterRows } from "@/components/attendance/RegisterRows";
 import type { RowGestures } from "@/components/attendance/RegisterRowView";
 import { ScanMode } from "@/components/attendance/ScanMode";
-import { Live, WithLiveRegister } from "@/components/attendance/WithLiveRegister";
+import { Live, LiveSoon } from "@/components/attendance/Live";
 import { whenHeld } from "@/components/attendance/wording";
 import { isDenied } from "@/components/QueryState";
 import {
@@ -77,7 +77,9 @@ function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
 
   if (tool === "scan" && !lock)
     return (
-      <Live>{(live) => <ScanMode register={live} marker={marker} onClose={closeTool} />}</Live>
+      <Live read={read}>
+        {(live) => <ScanMode register={live} marker={marker} onClose={closeTool} />}
+      </Live>
     );
   return (
     <Screen
@@ -89,7 +91,7 @@ function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
           {lock ? (
             <Banner tone="accent" message={t(`register.${lock}`)} />
           ) : (
-            <Live>{({ rows }) => <HeadcountBar count={headcountOf(rows)} />}</Live>
+            <LiveSoon read={read}>{(rows) => <HeadcountBar count={headcountOf(rows)} />}</LiveSoon>
           )}
           <RegisterTools
             sessionId={session.id}
@@ -102,8 +104,8 @@ function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
       }
       footer={
         !lock && (
-          <Live>
-            {({ rows }) => (
+          <LiveSoon read={read}>
+            {(rows) => (
               <RegisterFooter
                 marker={marker}
                 canUndo={marker.canUndo()}
@@ -111,33 +113,31 @@ function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
                 hasGaps={headcountOf(rows).unmarked > 0 && !search.trim()}
               />
             )}
-          </Live>
+          </LiveSoon>
         )
       }
     >
-      <Live>
-        {({ rows }) => (
-          <RegisterRows
-            rows={rows}
-            search={search}
-            locked={!!lock}
-            gestures={gestures}
-            onAddGuest={() => setTool("guest")}
-          />
+      <Live read={read}>
+        {(live) => (
+          <>
+            <RegisterRows
+              rows={live.rows}
+              search={search}
+              locked={!!lock}
+              gestures={gestures}
+              onAddGuest={() => setTool("guest")}
+            />
+            {tool === "guest" && (
+              <GuestPicker
+                register={live}
+                onChoose={(id) => perform(marker.set(id, "present"))}
+                onClose={closeTool}
+              />
+            )}
+            {sheetOf(live)}
+          </>
         )}
       </Live>
-      {tool === "guest" && (
-        <Live>
-          {(live) => (
-            <GuestPicker
-              register={live}
-              onChoose={(id) => perform(marker.set(id, "present"))}
-              onClose={closeTool}
-            />
-          )}
-        </Live>
-      )}
-      <Live>{sheetOf}</Live>
     </Screen>
   );
 }
@@ -148,11 +148,7 @@ export default function RegisterScreen({ route }: ScreenProps<"Register">): Reac
   const register = useRegister(sessionId);
   useLostMarkNotice();
   if (register.data && !isDenied(register.error))
-    return (
-      <WithLiveRegister key={sessionId} read={register.data}>
-        <OpenRegister read={register.data} />
-      </WithLiveRegister>
-    );
+    return <OpenRegister key={sessionId} read={register.data} />;
   return (
     <Screen compact title={t("register.title")}>
       <QueryState query={register}>{() => null}</QueryState>
