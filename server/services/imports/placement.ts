@@ -37,6 +37,8 @@ export const REFUSED = {
   order: "The date is not a real one in the chosen order of day and month.",
   outside: `Outside the window of every session of the swimmer (${WINDOW_MINUTES} minutes either side).`,
   clockReset: "Outside every session window: the year is 2000 or earlier, as after a power cut.",
+  notEnrolled:
+    "Outside every session window: the swimmer had not joined yet, or had left. Check their joining date.",
   cancelled: "The session was cancelled.",
   future: "The session is on a day that has not come yet.",
   leftOut: "The session was left out of this import.",
@@ -74,7 +76,10 @@ export async function placePunches(input: PlacementInput): Promise<Placement> {
     const fitting = sessionsInReach(timetable, swimmerId, day, time).filter((session) =>
       fitsSession(at, session),
     );
-    if (fitting.length === 0) return day < "2001" ? REFUSED.clockReset : REFUSED.outside;
+    if (fitting.length === 0) {
+      if (day < "2001") return REFUSED.clockReset;
+      return timetable.isEnrolled(swimmerId, day) ? REFUSED.outside : REFUSED.notEnrolled;
+    }
     const live = fitting.filter((session) => !session.cancelled);
     if (live.length === 0) return REFUSED.cancelled;
     const begun = live.filter((session) => session.date <= today);

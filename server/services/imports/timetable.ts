@@ -34,6 +34,7 @@ export interface Timetable {
   session(id: string): TimedSession;
   /** Cancelled ones too. */
   sessionsOf(swimmerId: string, day: Day): readonly TimedSession[];
+  isEnrolled(swimmerId: string, day: Day): boolean;
   rosterOf(session: { batchId: string; date: Day }): string[];
   sessionsOn(days: Day[]): TimedSession[];
 }
@@ -87,6 +88,8 @@ export function timetableOf(sessions: SessionRow[], enrolments: EnrolmentRow[]):
       }
       return own;
     },
+    isEnrolled: (swimmerId, day) =>
+      (ofSwimmer.get(swimmerId) ?? []).some(({ spell }) => covers(spell, day)),
     rosterOf: ({ batchId, date }) =>
       (ofBatch.get(batchId) ?? [])
         .filter((enrolment) => covers(enrolment, date))

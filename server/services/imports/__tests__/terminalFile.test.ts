@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { sample, TERMINAL_SAMPLES, textFile } from "@shared/formats/__tests__/files";
 import { startServer } from "@server/__tests__/harness";
+import { REFUSED } from "../placement";
 import { IMPORTS, mondayLog as log, terminalAcademy } from "./academy";
 
 const server = await startServer();
@@ -60,6 +61,26 @@ test("A7: the window and the grace are judged in whole minutes", async () => {
   );
   expect(rejected.map(({ line }) => line)).toEqual([2, 6]);
   expect(await a.marks()).toEqual({ 101: "present", 102: "present", 103: "late" });
+});
+
+test("a punch from before joining or after leaving says so, and counts once that is mended", async () => {
+  const a = await start();
+  const edit = (number, changes) => a.admin.patch(`/swimmers/${a.swimmers[number].id}`, changes);
+  await edit(101, { joinedOn: "2026-06-04" });
+  await edit(102, { active: false, effectiveOn: "2026-06-02" });
+  const file = textFile(
+    "swimmerCode,timestamp",
+    "101,2026-06-03 05:25",
+    "102,2026-06-03 05:25",
+    "103,2026-06-03 12:00",
+  );
+  const { notEnrolled, outside } = REFUSED;
+  const { rejected } = await a.add(file);
+  expect(rejected.map(({ reason }) => reason)).toEqual([notEnrolled, notEnrolled, outside]);
+
+  await edit(101, { joinedOn: "2026-06-01" });
+  await a.add(file);
+  expect(await a.marks(a.wednesday)).toEqual({ 101: "present" });
 });
 
 test("A8, A13: the earliest punch of any file decides, until that file is undone", async () => {
