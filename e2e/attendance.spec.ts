@@ -147,6 +147,29 @@ test("a coach is told when an offline mark lost, and sees who made the other", a
   await expect(page.getByRole("dialog").last()).toContainText(/Ravi Menon.*Counts.*Leela Nair/);
 });
 
+test("A4: a mark refused by a cancelled session is explained on its row, and retried", async ({
+  academy,
+  open,
+}) => {
+  const { coach, session, marks, link } = await squad(academy, 1);
+  const setStatus = (status) => academy.admin.patch(`/sessions/${session.id}`, { status });
+  const page = await open(coach, link);
+  await expect(row(page, nameOf(0))).toBeVisible();
+  await page.context().setOffline(true);
+  await row(page, nameOf(0)).click();
+  await setStatus("cancelled");
+  await page.context().setOffline(false);
+
+  await press(page, "Details for Swimmer 01");
+  await press(page, "See why");
+  await setStatus("planned");
+  await page
+    .getByRole("button", { name: /^Retry/ })
+    .last()
+    .click();
+  await expect.poll(marks).toMatchObject([{ status: "present" }]);
+});
+
 test("scan mode reads cards offline: own, unknown and another batch's", async ({
   academy,
   open,

@@ -25,6 +25,7 @@ interface Props {
   /** Left out when the register cannot be marked. */
   onSet?: (status: PastMark["status"]) => void;
   onProfile: () => void;
+  onSync: () => void;
   onClose: () => void;
 }
 
@@ -48,7 +49,14 @@ function PastMarkRow({ mark }: { mark: PastMark }): ReactElement {
 }
 
 /** One swimmer in one session: what to watch for, their mark, and who made it, how and when. */
-export function MarkSheet({ sessionId, row, onSet, onProfile, onClose }: Props): ReactElement {
+export function MarkSheet({
+  sessionId,
+  row,
+  onSet,
+  onProfile,
+  onSync,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation("attendance");
   const history = useApiQuery(attendanceApi.history, { query: { sessionId, swimmerId: row.id } });
   const shownOnly = row.mark && { items: [{ ...row.mark, inForce: true, undone: false }] };
@@ -61,6 +69,13 @@ export function MarkSheet({ sessionId, row, onSet, onProfile, onClose }: Props):
       )}
       {row.injuries.length > 0 && (
         <Banner tone="accent" title={t("flags.injury")} message={row.injuries.join(", ")} />
+      )}
+      {row.sync === "failed" && (
+        <Banner
+          tone="bad"
+          message={t("history.refused")}
+          action={{ label: t("history.seeWhy"), onPress: onSync }}
+        />
       )}
       {onSet && (
         <Row wrap>

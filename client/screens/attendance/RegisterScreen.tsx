@@ -59,6 +59,10 @@ function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
         sessionId={session.id}
         row={row}
         onClose={closeSheet}
+        onSync={() => {
+          closeSheet();
+          navigation.navigate("Sync");
+        }}
         onSet={
           lock
             ? undefined
