@@ -140,3 +140,13 @@ test("a coach records, clears and deletes an injury", async ({ academy, open }) 
   await visible(page, "No injuries.");
   await expect.poll(async () => (await own.get("/injuries")).items).toEqual([]);
 });
+
+test("the Log tab turns to the view that lists what is being added", async ({ academy, open }) => {
+  const page = await open((await swimmerOf(academy)).own, "/app/log");
+  await press(page, "Add");
+  await page.getByRole("button", { name: /^Record health/ }).click();
+  await page.getByRole("textbox", { name: /^Height/ }).fill("160");
+  await page.getByRole("textbox", { name: /^Weight/ }).fill("48");
+  await press(page, "Save");
+  await expect(page.getByRole("tab", { name: "Health", selected: true })).toBeVisible();
+});

@@ -17,8 +17,13 @@ export interface Placed {
   roles: readonly Role[];
 }
 
+export const LOG_VIEWS = ["activity", "diet", "health", "injuries"] as const;
+export type LogView = (typeof LOG_VIEWS)[number];
+
 /** A row that opens a screen. */
 export interface Link extends Placed {
+  /** The view of the Log tab that lists what this adds. */
+  logView?: LogView;
   icon: IconName;
   tone?: Tone;
   title: () => string;

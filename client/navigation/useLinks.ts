@@ -5,18 +5,24 @@ import type { Link } from "./manifest";
 import { ADD_ACTIONS, placedFor } from "./registry";
 import type { Navigation, TabName } from "./routes";
 
-export function useLinks(links: Link[]): Action[] {
+export function useLinks(links: Link[], onOpen?: (link: Link) => void): Action[] {
   const navigation = useNavigation<Navigation>();
   const { role, swimmerId } = useMember();
-  return placedFor(role, links).map(({ icon, tone, title, hint, open }) => ({
-    icon,
-    tone,
-    label: title(),
-    hint: hint?.(),
-    onPress: () => open(navigation, swimmerId ?? undefined),
+  return placedFor(role, links).map((link) => ({
+    icon: link.icon,
+    tone: link.tone,
+    label: link.title(),
+    hint: link.hint?.(),
+    onPress() {
+      onOpen?.(link);
+      link.open(navigation, swimmerId ?? undefined);
+    },
   }));
 }
 
 /** What every area offers on this tab's add button. */
-export const useAddActions = (tab: TabName): Action[] =>
-  useLinks(ADD_ACTIONS.filter(({ tabs }) => tabs.includes(tab)));
+export const useAddActions = (tab: TabName, onOpen?: (link: Link) => void): Action[] =>
+  useLinks(
+    ADD_ACTIONS.filter(({ tabs }) => tabs.includes(tab)),
+    onOpen,
+  );

@@ -93,6 +93,7 @@ export const fees: Area<FeesParams> = {
       order: 51,
       roles: SWIMMER,
       icon: "coffee",
+      logView: "diet",
       title: () => t("fees:meal.new"),
       hint: () => t("fees:meal.newHint"),
       open: (navigation, swimmerId = "") => navigation.navigate("MealForm", { swimmerId }),
