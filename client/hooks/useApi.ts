@@ -1,10 +1,10 @@
-import { NavigationContext } from "@react-navigation/native";
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useCallback, useContext, useMemo, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 import type { Endpoint, RequestOf, ResponseOf } from "@shared/contract/endpoint";
 import { failureOf } from "@/lib/api/failure";
 import { type ItemOf, listOptions, readOptions } from "@/lib/queries/reads";
 import { useWorkspace } from "@/lib/session";
+import { useInView } from "./useInView";
 
 const POLL_MS = 15_000;
 
@@ -22,7 +22,6 @@ export interface ApiQuery<T> {
   error: Error | null;
   /** There is neither an answer nor an error yet. */
   isPending: boolean;
-  isFetching: boolean;
   refetch: () => Promise<unknown>;
   /** When the read started, for `usePendingWrites` and `useOverlay`. */
   readAt: number;
@@ -34,22 +33,6 @@ export interface ApiList<T> extends ApiQuery<T[]> {
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
-}
-
-/** A sheet in a portal has no screen of its own, and counts as in view. */
-export function useInView(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      const stops = [
-        navigation?.addListener("focus", changed),
-        navigation?.addListener("blur", changed),
-      ];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 function useObserverOptions({ enabled = true, poll, keepPrevious }: ReadSettings): {
@@ -74,12 +57,12 @@ export function useApiQuery<E extends Endpoint>(
   request: RequestOf<E>,
   settings: ReadSettings = {},
 ): ApiQuery<ResponseOf<E>> {
-  const { data, error, isPending, isFetching, refetch } = useQuery({
+  const { data, error, isPending, refetch } = useQuery({
     ...readOptions(useWorkspace(), endpoint, request),
     ...useObserverOptions(settings),
   });
   const readAt = data?.startedAt ?? 0;
-  return { data: unlessDenied(data?.value, error), error, isPending, isFetching, refetch, readAt };
+  return { data: unlessDenied(data?.value, error), error, isPending, refetch, readAt };
 }
 
 /** A list, one page at a time, or with `all` every page at once. */
@@ -92,7 +75,7 @@ export function useApiList<E extends Endpoint>(
     ...listOptions(useWorkspace(), endpoint, request, all),
     ...useObserverOptions(settings),
   });
-  const { error, isPending, isFetching, refetch, hasNextPage } = list;
+  const { error, isPending, refetch, hasNextPage } = list;
   const pages = unlessDenied(list.data?.pages, error);
   const items = useMemo(() => pages?.flatMap((page) => page.value.items) ?? [], [pages]);
   return {
@@ -100,7 +83,6 @@ export function useApiList<E extends Endpoint>(
     items,
     error,
     isPending,
-    isFetching,
     refetch,
     readAt: pages?.[0]?.startedAt ?? 0,
     hasMore: hasNextPage,

@@ -10,7 +10,7 @@ import {
 import { sentTo } from "@/lib/outbox/replay";
 import type { Write } from "@/lib/outbox/write";
 import { useWorkspace } from "@/lib/session";
-import { useInView } from "./useApi";
+import { useInView } from "./useInView";
 
 const listenToNothing = () => (): void => undefined;
 

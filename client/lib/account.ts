@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
+import { onlineManager, replaceEqualDeep } from "@tanstack/react-query";
 import type { SignedIn } from "@shared/contract/auth";
 import type { Account } from "./api/auth";
 import { auth, latestAccount } from "./api/client";
@@ -25,7 +25,10 @@ async function follow(account: Account | null): Promise<void> {
   const workspace = !uid ? null : uid === before?.uid ? before : await openWorkspace(uid);
 
   if (account) {
-    useSession.setState({ ...account, workspace, status: workspace ? "ready" : "noMember" });
+    // A refresh nearly always names the same member, and a new object would redraw every screen.
+    const { email, member, memberships } = useSession.getState();
+    const same = replaceEqualDeep({ email, member, memberships }, account);
+    useSession.setState({ ...same, workspace, status: workspace ? "ready" : "noMember" });
   } else {
     useSession.setState({ ...NOBODY, status: "signedOut" });
   }

@@ -3,7 +3,7 @@ import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SIZE, SPACE } from "@/constants";
-import { useInView } from "@/hooks/useApi";
+import { useInView } from "@/hooks/useInView";
 import { useOnline } from "@/hooks/useOnline";
 import { useWrites } from "@/hooks/usePending";
 import { StatusPill } from "../StatusPill";
