@@ -8,7 +8,6 @@ import { ErrorBoundary } from "react-error-boundary";
 import { Platform, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { enableScreens } from "react-native-screens";
 import { CrashNotice } from "@/components/deferred";
 import { FeedbackHost } from "@/components/FeedbackHost";
 import PaperIcon from "@/components/PaperIcon";
@@ -17,9 +16,6 @@ import { paperTheme } from "@/constants/themes";
 import { ColorsContext } from "@/hooks/useColors";
 import { DataProvider } from "@/lib/DataProvider";
 import { RootNavigator } from "@/navigation/RootNavigator";
-
-// On by default on a phone. It takes the tabs that are not in view out of the keyboard's reach.
-if (Platform.OS === "web") enableScreens();
 
 const FONTS = { Montserrat_600SemiBold, Montserrat_700Bold, ...Feather.font };
 // Text that a browser lays out before it knows of the fonts is laid out twice.

@@ -169,3 +169,22 @@ test("each dashboard card opens its list", async ({ academy, open }) => {
     await expect(page).toHaveURL(path);
   }
 });
+
+test("a long list keeps its place, and draws no more rows, while another screen covers it", async ({
+  academy,
+  open,
+}) => {
+  const batch = await academy.batch();
+  for (let n = 100; n < 250; n++) await academy.swimmer(batch, { name: `Swimmer ${n}` });
+  const page = await open(academy.admin, "/app/swimmers");
+  const rows = page.getByRole("button", { name: /^Swimmer \d+/ });
+  const wanted = page.getByRole("button", { name: /^Swimmer 160/ });
+  await rows.first().hover();
+  await page.mouse.wheel(0, 58 * (await rows.first().boundingBox()).height);
+  await expect(wanted).toBeInViewport();
+
+  await wanted.click();
+  await press(page, "Back");
+  await expect(wanted).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(100);
+});

@@ -6,6 +6,7 @@ import { Loading } from "@/components";
 import { navigationTheme } from "@/constants/themes";
 import { useColors } from "@/hooks/useColors";
 import { useSession } from "@/lib/session";
+import { COVERING } from "./covering";
 import type { Audience } from "./manifest";
 import { SCREENS } from "./registry";
 import type { RootParams } from "./routes";
@@ -44,7 +45,10 @@ function AudienceNavigator({ audience }: { audience: Audience }): ReactElement {
       linking={linking}
       documentTitle={{ formatter: () => t("appName") }}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
+      <Root.Navigator
+        screenLayout={COVERING?.screenLayout}
+        screenOptions={{ headerShown: false, presentation: COVERING?.presentation }}
+      >
         {hasTabs && <Root.Screen name="Tabs" component={TabNavigator} />}
         {screens.map(({ name, Component }) => (
           <Root.Screen key={name} name={name} component={Component} />

@@ -10,6 +10,7 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { useMember } from "@/lib/session";
 import HomeScreen from "@/screens/home/HomeScreen";
 import MoreScreen from "@/screens/home/MoreScreen";
+import { COVERING } from "./covering";
 import { EVERYONE } from "./manifest";
 import { TAB_ROOTS } from "./registry";
 import type { TabName, TabParams } from "./routes";
@@ -41,7 +42,8 @@ export function TabNavigator(): ReactElement {
   const height = SIZE.row + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
-      detachInactiveScreens
+      detachInactiveScreens={COVERING?.detachInactiveScreens}
+      screenLayout={COVERING?.screenLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),
