@@ -88,6 +88,7 @@ test("thirty swimmers with three absent take five gestures from Home", async ({
   await expectAccessible(page);
 
   await press(page, "Undo the last mark");
+  await expect(page.getByRole("alert")).toContainText("27 swimmers: Undone");
   await expect.poll(saved).toEqual(Array(3).fill("absent"));
 });
 
@@ -202,10 +203,11 @@ test("a refused camera gets a clear answer, and a guest is added by name", async
   const page = await open(coach, link, { permissions: [] });
   await press(page, "Scan ID cards");
   await expect(page.getByText("The camera is not allowed")).toBeVisible();
+  await expect(page.getByText("Hold up an ID card")).toBeHidden();
   await press(page, "Back to the register");
 
   await press(page, "Add a guest");
-  await page.getByRole("radio", { name: /Aarav/ }).click();
+  await page.getByRole("radio", { name: /Aarav Visitor Seniors/ }).click();
   await expect(page.getByTestId("register-row").last()).toContainText(/Aarav Visitor.*Guest/);
 });
 
@@ -247,19 +249,25 @@ test("reports lead to a register not taken, and a swimmer sees their own figure"
     .toBe("held");
 });
 
+async function touchScreen(phone) {
+  const devTools = await phone.context().newCDPSession(phone);
+  return {
+    finger: (type, ...touchPoints) =>
+      devTools.send("Input.dispatchTouchEvent", { type, touchPoints }),
+    async pointOn(n) {
+      const { x, y } = await row(phone, nameOf(n)).boundingBox();
+      return { x: x + 100, y: y + 20 };
+    },
+  };
+}
+
 test("a finger marks once for a tap or a hold, and never for a scroll", async ({
   academy,
   open,
 }) => {
   const { coach, swimmers, session, link } = await squad(academy, 30);
   const phone = await open(coach, link, { hasTouch: true });
-  const devTools = await phone.context().newCDPSession(phone);
-  const finger = (type, ...touchPoints) =>
-    devTools.send("Input.dispatchTouchEvent", { type, touchPoints });
-  async function pointOn(n) {
-    const { x, y } = await row(phone, nameOf(n)).boundingBox();
-    return { x: x + 100, y: y + 20 };
-  }
+  const { finger, pointOn } = await touchScreen(phone);
   await expect(row(phone, nameOf(29))).toBeAttached();
 
   await row(phone, nameOf(0)).tap();
@@ -284,4 +292,37 @@ test("a finger marks once for a tap or a hold, and never for a scroll", async ({
     "present",
     "absent",
   ]);
+});
+
+test("two thumbs whose taps overlap mark both rows", async ({ academy, open }) => {
+  const { coach, marks, link } = await squad(academy, 3);
+  const phone = await open(coach, link, { hasTouch: true });
+  const { finger, pointOn } = await touchScreen(phone);
+  const left = { ...(await pointOn(0)), id: 0 };
+  const right = { ...(await pointOn(2)), id: 1 };
+  await Promise.all([
+    finger("touchStart", left),
+    finger("touchStart", left, right),
+    finger("touchEnd", left),
+    finger("touchEnd", right),
+  ]);
+  await expect.poll(marks).toMatchObject([{ status: "present" }, { status: "present" }]);
+});
+
+test("with no signal, a swimmer's history leads with the mark that waits", async ({
+  academy,
+  open,
+}) => {
+  const { coach, marks, link } = await squad(academy, 1);
+  const page = await open(coach, link);
+  await row(page, nameOf(0)).click();
+  await expect.poll(marks).toHaveLength(1);
+  await press(page, "Details for Swimmer 01");
+  await expect(page.getByText("Counts")).toBeVisible();
+  await press(page, "Close");
+
+  await page.context().setOffline(true);
+  await row(page, nameOf(0)).click();
+  await press(page, "Details for Swimmer 01");
+  await expect(page.getByRole("dialog").last()).toContainText(/Late · Tap.*Counts.*Present · Tap/);
 });

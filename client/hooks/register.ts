@@ -23,6 +23,8 @@ import { useOnline } from "./useOnline";
 import { useWriteAnswers, useWrites } from "./usePending";
 
 const NOBODY: RegisterSwimmer[] = [];
+/** Leaves a slow network time to show another coach's mark within 15 seconds. */
+const REGISTER_POLL_MS = 10_000;
 
 /** A register as the server last gave it. */
 export type RegisterRead = Omit<OverlayInput, "writes"> & { readAt: number };
@@ -63,7 +65,7 @@ export function useKeptRegister(pack: ApiQuery<Poolside>, id: string): RegisterR
 
 /** Opens at once from whichever copy is newer, then follows other coaches' marks. */
 export function useRegister(id: string): ApiQuery<RegisterRead> {
-  const fetched = useApiQuery(attendanceApi.register, { id }, { poll: true });
+  const fetched = useApiQuery(attendanceApi.register, { id }, { poll: REGISTER_POLL_MS });
   // The kept copy is large, so it is renewed on opening and not after every tap.
   const { data: pack, readAt: packedAt } = useApiQuery(
     attendanceApi.poolside,

@@ -10,8 +10,8 @@ const POLL_MS = 15_000;
 
 export interface ReadSettings {
   enabled?: boolean;
-  /** Refetch every 15 seconds while the screen is in view. */
-  poll?: boolean;
+  /** Refetch while the screen is in view: every 15 seconds, or after this many milliseconds. */
+  poll?: boolean | number;
   /** Show the last answer while a changed search or filter loads. */
   keepPrevious?: boolean;
 }
@@ -44,7 +44,7 @@ function useObserverOptions({ enabled = true, poll, keepPrevious }: ReadSettings
   return {
     enabled,
     subscribed: useInView(),
-    refetchInterval: poll ? POLL_MS : false,
+    refetchInterval: poll === true ? POLL_MS : (poll ?? false),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }

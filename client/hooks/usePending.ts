@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useSyncExternalStore } from "react";
 import type { BodyOf, Endpoint, ResponseOf } from "@shared/contract/endpoint";
+import type { Outbox } from "@/lib/outbox/outbox";
 import {
   isUnseen,
   isWriteTo,
@@ -11,18 +12,28 @@ import { sentTo } from "@/lib/outbox/replay";
 import type { Write } from "@/lib/outbox/write";
 import { useWorkspace } from "@/lib/session";
 import { useInView } from "./useInView";
+import { useStoreSoon } from "./useStoreSoon";
 
 const listenToNothing = () => (): void => undefined;
 
 type WriteTo<E extends Endpoint> = Omit<Write, "body"> & { body: BodyOf<E> };
 
-/** Every unsent write, oldest first; with `readAt`, also those sent since that read started. */
-export function useWrites(readAt: number = Infinity): Write[] {
+/** Screens beneath the register must not redraw at every tap. They catch up when back in view. */
+function useOutboxInView(): [Outbox["subscribe"], Outbox["all"]] {
   const { outbox } = useWorkspace();
-  // Screens beneath the register must not redraw at every tap. They catch up when back in view.
-  const writes = useSyncExternalStore(useInView() ? outbox.subscribe : listenToNothing, outbox.all);
-  return useMemo(() => writes.filter((write) => isUnseen(write, readAt)), [writes, readAt]);
+  return [useInView() ? outbox.subscribe : listenToNothing, outbox.all];
 }
+
+const useUnseen = (writes: readonly Write[], readAt: number = Infinity): Write[] =>
+  useMemo(() => writes.filter((write) => isUnseen(write, readAt)), [writes, readAt]);
+
+/** Every unsent write, oldest first; with `readAt`, also those sent since that read started. */
+export const useWrites = (readAt?: number): Write[] =>
+  useUnseen(useSyncExternalStore(...useOutboxInView()), readAt);
+
+/** The same for a count or a badge, which may follow a frame behind what was tapped. */
+export const useWritesSoon = (readAt?: number): Write[] =>
+  useUnseen(useStoreSoon(...useOutboxInView()), readAt);
 
 /** The same for one endpoint. */
 export function usePendingWrites<E extends Endpoint>(endpoint: E, readAt?: number): WriteTo<E>[] {

@@ -19,20 +19,33 @@ import { type Day, formatMonth, monthOf } from "@shared/rules/calendar";
 import { CountTiles } from "./CountTiles";
 import { STATUS_LOOKS, STATUSES, whenHeld } from "./wording";
 
-const toneOf = ({ guest, status }: CalendarEntry): Tone =>
-  guest ? "water" : STATUS_LOOKS[status ?? "absent"].tone;
+/** Today's register may still be under way, and a parent should not be told "absent" too soon. */
+const isAwaited = ({ status, date }: CalendarEntry, today: Day): boolean =>
+  !status && date === today;
 
-function EntryRow({ entry }: { entry: CalendarEntry }): ReactElement {
+const toneOf = (entry: CalendarEntry, today: Day): Tone[] =>
+  isAwaited(entry, today)
+    ? []
+    : [entry.guest ? "water" : STATUS_LOOKS[entry.status ?? "absent"].tone];
+
+function EntryRow({ entry, today }: { entry: CalendarEntry; today: Day }): ReactElement {
   const { t } = useTranslation("attendance");
   const navigation = useNavigation();
   const isStaff = useMember().role !== "swimmer";
   const status = entry.status ?? "absent";
-  const note = entry.guest ? t("panel.extra") : !entry.status && t("status.unmarked");
+  const awaited = isAwaited(entry, today);
+  const note = entry.guest ? t("guest") : !entry.status && !awaited && t("status.unmarked");
   return (
     <ListRow
       title={whenHeld(entry)}
       meta={[entry.batchName, note].filter(Boolean).join(" · ")}
-      trailing={<StatusPill {...STATUS_LOOKS[status]} label={t(`status.${status}`)} />}
+      trailing={
+        awaited ? (
+          <StatusPill {...STATUS_LOOKS.cleared} label={t("status.unmarked")} />
+        ) : (
+          <StatusPill {...STATUS_LOOKS[status]} label={t(`status.${status}`)} />
+        )
+      }
       onPress={isStaff ? () => navigation.navigate("Register", { sessionId: entry.id }) : undefined}
     />
   );
@@ -51,7 +64,7 @@ export default function AttendancePanel({ swimmerId }: { swimmerId: string }): R
       label: t(`status.${status}`),
       tone: STATUS_LOOKS[status].tone,
     })),
-    { label: t("panel.extra"), tone: "water" as const },
+    { label: t("guest"), tone: "water" as const },
   ];
   return (
     <>
@@ -60,7 +73,7 @@ export default function AttendancePanel({ swimmerId }: { swimmerId: string }): R
         today={today}
         selected={day}
         legend={legend}
-        dots={(date) => on(date).map(toneOf)}
+        dots={(date) => on(date).flatMap((entry) => toneOf(entry, today))}
         onSelect={(date) => setDay(date === day || on(date).length === 0 ? undefined : date)}
         onMonthChange={(next) => {
           setMonth(next);
@@ -80,7 +93,7 @@ export default function AttendancePanel({ swimmerId }: { swimmerId: string }): R
               <Section title={t("panel.sessions")}>
                 <RowGroup>
                   {(day ? on(day) : sessions).map((entry) => (
-                    <EntryRow key={entry.id} entry={entry} />
+                    <EntryRow key={entry.id} entry={entry} today={today} />
                   ))}
                 </RowGroup>
               </Section>

@@ -80,7 +80,11 @@ export function AtRiskReport(query: { batchId?: string }): ReactElement {
                     key={swimmerId}
                     leading={<Avatar name={name} photoUrl={rest.photoUrl} />}
                     title={name}
-                    meta={t("atRisk.came", { came: rest.present + rest.late, held: rest.held })}
+                    meta={t("atRisk.came", {
+                      came: rest.present + rest.late,
+                      held: rest.held,
+                      guardianName,
+                    })}
                     value={formatPercent(rest.pct)}
                     onPress={() => navigation.navigate("Swimmer", { swimmerId, tab: "attendance" })}
                     action={{

@@ -1,11 +1,11 @@
-import { useDeferredValue, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import {
   type LiveRegister,
   type RegisterRead,
   useLiveRegister,
   useSteadyRows,
 } from "@/hooks/register";
-import { useWrites } from "@/hooks/usePending";
+import { useWritesSoon } from "@/hooks/usePending";
 import { overlayMarks, type ShownRow } from "@/lib/attendance/overlay";
 
 interface Props<Shown> {
@@ -21,6 +21,6 @@ export function Live({ read, children }: Props<LiveRegister>): ReactNode {
 
 /** The same for a part that may follow a frame behind the tapped row. */
 export function LiveSoon({ read, children }: Props<ShownRow[]>): ReactNode {
-  const writes = useDeferredValue(useWrites(read.readAt));
+  const writes = useWritesSoon(read.readAt);
   return useMemo(() => children(overlayMarks({ ...read, writes })), [read, writes, children]);
 }

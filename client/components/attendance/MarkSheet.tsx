@@ -48,6 +48,14 @@ function PastMarkRow({ mark }: { mark: PastMark }): ReactElement {
   );
 }
 
+/** With no signal, the mark on the row is newer than any history that the phone holds. */
+function ledBy(mark: ShownRow["mark"], stored: PastMark[] = []): PastMark[] {
+  const earlier = stored
+    .filter(({ markedAt }) => markedAt !== mark?.markedAt)
+    .map((past) => ({ ...past, inForce: false }));
+  return mark ? [{ ...mark, inForce: true, undone: false }, ...earlier] : earlier;
+}
+
 /** One swimmer in one session: what to watch for, their mark, and who made it, how and when. */
 export function MarkSheet({
   sessionId,
@@ -59,9 +67,8 @@ export function MarkSheet({
 }: Props): ReactElement {
   const { t } = useTranslation("attendance");
   const history = useApiQuery(attendanceApi.history, { query: { sessionId, swimmerId: row.id } });
-  const shownOnly = row.mark && { items: [{ ...row.mark, inForce: true, undone: false }] };
-  // With no signal, the mark on the row is all the history there is.
-  const data = history.error && shownOnly ? shownOnly : history.data;
+  const behind = row.sync === "pending" || (history.error && row.mark);
+  const data = behind ? { items: ledBy(row.mark, history.data?.items) } : history.data;
   return (
     <Sheet visible title={row.name} onClose={onClose}>
       {!!row.medicalNotes && (

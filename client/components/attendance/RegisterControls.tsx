@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, IconButton, Row, SearchBar, Stack } from "@/components";
 import type { Marker } from "@/lib/attendance/marker";
-import { toastFailure } from "@/lib/feedback";
+import { toast, toastFailure } from "@/lib/feedback";
 import { haptics } from "@/lib/haptics";
 
 /** Gives a gesture its haptic, and says so when the mark could not be stored. */
@@ -65,7 +65,7 @@ export const RegisterFooter = memo(function RegisterFooter(props: FooterProps): 
         icon="rotate-ccw"
         label={t("register.undo")}
         disabled={!canUndo}
-        onPress={() => perform(marker.undo())}
+        onPress={() => marker.undo().then((undone) => undone && toast(undone), toastFailure)}
       />
       <Button
         grow

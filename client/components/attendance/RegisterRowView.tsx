@@ -3,12 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { Avatar, Icon, IconButton, Row, Stack, Text, Touchable } from "@/components";
 import { sharedStyle } from "@/components/sharedStyle";
-import { SYNC_LOOKS } from "@/components/sync/SyncPill";
 import { RADIUS, SIZE, SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
 import type { ShownRow } from "@/lib/attendance/overlay";
 import { promptly } from "@/lib/device/presses";
-import { markLine, STATUS_LOOKS } from "./wording";
+import type { Day } from "@shared/rules/calendar";
+import { RegisterRowLines } from "./RegisterRowLines";
+import { STATUS_LOOKS } from "./wording";
 
 export interface RowGestures {
   tap: (swimmerId: string) => void;
@@ -18,6 +19,7 @@ export interface RowGestures {
 
 interface Props {
   row: ShownRow;
+  date: Day;
   first: boolean;
   locked: boolean;
   gestures: RowGestures;
@@ -26,24 +28,8 @@ interface Props {
 const HOLD_MS = 400;
 const TICK = 34;
 
-// A mark changes none of these three, so a tap does not draw them again.
+// A mark changes neither of these, so a tap does not draw them again.
 const SteadyAvatar = memo(Avatar);
-
-const NameLine = memo(function NameLine(props: {
-  name: string;
-  medical: boolean;
-  injured: boolean;
-}) {
-  return (
-    <Row gap="xs">
-      <Text variant="strong" numberOfLines={1}>
-        {props.name}
-      </Text>
-      {props.medical && <Icon name="heart" size={15} tone="bad" />}
-      {props.injured && <Icon name="alert-triangle" size={15} tone="accent" />}
-    </Row>
-  );
-});
 
 const DetailsButton = memo(function DetailsButton({
   id,
@@ -61,22 +47,17 @@ const DetailsButton = memo(function DetailsButton({
   );
 });
 
-// The name and its line are one line each, so that a mark never changes a row's height.
-function RowView({ row, first, locked, gestures }: Props): ReactElement {
+function RowView({ row, date, first, locked, gestures }: Props): ReactElement {
   const { t } = useTranslation("attendance");
   const colors = useColors();
-  const { id, name, mark, guest, sync } = row;
+  const { id, name, mark, sync } = row;
   const look = mark && STATUS_LOOKS[mark.status];
   const status = t(`status.${mark?.status ?? "unmarked"}`);
-  const injured = row.injuries.length > 0;
-  const line = [guest && t("guest"), mark ? markLine(t, mark) : row.code]
-    .filter(Boolean)
-    .join(" · ");
   const spoken = [
     name,
     status,
     row.medicalNotes && t("flags.medical"),
-    injured && t("flags.injury"),
+    row.injuries.length > 0 && t("flags.injury"),
     sync && t(`sync.${sync}`),
   ];
   const ground = look ? colors.tint[look.tone] : colors.card;
@@ -87,7 +68,7 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
     <Row
       gap="none"
       style={[
-        styles.skippable,
+        styles.contained,
         !first && styles.divided,
         sharedStyle({ backgroundColor: ground, borderColor: colors.hairline }),
       ]}
@@ -102,23 +83,17 @@ function RowView({ row, first, locked, gestures }: Props): ReactElement {
         style={styles.row}
       >
         <SteadyAvatar name={name} photoUrl={row.photoUrl} size={SIZE.target} />
-        <Stack gap="none" grow>
-          <NameLine name={name} medical={!!row.medicalNotes} injured={injured} />
-          <Row gap="xs">
-            {sync && <Icon name={SYNC_LOOKS[sync].icon} tone={SYNC_LOOKS[sync].tone} size={13} />}
-            <Text variant="meta" numberOfLines={1}>
-              {line}
+        <RegisterRowLines row={row} date={date} />
+        {(look || !locked) && (
+          <Stack gap="none" align="center" style={styles.status}>
+            <View style={[styles.tick, sharedStyle(tick)]}>
+              {look && <Icon name={look.icon} size={20} tone="onTone" />}
+            </View>
+            <Text variant="caption" tone={look?.tone ?? "neutral"}>
+              {look ? status : t("register.tap")}
             </Text>
-          </Row>
-        </Stack>
-        <Stack gap="none" align="center" style={styles.status}>
-          <View style={[styles.tick, sharedStyle(tick)]}>
-            {look && <Icon name={look.icon} size={20} tone="onTone" />}
-          </View>
-          <Text variant="caption" tone={look?.tone ?? "neutral"} numberOfLines={1}>
-            {look ? status : t("register.tap")}
-          </Text>
-        </Stack>
+          </Stack>
+        )}
       </Touchable>
       <DetailsButton id={id} name={name} open={gestures.open} />
     </Row>
@@ -131,17 +106,15 @@ export const RegisterRowView = memo(
   (before, after) =>
     before.locked === after.locked &&
     before.first === after.first &&
+    before.date === after.date &&
     (before.row === after.row || JSON.stringify(before.row) === JSON.stringify(after.row)),
 );
 
-// A browser then neither lays out, paints nor hit-tests the rows that are out of view.
-const SKIPPED_OUT_OF_VIEW: object = {
-  contentVisibility: "auto",
-  containIntrinsicSize: `auto ${SIZE.row}px`,
-};
+// A browser then lays out a tapped row alone, and spends nothing on those that are out of view.
+const SELF_CONTAINED: object = { height: SIZE.row, contain: "strict", contentVisibility: "auto" };
 
 const styles = StyleSheet.create({
-  skippable: Platform.OS === "web" ? SKIPPED_OUT_OF_VIEW : {},
+  contained: Platform.OS === "web" ? SELF_CONTAINED : {},
   divided: { borderTopWidth: 1 },
   row: {
     flex: 1,
@@ -150,7 +123,6 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     minHeight: SIZE.row,
     paddingLeft: SPACE.md,
-    paddingVertical: SPACE.sm,
     userSelect: "none",
     outlineOffset: -2,
   },

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -37,6 +38,8 @@ interface Props {
 export function ScanMode({ register, marker, onClose }: Props): ReactElement {
   const { t } = useTranslation("attendance");
   const [code, setCode] = useState<string>();
+  // The phone's own Back leads to the register too.
+  usePreventRemove(true, onClose);
   const withCode = <S extends RegisterSwimmer>(
     some: readonly S[],
     wanted?: string,
@@ -60,6 +63,12 @@ export function ScanMode({ register, marker, onClose }: Props): ReactElement {
       <Stack gap="xs" grow>
         <Text variant="heading">{swimmer.name}</Text>
         {row?.mark && look && <StatusPill {...look} label={t(`status.${row.mark.status}`)} />}
+        {!!swimmer.medicalNotes && (
+          <StatusPill icon="heart" tone="bad" label={t("flags.medical")} />
+        )}
+        {swimmer.injuries.length > 0 && (
+          <StatusPill icon="alert-triangle" tone="accent" label={t("flags.injury")} />
+        )}
         {!row && <Text tone="neutral">{t("scan.otherBatch")}</Text>}
         {!row && (
           <Button
@@ -96,12 +105,13 @@ export function ScanMode({ register, marker, onClose }: Props): ReactElement {
       footer={<Button variant="secondary" label={t("scan.done")} onPress={onClose} />}
     >
       <Stack grow justify="center">
-        <Scanner onCode={onCode} />
-      </Stack>
-      <Stack role="status" aria-live="polite">
-        <Card edge={look?.tone} style={styles.outcome}>
-          {outcome}
-        </Card>
+        <Scanner onCode={onCode}>
+          <Stack role="status" aria-live="polite">
+            <Card edge={look?.tone} style={styles.outcome}>
+              {outcome}
+            </Card>
+          </Stack>
+        </Scanner>
       </Stack>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions } from "expo-camera";
-import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, Loading } from "@/components";
@@ -10,7 +10,13 @@ const QR_ONLY = { barcodeTypes: ["qr" as const] };
 /** A card is read twice a second, and counts again only after being out of sight for this long. */
 const OUT_OF_SIGHT_MS = 3000;
 
-export default function Scanner({ onCode }: { onCode: (text: string) => void }): ReactElement {
+interface Props {
+  onCode: (text: string) => void;
+  /** Beneath the picture, for as long as the camera works. */
+  children: ReactNode;
+}
+
+export default function Scanner({ onCode, children }: Props): ReactElement {
   const { t } = useTranslation("attendance");
   const colors = useColors();
   const [permission, ask] = useCameraPermissions({ request: true });
@@ -47,16 +53,19 @@ export default function Scanner({ onCode }: { onCode: (text: string) => void }):
     );
   }
   return (
-    <View style={[styles.view, { backgroundColor: colors.scrim }]}>
-      <CameraView
-        facing="back"
-        barcodeScannerSettings={QR_ONLY}
-        onBarcodeScanned={read}
-        onMountError={() => setBroken(true)}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={styles.frame} />
-    </View>
+    <>
+      <View style={[styles.view, { backgroundColor: colors.scrim }]}>
+        <CameraView
+          facing="back"
+          barcodeScannerSettings={QR_ONLY}
+          onBarcodeScanned={read}
+          onMountError={() => setBroken(true)}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.frame} />
+      </View>
+      {children}
+    </>
   );
 }
 

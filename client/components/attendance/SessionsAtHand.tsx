@@ -26,7 +26,7 @@ function RegisterCard({ read, now }: { read: RegisterRead; now: number }): React
   const { session, rows } = useLiveRegister(read);
   const count = headcountOf(rows);
   const begun = rows.some(({ mark }) => mark);
-  const step = begun || session.date !== dayOf(now) ? "open" : "take";
+  const step = session.date > dayOf(now) ? "ahead" : begun ? "open" : "take";
   return (
     <Card
       edge="accent"

@@ -2,7 +2,14 @@ import type { TFunction } from "i18next";
 import type { IconName } from "@/components";
 import type { Tone } from "@/constants";
 import type { RegisterSession, ShownMark } from "@shared/contract/attendance";
-import { clockTimeOf, formatClockTime, formatWeekday } from "@shared/rules/calendar";
+import {
+  clockTimeOf,
+  type Day,
+  dayOf,
+  formatClockTime,
+  formatDayMonth,
+  formatWeekday,
+} from "@shared/rules/calendar";
 
 export const STATUSES = ["present", "late", "absent"] as const;
 
@@ -22,10 +29,12 @@ export const howMarked = (
   { method, fill }: Pick<ShownMark, "method" | "fill">,
 ): string => t(`method.${fill ? "fill" : method}`);
 
-/** Tap · 5:32 am · Anita. A punch is nobody's doing, so it names no one. */
-export const markLine = (t: TFunction<"attendance">, mark: ShownMark): string =>
-  [
+/** Tap · 5:32 am · Anita. A later correction gives its day, and a punch names no one. */
+export function markLine(t: TFunction<"attendance">, mark: ShownMark, sessionDay: Day): string {
+  const at = Date.parse(mark.markedAt);
+  return [
     howMarked(t, mark),
-    formatClockTime(clockTimeOf(Date.parse(mark.markedAt))),
+    dayOf(at) === sessionDay ? formatClockTime(clockTimeOf(at)) : formatDayMonth(dayOf(at)),
     ...(mark.method === "biometric" ? [] : mark.markedByName.split(" ", 1)),
   ].join(" · ");
+}

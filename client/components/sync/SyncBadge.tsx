@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SIZE, SPACE } from "@/constants";
 import { useInView } from "@/hooks/useInView";
 import { useOnline } from "@/hooks/useOnline";
-import { useWrites } from "@/hooks/usePending";
+import { useWritesSoon } from "@/hooks/usePending";
 import { StatusPill } from "../StatusPill";
 import { Touchable } from "../Touchable";
 import { SYNC_LOOKS } from "./SyncPill";
@@ -15,8 +15,7 @@ export function SyncBadge(): ReactElement | null {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const online = useOnline();
-  // What was tapped is painted first.
-  const writes = useDeferredValue(useWrites());
+  const writes = useWritesSoon();
   // A screen out of view does not follow the outbox, so its count would be out of date.
   const inView = useInView();
   if (!inView || (writes.length === 0 && online)) return null;

@@ -23,7 +23,8 @@ export interface Marker {
   set(swimmerId: string, status: OwnMark["status"]): Promise<void>;
   scan(swimmerId: string): Promise<void>;
   markRest(status: AttendanceStatus): Promise<void>;
-  undo(): Promise<void>;
+  /** Says what was taken back, if anything. */
+  undo(): Promise<string | undefined>;
   canUndo(): boolean;
 }
 
@@ -86,17 +87,19 @@ export function createMarker(ports: MarkerPorts): Marker {
     canUndo: () => steps.length > 0,
     async undo() {
       const step = steps.pop();
-      if (!step) return;
+      if (!step) return undefined;
       const rows = shown();
       const changes = step.made.map(({ id, swimmerId, status }): Change => {
         const now = markOf(rows, swimmerId)?.status ?? "cleared";
         const before = markOf(step.before, swimmerId)?.status ?? "cleared";
         return { swimmerId, undoes: id, status: now === status ? before : now };
       });
-      await store(stamp(changes, rows)).catch((error: unknown) => {
+      const marks = stamp(changes, rows);
+      await store(marks).catch((error: unknown) => {
         steps.push(step);
         throw error;
       });
+      return ports.label(marks);
     },
   };
 }

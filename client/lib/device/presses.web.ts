@@ -1,4 +1,4 @@
-import type { PressableProps } from "react-native";
+import type { GestureResponderEvent, PressableProps } from "react-native";
 import type { Presses } from "./presses";
 
 const LONGEST_TAP_MS = 300;
@@ -6,11 +6,19 @@ const LONGEST_TAP_MS = 300;
 const STILL_MS = 250;
 
 let scrolledAt = -Infinity;
-let touchedAt: number | null = null;
+/** By finger, since one thumb may land before the other has lifted. */
+const touchedAt = new Map<string, number>();
 
 addEventListener("scroll", ({ timeStamp }) => (scrolledAt = timeStamp), true);
 
-const forget = (): void => void (touchedAt = null);
+const fingersOf = ({ nativeEvent }: GestureResponderEvent): string[] =>
+  Array.from(nativeEvent.changedTouches)
+    .filter(({ target }) => target === nativeEvent.target)
+    .map(({ identifier }) => identifier);
+
+function forget(event: GestureResponderEvent): void {
+  for (const finger of fingersOf(event)) touchedAt.delete(finger);
+}
 
 /**
  * Acts on a plain tap as the finger lifts, sparing the mouse events and focus change that a
@@ -19,18 +27,18 @@ const forget = (): void => void (touchedAt = null);
 export const promptly = ({ onPress, onLongPress }: Presses): PressableProps => ({
   onPress,
   onLongPress() {
-    forget();
+    touchedAt.clear();
     onLongPress();
   },
-  onTouchStart({ nativeEvent: { touches }, timeStamp }) {
-    touchedAt = touches.length === 1 ? timeStamp : null;
+  onTouchStart(event) {
+    for (const finger of fingersOf(event)) touchedAt.set(finger, event.timeStamp);
   },
   onTouchMove: forget,
   onTouchCancel: forget,
   onTouchEnd(event) {
-    const start = touchedAt;
-    forget();
-    if (start === null || !event.cancelable) return;
+    const [start] = fingersOf(event).map((finger) => touchedAt.get(finger));
+    forget(event);
+    if (start === undefined || !event.cancelable) return;
     if (event.timeStamp - start > LONGEST_TAP_MS || start - scrolledAt < STILL_MS) return;
     event.preventDefault();
     onPress();

@@ -126,17 +126,14 @@ function OpenRegister({ read }: { read: RegisterRead }): ReactElement {
           <>
             <RegisterRows
               rows={live.rows}
+              date={session.date}
               search={search}
               locked={!!lock}
               gestures={gestures}
               onAddGuest={() => setTool("guest")}
             />
             {tool === "guest" && (
-              <GuestPicker
-                register={live}
-                onChoose={(id) => perform(marker.set(id, "present"))}
-                onClose={closeTool}
-              />
+              <GuestPicker register={live} marker={marker} onClose={closeTool} />
             )}
             {sheetOf(live)}
           </>
