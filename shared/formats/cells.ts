@@ -10,6 +10,12 @@ export const withoutNumberFormat = (cell: string): string =>
 export const readSwimmerNumber = (cell: string): string | null =>
   normaliseSwimmerNumber(withoutNumberFormat(cell));
 
+const NUMBER_BESIDE_NAME = /^(\d+)\s*[-:(]\s*\D{2,}$|^\D{2,}\((\d+)\)$/;
+
+/** A terminal's report may write the person as `101 : Asha` or `Asha (101)`. */
+export const readPersonNumber = (cell: string): string | null =>
+  readSwimmerNumber(cell.replace(NUMBER_BESIDE_NAME, "$1$2"));
+
 /**
  * `1,500` is fifteen hundred and `40,5` forty and a half. Files with semicolons between columns
  * come from places where the comma is the decimal mark, so there `40,500` is forty and a half too.

@@ -141,5 +141,35 @@ export function openTable(bytes: Uint8Array, vocabulary: Vocabulary<string>): Ta
 export const sampleOf = (table: Table, column: number): string[] =>
   table.sample.map((row) => cellAt(row.cells, column)).filter(Boolean);
 
-/** The same for every export of one terminal or office, so a choice of columns can be kept. */
-export const layoutKey = (table: Table): string => table.headings.map(foldHeading).join(",");
+/** Gives a row's cell in an added column, or nothing for a row to drop. */
+type CellSource = (row: Row) => string | undefined;
+
+/** `begin` is called for each pass over the rows, so a source may remember the rows above. */
+export function withColumn(table: Table, heading: string, begin: () => CellSource): Table {
+  function* widened(rows: Iterable<Row>): Generator<Row> {
+    const cellOf = begin();
+    for (const row of rows) {
+      const added = cellOf(row);
+      const cells = table.headings.map((_, column) => cellAt(row.cells, column));
+      if (added !== undefined) yield { line: row.line, cells: [...cells, added] };
+    }
+  }
+  return {
+    ...table,
+    headings: [...table.headings, heading],
+    sample: [...widened(table.sample)],
+    rows: () => widened(table.rows()),
+  };
+}
+
+/** `2026-06-01 05:25` is `9-9-9:9`, and a name is blank. */
+const shapeOf = (cell = ""): string => (/^\d/.test(cell) ? cell.replace(/[\w\s]+/g, "9") : "");
+
+/**
+ * The same for every export of one terminal or office, so a choice of columns can be kept. A file
+ * with no header is known by the shape of its cells.
+ */
+export const layoutKey = (table: Table): string =>
+  table.headings.some(Boolean)
+    ? table.headings.map(foldHeading).join()
+    : table.headings.map((_, column) => shapeOf(sampleOf(table, column)[0])).join();

@@ -1,5 +1,5 @@
 import { LIMITS } from "../limits";
-import { isEmpty, readSwimmerNumber } from "./cells";
+import { isEmpty, readPersonNumber } from "./cells";
 import { cellAt, columnsNamed, requireColumns, type Columns } from "./columns";
 import { readTimes, stampReader, type DateReading } from "./dates";
 import type { RejectedRow } from "./problems";
@@ -7,6 +7,7 @@ import { tooManyRows } from "./records";
 import { openTable, ROWS_BETWEEN_PAUSES, type Pause, type Table } from "./table";
 import { NUMBERED_PUNCH, TERMINAL_VOCABULARY, type TerminalRole } from "./terminalColumns";
 import { withGroupColumn } from "./terminalGroups";
+import { withJoinedColumns } from "./terminalParts";
 
 export interface WrittenPunch {
   line: number;
@@ -37,7 +38,7 @@ export const UNREADABLE = {
 };
 
 export const openTerminalFile = (bytes: Uint8Array): Table =>
-  withGroupColumn(openTable(bytes, TERMINAL_VOCABULARY));
+  withGroupColumn(withJoinedColumns(openTable(bytes, TERMINAL_VOCABULARY)));
 
 /** Files split at spaces have AM or PM in a column of its own. */
 function momentAt(cells: string[], column: number | undefined): string {
@@ -69,7 +70,7 @@ export async function readTerminalLog(
     const stamp = readStamp(momentAt(cells, columns.date));
     if (!stamp) return UNREADABLE.date;
     const person = cellAt(cells, columns.person);
-    const number = readSwimmerNumber(person);
+    const number = readPersonNumber(person);
     if (!number)
       return isEmpty(person) || /^'?0+$/.test(person) ? UNREADABLE.failedRead : UNREADABLE.id;
 

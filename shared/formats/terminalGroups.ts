@@ -1,14 +1,20 @@
 /** Reports that state the day, or the person, once above each group of rows. */
 import { foldHeading } from "./columns";
 import type { Row } from "./records";
-import type { Table } from "./table";
+import { withColumn, type Table } from "./table";
 import { findTerminalColumns } from "./terminalColumns";
 
-/** A bare "Date" or "User ID" above a table may be when, or by whom, it was printed. */
+/**
+ * A bare "Date" or "User ID" above a table may be when, or by whom, it was printed, so it must be
+ * seen to change.
+ */
 const GROUPS = [
-  { role: "date", heading: "Date", label: /^(attendance|att|punch|log)date$/ },
-  { role: "person", heading: "Employee Code", label: /^(e|emp|employee)(code|id)$/ },
+  { role: "date", label: /^(attendance|att|punch|log)date$/, mustChange: false },
+  { role: "date", label: /^date$/, mustChange: true },
+  { role: "person", label: /^(e|emp|employee)(code|id)$/, mustChange: false },
+  { role: "person", label: /^(employee|userid)$/, mustChange: true },
 ] as const;
+const HEADINGS = { date: "Date", person: "Employee Code" };
 
 /** What follows the label, in its own cell or the next filled one. */
 function labelled({ cells }: Row, label: RegExp): string | undefined {
@@ -19,26 +25,20 @@ function labelled({ cells }: Row, label: RegExp): string | undefined {
 
 /** Gives such a report the column that it lacks. Any other table is returned as it is. */
 export function withGroupColumn(table: Table): Table {
-  for (const { role, heading, label } of GROUPS) {
+  for (const { role, label, mustChange } of GROUPS) {
     const opening = table.titles.map((row) => labelled(row, label)).findLast(Boolean);
     if (!opening || findTerminalColumns(table)[role] !== undefined) continue;
-    const width = table.headings.length;
-    const filledIn = function* (rows: Iterable<Row>): Generator<Row> {
+    if (mustChange && table.sample.every((row) => (labelled(row, label) ?? opening) === opening)) {
+      continue;
+    }
+    return withColumn(table, HEADINGS[role], () => {
       let value = opening;
-      for (const row of rows) {
+      return (row) => {
         const stated = labelled(row, label);
         value = stated ?? value;
-        if (stated !== undefined) continue;
-        const cells = Array.from({ length: width }, (_, column) => row.cells[column] ?? "");
-        yield { line: row.line, cells: [...cells, value] };
-      }
-    };
-    return {
-      ...table,
-      headings: [...table.headings, heading],
-      sample: [...filledIn(table.sample)],
-      rows: () => filledIn(table.rows()),
-    };
+        return stated === undefined ? value : undefined;
+      };
+    });
   }
   return table;
 }

@@ -98,6 +98,39 @@ const LOGS = {
     "17    1     00000101  01/06/2026  05:25:00",
     "19    1     00000102  01/06/2026  05:41:00",
   ],
+  ...Object.fromEntries(
+    ["Biometric User ID", "Device Enroll No", "Attendance Device ID (Biometric/RF tag ID)"].map(
+      (heading) => [
+        `a member's number beside ${heading}`,
+        [`Member ID,${heading},Time`, "102,101,2026-06-01 05:25", "103,102,2026-06-01 05:41"],
+      ],
+    ),
+  ),
+  "a punch's date and time beside the time of syncing": [
+    "User ID,Punch Date,Punch Time,Record Time",
+    "101,01/06/2026,05:25,01/06/2026 06:30:00",
+    "102,01/06/2026,05:41,01/06/2026 06:30:00",
+  ],
+  "a punch beside a timestamp": [
+    "Timestamp,Roll No,Date,Punch",
+    "2026-06-03 05:30:00,101,01/06/2026,05:25",
+    "2026-06-03 05:30:00,102,01/06/2026,05:41",
+  ],
+  "a column for each part of the time": [
+    "TMNo,EnNo,Year,Month,Day,Hour,Minute,Second",
+    "1,101,2026,6,1,5,25,0",
+    "1,102,2026,6,1,5,41,7",
+  ],
+  "a date with the hour and minute apart": [
+    "User ID,Date,Hour,Min",
+    "101,01/06/2026,05,25",
+    "102,01/06/2026,05,41",
+  ],
+  "the id and name in one cell": [
+    "Employee,Date Time",
+    "101(Asha),01/06/2026 05:25",
+    "Kabir Rao (102),01/06/2026 05:41",
+  ],
 };
 
 const REPORTS = {
@@ -143,6 +176,29 @@ const REPORTS = {
     "Date,InTime,OutTime,Shift,Total Duration,Status",
     "01-Jun-2026,05:41,,GS,00:00,Present",
   ],
+  "eSSL's log records, with each id and name above their rows": [
+    "Employee,101 : Asha",
+    "Log Date,Direction,Device Name",
+    "01-Jun-2026 05:25:00,in,Pool",
+    "01-Jun-2026 07:05:00,out,Pool",
+    "Employee,102 : Kabir",
+    "01-Jun-2026 05:41:00,in,Pool",
+  ],
+  "arrival and departure": [
+    "Emp Code,Date,Shift In,Arr. Time,Dep. Time,Wrk Hrs",
+    "101,01/06/2026,05:30,05:25,07:05,01:40",
+    "102,01/06/2026,05:30,05:41,,",
+  ],
+  "in and out, each with a date and a time": [
+    "Emp Code,In Date,In Time,Out Date,Out Time",
+    "101,01/06/2026,05:25,01/06/2026,07:05",
+    "102,01/06/2026,05:41,,",
+  ],
+  "in and out stamps": [
+    "Emp Code,In Date Time,Out Date Time",
+    "101,01/06/2026 05:25,01/06/2026 07:05",
+    "102,01/06/2026 05:41,",
+  ],
 };
 
 test.each(Object.entries(LOGS))("%s is read with no questions", async (_, lines) => {
@@ -174,4 +230,27 @@ test("a date above rows holds until the next one, and an unreadable one is not s
   );
   expect(punches).toEqual(["101 2026-06-01T05:25", "101 2026-06-03T05:40"]);
   expect(rejected.map(({ line }) => line)).toEqual([7]);
+});
+
+test("a device's number is the person's only when each person has their own", async () => {
+  const idsOf = async (devices) => {
+    const rows = devices.map((device, at) => `${7001 + at * 3},${device},2026-06-01 05:25`);
+    const { punches } = await readPunches(textFile("Employee ID,Device Code,Log Date", ...rows));
+    return punches.map((punch) => Number.parseInt(punch));
+  };
+  expect(await idsOf([104, 101, 109, 102])).toEqual([104, 101, 109, 102]);
+  expect(await idsOf([1, 2, 3, 1])).toEqual([7001, 7004, 7007, 7010]);
+  expect(await idsOf([1, 2])).toEqual([7001, 7004]);
+});
+
+test("a bare date above rows is theirs if it changes, and otherwise the day of printing", async () => {
+  const report = (second) =>
+    readPunches(
+      textFile("Date : 01/06/2026", "E. Code,InTime", "101,05:25", `Date : ${second}`, "101,05:40"),
+    );
+  expect((await report("03/06/2026")).punches).toEqual([
+    "101 2026-06-01T05:25",
+    "101 2026-06-03T05:40",
+  ]);
+  await expect(report("01/06/2026")).rejects.toMatchObject({ code: "columns_needed" });
 });
