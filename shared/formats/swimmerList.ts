@@ -18,6 +18,10 @@ import { openTable, sampleOf, type Pause, type Table } from "./table";
 const SWIMMER = "(the)?(swimmer|student|child|member|trainee|athlete|player|candidate)s?";
 const GUARDIAN = "(the)?(parent|guardian|father|mother|husband)s?";
 const PHONE = "(mobile|mob|phone|ph|contact|cell|whatsapp)+(no|num|number)?1?";
+const GUARDIAN_NAME = new RegExp(`^(${GUARDIAN})+(name)?$|^nameof(${GUARDIAN})+$`);
+const GUARDIAN_PHONE = new RegExp(`^(${GUARDIAN})+${PHONE}$`);
+/** Offices often keep two numbers in one cell. */
+const BETWEEN_MOBILES = /[/,;&\n]|(?<=\d{10}|\d{5}[ -]\d{5})\s/;
 
 const VOCABULARY = {
   name: [
@@ -30,12 +34,10 @@ const VOCABULARY = {
   dob: [/^(dob|dateofbirth|birthdate|birthday|born)([dmy]{6,8})?$/, /^जन्मतिथि$/],
   gender: [/^(gender|sex)(mf)?$|^(mf|boygirl)$/, /^लिंग$/],
   batch: [/^(batch|group|squad)(name)?$/],
-  guardianName: [new RegExp(`^(${GUARDIAN})+(name)?$|^nameof(${GUARDIAN})+$`)],
-  guardianContact: [
-    new RegExp(`^(${GUARDIAN})+${PHONE}$`),
-    new RegExp(`^${PHONE}$`),
-    new RegExp(`${PHONE}$`),
-  ],
+  guardianName: [GUARDIAN_NAME],
+  guardianContact: [GUARDIAN_PHONE, new RegExp(`^${PHONE}$`), new RegExp(`${PHONE}$`)],
+  otherGuardian: [GUARDIAN_NAME],
+  otherContact: [GUARDIAN_PHONE],
   terminalId: [/^(terminal|machine|device|bio(metric)?|finger(print)?|punch)(id|code|no|number)$/],
   medicalNotes: [/^(medical|health)(notes?|history|conditions?|issues?|info)?$|^allergies$/],
   joinedOn: [/^(doj|joined(on)?|(joining|admission|join)date|dateof(joining|admission))$/],
@@ -95,7 +97,9 @@ function readSwimmer(
     ? first
     : words("name", "middleName", "surname");
   if (!name) return "The swimmer's name is missing.";
-  if (LOST_LETTERS.test(name + cell("guardianName")) || cell("medicalNotes").includes("\uFFFD")) {
+  const guardianName = words("guardianName") || words("otherGuardian");
+  const mobiles = cell("guardianContact") || cell("otherContact");
+  if (LOST_LETTERS.test(name + guardianName) || cell("medicalNotes").includes("\uFFFD")) {
     return 'Some letters were lost when the file was saved. Save it as "CSV UTF-8".';
   }
   const dob = dayAt("dob");
@@ -111,9 +115,8 @@ function readSwimmer(
     name,
     dob,
     gender,
-    guardianName: words("guardianName"),
-    // Offices often keep two numbers in one cell.
-    guardianContact: withoutNumberFormat(cell("guardianContact")).split(/[/,;&\n]/)[0],
+    guardianName,
+    guardianContact: withoutNumberFormat(mobiles).split(BETWEEN_MOBILES)[0],
     terminalId: terminalId && (readSwimmerNumber(terminalId) ?? terminalId),
     medicalNotes: cell("medicalNotes"),
     joinedOn,

@@ -118,7 +118,9 @@ function differsByPerson(table: Table, column: number, person: number): boolean 
     .map(({ cells }) => [cellAt(cells, column), cellAt(cells, person)])
     .filter((pair) => pair.every(Boolean));
   const distinct = new Set(pairs.map((pair) => pair.join("\n"))).size;
-  const oneToOne = [0, 1].every((side) => new Set(pairs.map((pair) => pair[side])).size === distinct);
+  const oneToOne = [0, 1].every(
+    (side) => new Set(pairs.map((pair) => pair[side])).size === distinct,
+  );
   return oneToOne && distinct >= PEOPLE_TO_TELL;
 }
 

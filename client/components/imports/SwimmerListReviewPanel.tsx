@@ -90,7 +90,7 @@ export function SwimmerListReviewPanel({ report, choices, onRevise }: Props): Re
         <ListRow
           icon="calendar"
           title={t("list.joinedOn")}
-          meta={formatDay(joinedOn)}
+          meta={t("list.joinedOnEffect", { day: formatDay(joinedOn) })}
           onPress={() => setAsking("joining")}
         />
       </RowGroup>

@@ -17,7 +17,16 @@ import type { ScreenProps } from "@/navigation/routes";
 
 const COLUMNS = {
   needed: ["name", "dob", "gender", "guardianName", "guardianContact"],
-  optional: ["batch", "terminalId", "medicalNotes", "joinedOn", "middleName", "surname"],
+  optional: [
+    "batch",
+    "terminalId",
+    "medicalNotes",
+    "joinedOn",
+    "middleName",
+    "surname",
+    "otherGuardian",
+    "otherContact",
+  ],
 } as const;
 
 export default function SwimmerImportScreen({

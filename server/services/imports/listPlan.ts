@@ -24,9 +24,11 @@ export interface ListPlan {
   rejected: RejectedRow[];
 }
 
+const foldBatch = (name: string): string => foldName(name.replace(/[-–_]/g, " "));
+
 function batchFor(written: string, around: ListSurroundings): ListBatch | string {
   if (!written) return around.fallbackBatch ?? "The row names no batch. Choose one for such rows.";
-  const named = around.batches.filter((batch) => foldName(batch.name) === foldName(written));
+  const named = around.batches.filter((batch) => foldBatch(batch.name) === foldBatch(written));
   const [batch, twin] = named.filter(({ endsOn }) => endsOn === null || endsOn >= around.today);
   if (twin) return `Two batches are called "${batch?.name}". Rename one, then check again.`;
   if (batch) return batch;

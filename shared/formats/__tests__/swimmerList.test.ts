@@ -70,3 +70,19 @@ test("a missing column is named", async () => {
     read(textFile("Name,DOB,Gender,Guardian", "Asha,2014-03-04,F,Parent")),
   ).rejects.toThrow(/guardian's mobile/);
 });
+
+test("a row with no father takes the mother, and the first of two mobiles is kept", async () => {
+  const { swimmers } = await read(
+    textFile(
+      "Name,DOB,Gender,Father's Name,Mother's Name,Father Mobile,Mother Mobile",
+      "Asha,2014-03-04,F,,Mother One,,9000000001",
+      "Kabir,2014-03-04,M,Father Two,Mother Two,9000000002 9000000008,9000000009",
+      "Meera,2014-03-04,F,Father Three,,+91 90000 00003 +91 90000 00008,",
+    ),
+  );
+  expect(swimmers.map((s) => `${s.guardianName} ${s.guardianContact}`)).toEqual([
+    "Mother One +919000000001",
+    "Father Two +919000000002",
+    "Father Three +919000000003",
+  ]);
+});

@@ -45,3 +45,11 @@ test("a row with no batch takes the chosen one", () => {
   expect(plan({}, rows).rejected[0].reason).toMatch(/names no batch/);
   expect(plan({ fallbackBatch: juniors }, rows).accepted).toMatchObject([{ batchId: "juniors" }]);
 });
+
+test.each(["MORNING  JUNIORS", "Morning-Juniors", "Morning – Juniors"])(
+  "%s is the batch Morning Juniors",
+  (batchName) => {
+    const { accepted } = plan({}, [{ ...swimmers[0], batchName }]);
+    expect(accepted).toMatchObject([{ batchId: "juniors" }]);
+  },
+);
