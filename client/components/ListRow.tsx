@@ -28,6 +28,11 @@ interface Props {
   testID?: string;
 }
 
+const CHOICE_ICONS = {
+  radio: { on: "check-circle", off: "circle" },
+  checkbox: { on: "check-square", off: "square" },
+} as const;
+
 export function ListRow(props: Props): ReactElement {
   const { title, meta, icon, tone, leading, value, trailing, action, onPress, choice } = props;
   const Frame = onPress ? Touchable : View;
@@ -51,7 +56,7 @@ export function ListRow(props: Props): ReactElement {
         {trailing}
         {choice && (
           <Icon
-            name={choice.checked ? "check-circle" : "circle"}
+            name={CHOICE_ICONS[choice.role][choice.checked ? "on" : "off"]}
             tone={choice.checked ? "accent" : "neutral"}
           />
         )}

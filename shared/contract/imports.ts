@@ -76,6 +76,8 @@ const unclearPunch = sessionLabel.extend({
   line: z.int(),
   swimmerName: z.string(),
   punchedAt: instant,
+  /** The session has no other mark, so counting this punch makes everyone else absent. */
+  makesHeld: z.boolean(),
 });
 export type UnclearPunch = z.infer<typeof unclearPunch>;
 
@@ -91,11 +93,17 @@ const terminalReport = fileReading.extend({
   /** Punches that are a swimmer's first for a session, whether or not they were known before. */
   matched: z.int(),
   repeats: z.int(),
+  /** Marks of earlier files that this one takes back, as when their id has moved to another swimmer. */
+  withdrawn: z.int(),
   /** The days of the first and last session that the file has punches for. */
   from: day.nullable(),
   to: day.nullable(),
   /** One row's date and time as written, and as understood. */
   example: z.object({ written: z.string(), readAs: instant }).nullable(),
+  /** One id, the heading of its column and the swimmer who has it. */
+  idExample: z
+    .object({ heading: z.string(), number: z.string(), swimmerName: z.string() })
+    .nullable(),
   /** A dry run found that the other order of day and month would match more sessions. */
   otherOrderFitsBetter: z.boolean(),
   sessionCount: z.int(),

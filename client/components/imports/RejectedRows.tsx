@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { RejectGroup } from "@shared/formats/problems";
 import { formatNumber } from "@shared/rules/numbers";
-import { ListRow } from "@/components";
+import { ListRow, Text } from "@/components";
 import { ReviewSection } from "./ReviewSection";
 
 /** Lines 4, 9 and 120 more */
@@ -25,10 +25,11 @@ export function RejectedRows({ groups }: { groups: RejectGroup[] }): ReactElemen
           key={group.reason}
           icon="slash"
           tone="bad"
-          title={group.reason}
-          meta={describeLines(group)}
-          value={formatNumber(group.count)}
-        />
+          title={t("flow.rows", { count: group.count, rows: formatNumber(group.count) })}
+        >
+          <Text>{group.reason}</Text>
+          <Text variant="meta">{describeLines(group)}</Text>
+        </ListRow>
       )}
     </ReviewSection>
   );

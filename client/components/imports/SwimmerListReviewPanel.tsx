@@ -64,7 +64,7 @@ export function SwimmerListReviewPanel({ report, choices, onRevise }: Props): Re
   return (
     <>
       <ReviewCounts
-        title={t("list.rows", { count: report.rows, rows: formatNumber(report.rows) })}
+        title={t("flow.rows", { count: report.rows, rows: formatNumber(report.rows) })}
         counts={[
           { label: t("list.new"), count: report.swimmers.length, tone: "good" },
           { label: t("list.repeats"), count: report.repeats.length },

@@ -4,7 +4,7 @@ import type { ImportedSession, TerminalReport } from "@shared/contract/imports";
 import type { DateOrder } from "@shared/formats/dates";
 import { formatInstant } from "@shared/rules/calendar";
 import { formatNumber } from "@shared/rules/numbers";
-import { ListRow, StatusPill } from "@/components";
+import { Banner, ListRow, StatusPill, Text } from "@/components";
 import { toggled } from "@/components/form";
 import { DateOrderBanner } from "./DateOrderBanner";
 import { daysCovered, sessionWhen, timeOfDay } from "./labels";
@@ -37,18 +37,22 @@ export function TerminalReviewPanel({
 }: Props): ReactElement {
   const { t } = useTranslation("imports");
   const { leaveOut, assign } = decisions;
-  const { example } = report;
+  const { example, idExample, withdrawn } = report;
+  const rows = t("terminal.rows", {
+    count: report.rows,
+    rows: formatNumber(report.rows),
+    matched: formatNumber(report.matched),
+  });
+  const whose =
+    idExample &&
+    t("terminal.idExample", { ...idExample, heading: idExample.heading || t("terminal.id") });
   const turnout = (session: ImportedSession): string =>
     `${session.batchName}\n${t("sessions.turnout", session)}`;
   return (
     <>
       <ReviewCounts
         title={daysCovered(report)}
-        meta={t("terminal.rows", {
-          count: report.rows,
-          rows: formatNumber(report.rows),
-          matched: formatNumber(report.matched),
-        })}
+        meta={whose ? `${rows}\n${whose}` : rows}
         counts={[
           { label: t("terminal.changes"), count: changes, tone: "good" },
           { label: t("terminal.repeats"), count: report.repeats },
@@ -65,6 +69,12 @@ export function TerminalReviewPanel({
         otherFitsBetter={report.otherOrderFitsBetter}
         onChange={(dateOrder) => onRecheck({ dateOrder })}
       />
+      {withdrawn > 0 && (
+        <Banner
+          tone="accent"
+          message={t("terminal.withdrawn", { count: withdrawn, marks: formatNumber(withdrawn) })}
+        />
+      )}
       <UnknownIds ids={report.unknownIds} onLinked={onRecheck} />
       <ReviewSection
         title={t("stray.title")}
@@ -103,7 +113,13 @@ export function TerminalReviewPanel({
             })}
             choice={{ role: "checkbox", checked: assign.includes(punch.key) }}
             onPress={() => onDecide({ leaveOut, assign: toggled(assign, punch.key) })}
-          />
+          >
+            {punch.makesHeld && (
+              <Text variant="meta" tone="accent">
+                {t("unclear.makesHeld")}
+              </Text>
+            )}
+          </ListRow>
         )}
       </ReviewSection>
       <ReviewSection

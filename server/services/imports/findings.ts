@@ -28,6 +28,7 @@ type Findings = Pick<
   TerminalReport,
   | "matched"
   | "repeats"
+  | "withdrawn"
   | "sessionCount"
   | "sessions"
   | "disagreementCount"
@@ -61,11 +62,11 @@ const newestFirst = (a: SessionLabel, b: SessionLabel): number =>
 
 /** Gathers, a few days at a time and oldest first, what the preview tells the coach. */
 export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): FindingsBook {
-  const counts = { matched: 0, repeats: 0, disagreementCount: 0, unclearCount: 0 };
+  const counts = { matched: 0, repeats: 0, withdrawn: 0, disagreementCount: 0, unclearCount: 0 };
   const sessions = new Map<string, ImportedSession>();
   const alreadyHeld = new Set<string>();
   let disagreements: Disagreement[] = [];
-  let unclear: UnclearPunch[] = [];
+  let unclear: Omit<UnclearPunch, "makesHeld">[] = [];
   const statusOf = ({ punch, session }: PunchMatch<TimedSession>): "present" | "late" =>
     markFromPunch(punch.at, session, graceMinutes).status;
 
@@ -83,19 +84,22 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
     punch: FilePunch,
     match: PunchMatch<TimedSession>,
     matches: PunchMatch<TimedSession>[],
-    timetable: Timetable,
+    { timetable, deciding }: Rematch,
   ): void {
     const first = matches.find(
       ({ kind, session }) => kind === "first" && session === match.session,
     );
     if (match === first) {
       counts.matched++;
-      tally(match.session, timetable)[statusOf(match)]++;
+      // A punch that was saved before keeps the grace that it was judged by.
+      const decided = deciding.get(match.session.id)?.get(punch.swimmerId);
+      tally(match.session, timetable)[decided?.status ?? statusOf(match)]++;
     } else if (match.kind === "repeat" || (first && statusOf(first) === statusOf(match))) {
       // An unclear punch is not worth a question when the mark is the same either way.
       counts.repeats++;
     } else {
       counts.unclearCount++;
+      if (match.session.held) alreadyHeld.add(match.session.id);
       const { key, line, swimmerId, at } = punch;
       const swimmerName = swimmerNames.get(swimmerId) ?? "";
       unclear.push({ ...labelOf(match.session), key, line, swimmerName, punchedAt: toIso(at) });
@@ -108,6 +112,7 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
   ): void {
     const session = timetable.session(sessionId);
     if (changesMark) tally(session, timetable).changed++;
+    if (changesMark && !punch) counts.withdrawn++;
     if (!punch || !tap || tap.status === punch.status) return;
     counts.disagreementCount++;
     disagreements.push({
@@ -123,7 +128,8 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
   }
 
   return {
-    add(days, { matches, timetable }, effects) {
+    add(days, rematched, effects) {
+      const { matches, timetable } = rematched;
       for (const [day, punches] of days) {
         const bySwimmer = matches.get(day);
         const seen = new Set<PunchMatch<TimedSession>>();
@@ -132,7 +138,7 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
           const match = own.find((candidate) => candidate.punch.at === punch.at);
           if (!match) continue;
           if (seen.has(match)) counts.repeats++;
-          else addPunch(punch, match, own, timetable);
+          else addPunch(punch, match, own, rematched);
           seen.add(match);
         }
       }
@@ -157,7 +163,10 @@ export function findingsBook({ swimmerNames, graceMinutes }: FindingsInput): Fin
         disagreements: disagreements.sort(
           (a, b) => newestFirst(a, b) || a.swimmerName.localeCompare(b.swimmerName),
         ),
-        unclear: unclear.sort(newestFirst),
+        unclear: unclear.sort(newestFirst).map((punch) => ({
+          ...punch,
+          makesHeld: !alreadyHeld.has(punch.sessionId) && !sessions.has(punch.sessionId),
+        })),
       };
     },
   };

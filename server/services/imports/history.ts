@@ -5,6 +5,7 @@ import { paginate } from "../../db/paginate";
 import { inTransaction, type Context, type MemberContext } from "../context";
 import { inDayRuns, rematchDays, storePunches, unlinkSheets } from "./ledger";
 import { giveWay } from "./pacing";
+import { loadRoll } from "./records";
 import { punchCount, punchesByDay } from "./sheets";
 
 const DAYS_READ_AT_ONCE = 20;
@@ -35,7 +36,11 @@ export function listImports({ db }: Context, query: PageQuery): Promise<Page<Ter
 }
 
 /** Takes back an import's next few days. Null once none is left and the import itself is gone. */
-async function undoSomeDays(ctx: MemberContext, id: string): Promise<number | null> {
+async function undoSomeDays(
+  ctx: MemberContext,
+  id: string,
+  swimmerIds: Map<string, string>,
+): Promise<number | null> {
   const next = await ctx.db
     .selectFrom("importSheets")
     .innerJoin("punchSheets", "punchSheets.id", "importSheets.sheetId")
@@ -55,14 +60,15 @@ async function undoSomeDays(ctx: MemberContext, id: string): Promise<number | nu
     .where("id", "=", id)
     .execute();
   await unlinkSheets(ctx, id, sheets);
-  const rematched = await rematchDays(ctx, punchesByDay(sheets), "removed");
+  const rematched = await rematchDays(ctx, swimmerIds, punchesByDay(sheets), "removed");
   return (await storePunches(ctx, rematched)).changed;
 }
 
 export async function undoImport(ctx: MemberContext, id: string): Promise<{ changed: number }> {
+  const { swimmerIds } = await loadRoll(ctx);
   let changed = 0;
   for (;;) {
-    const more = await inTransaction(ctx, (tx) => undoSomeDays(tx, id));
+    const more = await inTransaction(ctx, (tx) => undoSomeDays(tx, id, swimmerIds));
     if (more === null) return { changed };
     changed += more;
     await giveWay();

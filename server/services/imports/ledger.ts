@@ -28,6 +28,7 @@ const sheetsOn = prepared((db, { days }: { days: Day[] }) =>
 /** Matches afresh the swimmers of punches that are about to be stored, or were just removed. */
 export async function rematchDays(
   ctx: MemberContext,
+  swimmerIds: Map<string, string>,
   changing: Map<Day, SheetPunch[]>,
   change: "adding" | "removed",
 ): Promise<Rematch> {
@@ -37,6 +38,7 @@ export async function rematchDays(
   const sessionIds = timetable.sessionsOn(days).map(({ id }) => id);
   return rematch({
     timetable,
+    swimmerIds,
     changing,
     standing: punchesByDay(await sheetsOn(ctx, { days }), change === "adding" ? changing : []),
     deciding: await loadPunches(ctx, sessionIds),

@@ -89,7 +89,7 @@ export async function placePunches(input: PlacementInput): Promise<Placement> {
   function place({ line, number, date, time }: WrittenPunch, key: number): string | null {
     const swimmerId = input.swimmerIds.get(number);
     if (!swimmerId) {
-      append(placement.unknown, number, line);
+      if (placement.unknown.get(number)?.at(-1) !== line) append(placement.unknown, number, line);
       return REFUSED.unknown;
     }
     const day = date[input.order];
@@ -107,17 +107,30 @@ export async function placePunches(input: PlacementInput): Promise<Placement> {
     // Pinned, or later matching could still hand it to the session that was left out.
     const target = assigned ?? (wanted.length < fitting.length ? nearest : undefined);
     const { id, date: sessionDay } = target ?? nearest;
-    append(placement.days, sessionDay, { swimmerId, at, assignedTo: target?.id, key, line });
+    append(placement.days, sessionDay, {
+      swimmerId,
+      number,
+      at,
+      assignedTo: target?.id,
+      key,
+      line,
+    });
     placement.sessionIds.add(id);
     return null;
   }
 
   const pause = pacer();
+  // A row with several punches is rejected once, and only if none of them counts.
+  let placedLine = 0;
   for (const [key, punch] of input.punches.entries()) {
+    const { line } = punch;
     const reason = place(punch, key);
-    // A row with an in and an out punch is listed once.
-    if (reason && placement.rejected.at(-1)?.line !== punch.line) {
-      placement.rejected.push({ line: punch.line, reason });
+    const listed = placement.rejected.at(-1)?.line === line;
+    if (!reason) {
+      placedLine = line;
+      if (listed) placement.rejected.pop();
+    } else if (!listed && placedLine !== line) {
+      placement.rejected.push({ line, reason });
     }
     if (key % ROWS_BETWEEN_PAUSES === 0) await pause();
   }

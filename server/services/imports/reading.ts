@@ -4,6 +4,7 @@ import type { Table } from "@shared/formats/table";
 import type { WrittenPunch } from "@shared/formats/terminal";
 import type { TerminalRole } from "@shared/formats/terminalColumns";
 import type { TerminalReport } from "@shared/contract/imports";
+import { LIMITS } from "@shared/limits";
 import {
   addDays,
   earlierDay,
@@ -13,6 +14,7 @@ import {
   type Day,
   type DayRange,
 } from "@shared/rules/calendar";
+import type { Roll } from "./records";
 
 /** The days whose sessions the punches could belong to. */
 export function daysSpanned(punches: WrittenPunch[], order: DateOrder, today: Day): DayRange {
@@ -39,4 +41,17 @@ export function exampleOf(
   if (!cells || !day) return null;
   const written = `${cellAt(cells, columns.date)} ${cellAt(cells, columns.time)}`.trim();
   return { written, readAs: toIso(instantOf(day) + punch.time) };
+}
+
+/** The first id that a swimmer has, by which a coach can see that the right column was read. */
+export function idExampleOf(
+  table: Table,
+  columns: Columns<TerminalRole>,
+  punches: WrittenPunch[],
+  { swimmerIds, swimmerNames }: Roll,
+): TerminalReport["idExample"] {
+  const number = punches.find((punch) => swimmerIds.has(punch.number))?.number ?? "";
+  const swimmerName = swimmerNames.get(swimmerIds.get(number) ?? "");
+  const heading = cellAt(table.headings, columns.person).slice(0, LIMITS.nameLength);
+  return swimmerName === undefined ? null : { heading, number, swimmerName };
 }

@@ -4,7 +4,7 @@ import type { Context } from "../context";
 import { pacer } from "./pacing";
 import { timetableOf, type SessionRow, type Timetable } from "./timetable";
 
-interface Roll {
+export interface Roll {
   /** By code and by terminal id. */
   swimmerIds: Map<string, string>;
   swimmerNames: Map<string, string>;

@@ -23,7 +23,9 @@ export interface Rematch {
 
 interface RematchInput {
   timetable: Timetable;
-  /** The punches being added or taken away. Only their swimmers are looked at. */
+  /** Who has each code and terminal id now. */
+  swimmerIds: Map<string, string>;
+  /** The punches being added or taken away. */
   changing: Map<Day, SheetPunch[]>;
   /** The punches of all files, as they will be after the change. */
   standing: Map<Day, SheetPunch[]>;
@@ -31,6 +33,29 @@ interface RematchInput {
   graceMinutes: number;
   now: number;
   markedBy: string;
+}
+
+/**
+ * One day's punches of each swimmer whom the change touches. When files gave one id's punches to
+ * two swimmers, a wrong link was put right between them, so they are its present holder's alone.
+ */
+function punchesBySwimmer(input: RematchInput, day: Day): Map<string, SheetPunch[]> {
+  const standing = input.standing.get(day) ?? [];
+  const isHolders = (punch: SheetPunch): boolean =>
+    input.swimmerIds.get(punch.number) === punch.swimmerId;
+  const bySwimmer = new Map<string, SheetPunch[]>();
+  const numbers = new Set<string>();
+  for (const { swimmerId, number } of input.changing.get(day) ?? []) {
+    bySwimmer.set(swimmerId, []);
+    numbers.add(number);
+  }
+  const moved = standing.filter((punch) => !isHolders(punch));
+  const claimed = new Set(moved.length > 0 ? standing.filter(isHolders).map((p) => p.number) : []);
+  const displaced = new Set(moved.filter(({ number }) => claimed.has(number)));
+  for (const { swimmerId, number } of moved) if (numbers.has(number)) bySwimmer.set(swimmerId, []);
+  for (const punch of standing)
+    if (!displaced.has(punch)) bySwimmer.get(punch.swimmerId)?.push(punch);
+  return bySwimmer;
 }
 
 /** Works out the deciding punches afresh from all files, so the order of imports cannot matter. */
@@ -55,13 +80,9 @@ export function rematch(input: RematchInput): Rematch {
     append(result.changes, session.id, { swimmerId, before, after });
   }
 
-  const swimmersByDay = new Map<Day, Map<string, SheetPunch[]>>();
-  for (const [day, changing] of input.changing) {
-    const bySwimmer = new Map<string, SheetPunch[]>();
-    for (const { swimmerId } of changing) bySwimmer.set(swimmerId, []);
-    for (const punch of input.standing.get(day) ?? []) bySwimmer.get(punch.swimmerId)?.push(punch);
-    swimmersByDay.set(day, bySwimmer);
-  }
+  const swimmersByDay = new Map(
+    [...input.changing.keys()].map((day) => [day, punchesBySwimmer(input, day)]),
+  );
 
   // A punch in a session since cancelled or left is kept for as long as a file has it.
   for (const [sessionId, stored] of deciding) {

@@ -4,6 +4,8 @@ import type { Punch } from "@shared/rules/punches";
 
 export interface SheetPunch extends Punch {
   swimmerId: string;
+  /** The code or terminal id that the file gave. */
+  number: string;
 }
 
 /**
@@ -16,7 +18,7 @@ export interface Sheet {
   punches: string;
 }
 
-type Stored = [swimmerId: string, at: number, assignedTo?: string];
+type Stored = [swimmerId: string, number: string, at: number, assignedTo?: string];
 
 export const digestOf = (text: string): string =>
   createHash("sha256").update(text).digest("base64url");
@@ -24,8 +26,8 @@ export const digestOf = (text: string): string =>
 export function sheetOf(day: Day, punches: SheetPunch[]): Sheet {
   const stored = [...punches]
     .sort((a, b) => a.at - b.at || (a.swimmerId < b.swimmerId ? -1 : 1))
-    .map(({ swimmerId, at, assignedTo }): Stored =>
-      assignedTo ? [swimmerId, at, assignedTo] : [swimmerId, at],
+    .map(({ swimmerId, number, at, assignedTo }): Stored =>
+      assignedTo ? [swimmerId, number, at, assignedTo] : [swimmerId, number, at],
     );
   const text = JSON.stringify(stored);
   return { id: digestOf(day + text), day, punches: text };
@@ -40,7 +42,12 @@ export function punchesByDay(
   const days = new Map(besides);
   for (const { day, punches } of sheets) {
     const stored: Stored[] = JSON.parse(punches);
-    const read = stored.map(([swimmerId, at, assignedTo]) => ({ swimmerId, at, assignedTo }));
+    const read = stored.map(([swimmerId, number, at, assignedTo]) => ({
+      swimmerId,
+      number,
+      at,
+      assignedTo,
+    }));
     days.set(day, days.get(day)?.concat(read) ?? read);
   }
   return days;

@@ -13,8 +13,8 @@ import { findingsBook } from "./findings";
 import { inDayRuns, rematchDays } from "./ledger";
 import { giveWay, pacer } from "./pacing";
 import { placePunches, type Placement } from "./placement";
-import { daysSpanned, exampleOf } from "./reading";
-import { loadRoll, loadTimetable } from "./records";
+import { daysSpanned, exampleOf, idExampleOf } from "./reading";
+import { loadRoll, loadTimetable, type Roll } from "./records";
 import { rejectionsOf, unknownIdsOf } from "./rejections";
 import { beginImport, saveRun } from "./saving";
 import { sheetOf, type Sheet } from "./sheets";
@@ -41,12 +41,7 @@ async function sheetsOf({ days }: Placement): Promise<Sheet[]> {
   return sheets;
 }
 
-async function readFile(
-  ctx: Context,
-  bytes: Uint8Array,
-  options: Options,
-  swimmerIds: Map<string, string>,
-) {
+async function readFile(ctx: Context, bytes: Uint8Array, options: Options, roll: Roll) {
   const leaveOut = new Set(options.leaveOut);
   await requireSessions(ctx, leaveOut);
   const table = openTerminalFile(bytes);
@@ -62,7 +57,7 @@ async function readFile(
     return placePunches({
       punches,
       order,
-      swimmerIds,
+      swimmerIds: roll.swimmerIds,
       timetable,
       today: ctx.today,
       leaveOut,
@@ -86,6 +81,7 @@ async function readFile(
       ...rejectionsOf([log.rejected, placement.rejected], options.brief),
       unknownIds: unknownIdsOf(placement.unknown, log.names),
       example: exampleOf(table, columns, log.punches, dates.order),
+      idExample: idExampleOf(table, columns, log.punches, roll),
       otherOrderFitsBetter: other.sessionIds.size > placement.sessionIds.size,
     },
   };
@@ -97,12 +93,12 @@ export async function importTerminalFile(
   file: { bytes: Uint8Array; name: string },
   options: Options,
 ): Promise<TerminalReport> {
-  const { swimmerIds, swimmerNames } = await loadRoll(ctx);
-  const { placement, reading } = await readFile(ctx, file.bytes, options, swimmerIds);
+  const roll = await loadRoll(ctx);
+  const { placement, reading } = await readFile(ctx, file.bytes, options, roll);
   const punchesOf = ({ day }: Sheet) => placement.days.get(day) ?? [];
   const sheets = await sheetsOf(placement);
   const book = findingsBook({
-    swimmerNames,
+    swimmerNames: roll.swimmerNames,
     graceMinutes: (await loadAcademy(ctx)).lateAfterMinutes,
   });
   const id = options.dryRun
@@ -115,7 +111,7 @@ export async function importTerminalFile(
   for (const run of inDayRuns(sheets, (sheet) => punchesOf(sheet).length)) {
     const days = new Map(run.map((sheet) => [sheet.day, punchesOf(sheet)]));
     const { rematched, histories, total } = await inTransaction(ctx, async (tx) => {
-      const rematched = await rematchDays(tx, days, "adding");
+      const rematched = await rematchDays(tx, roll.swimmerIds, days, "adding");
       const saved = id ? await saveRun(tx, id, run, rematched) : undefined;
       const sessionIds = [...rematched.changes.keys()];
       const histories = saved?.histories ?? (await loadHistories(tx, { sessionIds }));

@@ -44,6 +44,7 @@ function ledger(...sessions) {
     return rematch({
       ...settings,
       timetable: timetableOf(sessions, enrolments),
+      swimmerIds,
       changing: punchesByDay(sheets),
       standing: punchesByDay([...files].flat()),
       deciding,
@@ -162,7 +163,8 @@ test("a new grace does not judge old punches again", async () => {
   const academy = ledger(MONDAY);
   await academy.add(log("101 05:38"));
   academy.settings.graceMinutes = 5;
-  await academy.add(log("101 05:38", "102 05:38"));
+  const { sessions } = await academy.add(log("101 05:38", "102 05:38"));
+  expect(sessions).toMatchObject([{ present: 1, late: 1 }]);
   expect(academy.marks()).toEqual(["mon 101 present 05:38", "mon 102 late 05:38"]);
 });
 

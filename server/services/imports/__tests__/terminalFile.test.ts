@@ -128,9 +128,11 @@ test("A11: an unclear punch marks nothing until it is assigned", async () => {
     effectiveOn: "2026-06-01",
   });
   const [swim, dryland] = await a.sessions();
+  const alone = await a.add(log("101 05:25", "101 07:05"), "dryRun=true");
+  expect(alone.unclear).toMatchObject([{ makesHeld: true }]);
   const file = log("101 05:25", "101 07:05", "102 05:25", "102 07:05", "102 08:05");
   const { unclear } = await a.add(file);
-  expect(unclear).toMatchObject([{ sessionId: dryland.id, line: 3 }]);
+  expect(unclear).toMatchObject([{ sessionId: dryland.id, line: 3, makesHeld: false }]);
   expect(await a.marks(swim)).toEqual({ 101: "present", 102: "present" });
   expect(await a.marks(dryland)).toEqual({ 102: "present" });
   await a.add(file, `assign=${unclear[0].key}`);
@@ -157,6 +159,55 @@ test("A12: a padded id, a code and a newly linked id all match", async () => {
   expect((await a.add(file)).changed).toBe(3);
   await a.admin.patch(`/swimmers/${a.swimmers[104].id}`, { terminalId: "77" });
   expect(await a.add(file)).toMatchObject({ changed: 1, rejected: [] });
+});
+
+test("A12: putting a wrong link right and importing again moves the marks", async () => {
+  const a = await start();
+  const link = (number, terminalId) =>
+    a.admin.patch(`/swimmers/${a.swimmers[number].id}`, { terminalId });
+  const file = log("77 05:25", "103 05:25");
+  await link(101, "77");
+  await a.add(file);
+  await link(101, null);
+  await link(102, "77");
+  expect(await a.add(file, "dryRun=true")).toMatchObject({
+    changed: 2,
+    withdrawn: 1,
+    idExample: { heading: "swimmerCode", number: "77", swimmerName: "Swimmer 102" },
+  });
+  const mended = await a.add(file);
+  expect(await a.marks()).toEqual({ 102: "present", 103: "present" });
+  await a.undo(mended);
+  expect(await a.marks()).toEqual({ 101: "present", 103: "present" });
+});
+
+test("A12: an id that passes to a newcomer leaves its last holder's marks alone", async () => {
+  const a = await start();
+  await a.add(log("101 05:25"));
+  await a.admin.patch(`/swimmers/${a.swimmers[101].id}`, { terminalId: null });
+  await a.admin.patch(`/swimmers/${a.swimmers[102].id}`, {
+    terminalId: "101",
+    joinedOn: "2026-06-02",
+  });
+  await a.add(textFile("101,2026-06-01 05:25", "103,2026-06-01 05:25", "101,2026-06-03 05:25"));
+  expect(await a.marks()).toEqual({ 101: "present", 103: "present" });
+  expect(await a.marks(a.wednesday)).toEqual({ 102: "present" });
+});
+
+test("a row of in and out punches is rejected only when neither counts", async () => {
+  const a = await start();
+  const { rejected, unknownIds } = await a.add(
+    textFile(
+      "Emp Code,Date,In Time,Out Time",
+      "101,2026-06-01,05:25,09:00",
+      "102,2026-06-01,04:00,07:05",
+      "103,2026-06-01,04:00,09:00",
+      "999,2026-06-01,05:25,07:05",
+    ),
+  );
+  expect(rejected.map(({ line }) => line)).toEqual([4, 5]);
+  expect(unknownIds).toMatchObject([{ count: 1, lines: [5] }]);
+  expect(await a.marks()).toEqual({ 101: "present", 102: "present" });
 });
 
 test("A14: a stray punch is pointed out, and its session can be left out", async () => {
@@ -186,6 +237,8 @@ test("a saved choice of columns is remembered, by that academy alone", async () 
   await a.add(file, "columns=person:1,date:2");
   expect(await a.add(file)).toMatchObject({ matched: 2, columns: { person: 1, date: 2 } });
   expect(await problem(other)).toBe("columns_needed");
+  const anotherTerminal = textFile("103\t2026-06-01 05:25\t1");
+  expect(await a.add(anotherTerminal)).toMatchObject({ matched: 1 });
 });
 
 test("bad files and other people's records are refused, and nothing is stored", async () => {
