@@ -4,6 +4,8 @@ import path from "node:path";
 import { z } from "zod";
 import { SetupError } from "./errors";
 
+const MIN_SECRET_LENGTH = 16;
+
 const wholeNumber = (max: number, message: string) =>
   z.coerce.number(message).int(message).min(0, message).max(max, message);
 
@@ -15,10 +17,18 @@ const settingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
     .optional(),
-  APP_SECRET: z.string().min(16, "must be at least 16 characters long").optional(),
+  APP_SECRET: z
+    .string()
+    .trim()
+    .min(MIN_SECRET_LENGTH, `must be at least ${MIN_SECRET_LENGTH} characters long`)
+    .optional(),
   TRUST_PROXY: wholeNumber(10, "must be the number of proxies in front").default(0),
   SMTP_URL: z
-    .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
+    .url({
+      protocol: /^smtps?$/,
+      error:
+        "must be an smtp:// or smtps:// address. Percent-encode the user and password: # is %23, / is %2F, ? is %3F and @ is %40",
+    })
     .optional(),
   MAIL_FROM: z.string().default("Swim Academy <no-reply@localhost>"),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
@@ -41,5 +51,11 @@ export function prepareDataDir({ DATA_DIR, APP_SECRET }: Settings): string {
   const file = path.join(DATA_DIR, "secret");
   if (!existsSync(file))
     writeFileSync(file, randomBytes(32).toString("hex"), { mode: 0o600, flush: true });
-  return readFileSync(file, "utf8");
+  // An editor adds a newline to a secret that is pasted back.
+  const secret = readFileSync(file, "utf8").trim();
+  if (secret.length >= MIN_SECRET_LENGTH) return secret;
+  throw new SetupError(
+    `The secret in ${path.resolve(file)} is shorter than ${MIN_SECRET_LENGTH} characters. Put your copy back.\n` +
+      "Or delete the file to get a new one: everyone then signs in again, open invites end and gateway keys must be entered again.",
+  );
 }
