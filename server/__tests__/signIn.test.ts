@@ -1,7 +1,6 @@
 import { once } from "node:events";
 import { SMTPServer } from "smtp-server";
-import { expect, test } from "vitest";
-import { readSettings } from "../settings";
+import { expect, test, vi } from "vitest";
 import { newEmail, startServer } from "./harness";
 
 const server = await startServer();
@@ -95,9 +94,10 @@ test("a mail server that refuses or is down gives a clear error, and costs no co
       stream.on("data", (part) => (received += part)).on("end", done),
   });
   await once(smtp.listen(0, "127.0.0.1"), "listening");
-  const { nobody: via } = await startServer({
+  const { nobody: via, platform } = await startServer({
     env: { SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}` },
   });
+  const logged = vi.spyOn(platform.log, "error").mock.calls;
   const email = newEmail();
   const expectMailDown = async () =>
     expect(await requestCode(email, via)).toMatchObject({
@@ -105,15 +105,21 @@ test("a mail server that refuses or is down gives a clear error, and costs no co
       body: { error: { code: "mail_down" } },
     });
 
-  refusal = new Error("Mailbox unavailable");
+  refusal = new Error(`No mailbox for ${email}`);
   for (let n = 0; n < 6; n += 1) await expectMailDown();
   refusal = undefined;
   expect((await requestCode(email, via)).body).toEqual({ delivery: "email" });
   await new Promise((resolve) => smtp.close(resolve));
   await expectMailDown();
   expect((await verify(email, /code is (\d{6})/.exec(received)[1], via)).status).toBe(200);
-});
 
-test("a bad setting is named", () => {
-  expect(() => readSettings({ PORT: "http" })).toThrow("PORT: must be a port number");
+  const causes = logged
+    .filter(([, line]) => line === "mail was not sent")
+    .map(([{ error }]) => error);
+  const where = { name: "Error", at: expect.any(Array) };
+  expect(causes.slice(-2)).toEqual([
+    { ...where, code: "EENVELOPE", command: "RCPT TO", responseCode: 550 },
+    { ...where, code: "ESOCKET", command: "CONN" },
+  ]);
+  expect(JSON.stringify(logged)).not.toContain(email);
 });

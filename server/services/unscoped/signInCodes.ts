@@ -23,8 +23,13 @@ export async function sendCode(
   const text = `Your Swim Academy code is ${code}. It works once, for ${LIMITS.codeMinutes} minutes.`;
   await mailer
     .send({ to: email, subject: "Your Swim Academy code", text })
-    .catch(async (error: Error) => {
-      platform.log.error({ error: loggable(error) }, "mail was not sent");
+    .catch(async (error: Error & { command?: string; responseCode?: number }) => {
+      // Not the mail server's own words, which can quote the address or the text.
+      const { command, responseCode } = error;
+      platform.log.error(
+        { error: { ...loggable(error), command, responseCode } },
+        "mail was not sent",
+      );
       await database.unscoped.deleteFrom("attempts").where("id", "=", attemptId).execute();
       throw new HttpError(
         503,
