@@ -15,6 +15,7 @@ export const UNPAID = {
   voidedAt: null,
   voidReason: null,
   reissuedAs: null,
+  remindersSent: 0,
 } as const;
 
 /** The swimmer has left by this day, or it lies between their leaving and their return. */
@@ -56,7 +57,7 @@ export async function billSwimmers(ctx: Context): Promise<void> {
       const periods = periodsBegun(startsOn, period, before, today);
       for (const { from, to } of periods.filter(({ from }) => !isAway(from, leftOn, theirs))) {
         const dates = { periodStart: from, periodEnd: to, dueDate: addDays(from, invoiceDueDays) };
-        invoices.push({ ...billed, ...dates, ...UNPAID, id: randomUUID(), remindersSent: 0 });
+        invoices.push({ ...billed, ...dates, ...UNPAID, id: randomUUID() });
       }
       const periodsDone = before + periods.length;
       const nextInvoiceOn = addDays(periods.at(-1)?.to ?? today, 1);

@@ -11,6 +11,7 @@ import { conflict } from "../../errors";
 import { type Context, type MemberContext, swimmerInView } from "../context";
 import { nameContains } from "../swimmers";
 import { UNPAID } from "./billing";
+import { withdrawReminders } from "./reminders";
 
 const described = ({ db }: Context) =>
   db
@@ -85,7 +86,7 @@ export async function overduePaise({ db, today }: Context, batchId?: string): Pr
   return (await overdue.executeTakeFirstOrThrow()).paise ?? 0;
 }
 
-/** The same debt again: its amount, due date and place among the reminders carry over. */
+/** The same debt again: its amount and due date carry over, and the latest reminder goes anew. */
 export async function reissueInvoice(ctx: Context, voided: Row<"invoices">): Promise<Invoice> {
   if (voided.state !== "void") throw conflict("Only a void invoice can be reissued.");
   const overlapping = await ctx.db
@@ -124,5 +125,6 @@ export async function voidInvoice(
     .returningAll()
     .executeTakeFirst();
   if (!voided) throw conflict("This invoice is already void.");
+  await withdrawReminders(ctx, voided);
   if (reissue) await reissueInvoice(ctx, voided);
 }

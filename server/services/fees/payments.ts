@@ -18,6 +18,7 @@ import type { Capture } from "../../gateway/paymentGateway";
 import type { Context } from "../context";
 import { notifierFor } from "../notifier";
 import { invoiceRow } from "./invoices";
+import { withdrawReminders } from "./reminders";
 
 type Money = Omit<Row<"payments">, "academyId" | "invoiceId" | "strayReason" | "resolution">;
 
@@ -69,6 +70,7 @@ async function receive(
     .set({ state: "paid", paymentId: money.id, receiptNumber: (last ?? 0) + 1 })
     .where("id", "=", invoice.id)
     .execute();
+  await withdrawReminders(ctx, invoice);
   return null;
 }
 

@@ -1,9 +1,20 @@
 import { addDays, formatDay } from "@shared/rules/calendar";
 import { formatPeriod, REMINDER_DAYS, remindersDue, unpaidStatus } from "@shared/rules/fees";
 import { formatRupees } from "@shared/rules/numbers";
-import { inChunks } from "../../db/queries";
+import { inChunks, type Row } from "../../db/queries";
 import type { Context } from "../context";
 import { notifierFor } from "../notifier";
+
+const reminderId = (invoiceId: string, count: number): string => `invoice:${invoiceId}:${count}`;
+
+/** A reminder left in the inbox would ask for a fee that is no longer owed. */
+export async function withdrawReminders(
+  ctx: Context,
+  { id, remindersSent }: Row<"invoices">,
+): Promise<void> {
+  for (let count = 1; count <= remindersSent; count += 1)
+    await notifierFor(ctx).cancel(reminderId(id, count));
+}
 
 /** After downtime only the latest reminder goes, so that nobody gets three at once. */
 export async function sendReminders(ctx: Context): Promise<void> {
@@ -31,7 +42,7 @@ export async function sendReminders(ctx: Context): Promise<void> {
         overdue ? "Fee overdue" : "Fee due soon",
         `${fee} ${overdue ? "was" : "is"} due on ${formatDay(dueDate)}.`,
         now,
-        { id: `invoice:${id}:${count}`, topic: "invoice", topicId: id },
+        { id: reminderId(id, count), topic: "invoice", topicId: id },
       );
     }
     for (const ids of inChunks(reminded.map(({ id }) => id))) {

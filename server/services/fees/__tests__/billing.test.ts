@@ -51,7 +51,34 @@ test("M2: reminders go on 7, 11 and 17 June, once each and only while unpaid", a
   const days = async (login) =>
     (await login.get("/notifications")).items.map(({ at, title }) => `${at.slice(8, 10)} ${title}`);
   expect(await days(logins[0])).toEqual(["17 Fee overdue", "11 Fee overdue", "07 Fee due soon"]);
-  expect(await days(logins[1])).toEqual(["07 Fee due soon"]);
+  expect(await days(logins[1])).toEqual([]);
+});
+
+test.each([
+  ["paid", "payments", { method: "cash" }],
+  ["voided", "void", { reason: "Waived", reissue: false }],
+])("M2: the reminders of an invoice go once it is %s, and no others", async (_, action, body) => {
+  const { academy, admin, swimmer, path, invoices } = await billedAcademy();
+  const login = await academy.login(swimmer);
+  const remindedOf = async () =>
+    (await login.get("/notifications")).items.map(({ topicId }) => topicId);
+  for (const day of ["06-05", "06-09", "06-15", "07-09"]) await runJobsOn(`2026-${day}`);
+  const [june, july] = (await invoices()).map(({ id }) => id);
+  expect(await remindedOf()).toEqual([july, june, june, june]);
+
+  await admin.post(`${path}/${action}`, body);
+  await server.runJobs();
+  expect(await remindedOf()).toEqual([july]);
+});
+
+test("M2: a reissued invoice is still owed, so its latest reminder replaces the old ones", async () => {
+  const { academy, admin, swimmer, path } = await billedAcademy();
+  for (const day of ["06-05", "06-09", "06-15"]) await runJobsOn(`2026-${day}`);
+  const { reissuedAs } = await admin.post(`${path}/void`, { reason: "Mistake", reissue: true });
+  await server.runJobs();
+  expect((await (await academy.login(swimmer)).get("/notifications")).items).toMatchObject([
+    { title: "Fee overdue", topicId: reissuedAs },
+  ]);
 });
 
 test("after downtime only the latest reminder goes", async () => {
