@@ -60,7 +60,8 @@ async function openApp(url: string, cwd: string): Promise<void> {
 
 /** Serves from an empty folder, loses its data, restores the backup and signs in to the app. */
 export async function checkCommand(command: string, cwd: string): Promise<void> {
-  const run = (...args: string[]) => String(execFileSync(command, args, { cwd, env })).trim();
+  const run = (...args: string[]) =>
+    String(execFileSync(command, args, { cwd, env: { ...env, DATA_DIR: "data" } })).trim();
 
   async function whileServing(visit: (url: string) => Promise<void>): Promise<void> {
     const server = spawn(command, { cwd, env, stdio: ["ignore", "pipe", "inherit"] });

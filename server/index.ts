@@ -1,19 +1,26 @@
-import { existsSync } from "node:fs";
 import path from "node:path";
 import { version } from "../package.json";
 import { backUp, requireServerStopped, restore } from "./db/backups";
 import { copyToPostgres } from "./db/copy";
-import { sqliteFile } from "./db/database";
+import { hasSqliteDatabase, sqliteFile } from "./db/database";
+import {
+  howToRestore,
+  markMoved,
+  refuseDoubtfulDefault,
+  refuseLost,
+  refuseMoved,
+} from "./db/dataFolder";
+import { isDamage } from "./db/failures";
 import { SetupError } from "./errors";
 import { openPlatform } from "./platform";
 import { exitWith, serve } from "./serve";
-import { prepareDataDir, readSettings, type Settings } from "./settings";
+import { readSettings, type Settings } from "./settings";
 
 const HELP = `Usage: swim-academy [command]
 
   serve              Serve the app and the API (the default)
   backup             Copy the SQLite database into DATA_DIR/backups and print the path
-  restore FILE       Replace the SQLite database with a backup; stop the server first
+  restore FILE       Replace the database in DATA_DIR with a backup; stop the server first
   move-to-postgres   Copy the SQLite database into the empty one at DATABASE_URL; likewise
   --help, --version
 
@@ -32,7 +39,9 @@ Exit codes: 0 done, 1 failed, 2 not a valid command.
 Manual: ${path.resolve(__dirname, "../docs/running.md")}`;
 
 function requireSqliteFile(settings: Settings): void {
-  if (!existsSync(sqliteFile(settings)))
+  refuseMoved(settings);
+  refuseLost(settings);
+  if (!hasSqliteDatabase(settings))
     throw new SetupError(
       `There is no database in ${path.resolve(settings.DATA_DIR)}. Set DATA_DIR.`,
     );
@@ -51,7 +60,8 @@ async function backUpNow(settings: Settings): Promise<void> {
 
 async function restoreFrom(settings: Settings, file: string): Promise<void> {
   refusePostgres(settings);
-  prepareDataDir(settings);
+  if (!process.env.DATA_DIR) refuseDoubtfulDefault(settings, file);
+  refuseMoved(settings);
   requireServerStopped(settings);
   await restore(settings, file, Date.now());
   console.log(`Restored into ${path.resolve(settings.DATA_DIR)}.`);
@@ -64,7 +74,9 @@ async function moveToPostgres(settings: Settings): Promise<void> {
   requireServerStopped(settings);
   const { database: from } = await openPlatform({ ...settings, DATABASE_URL: undefined });
   const { database: to } = await openPlatform(settings);
-  console.log(`Copied ${await copyToPostgres(from, to)} rows. Keep DATABASE_URL set from now on.`);
+  const rows = await copyToPostgres(from, to);
+  markMoved(settings);
+  console.log(`Copied ${rows} rows. Keep DATABASE_URL set from now on.`);
   await Promise.all([from.unscoped.destroy(), to.unscoped.destroy()]);
 }
 
@@ -79,8 +91,13 @@ function commandFor([name = "serve", file, ...extra]: string[]): Command | undef
 }
 
 /** An error with a code comes from the disk or a database, so it points at a setting, not a bug. */
-function explain(error: NodeJS.ErrnoException, { DATA_DIR, DATABASE_URL }: Settings): never {
+function explain(error: NodeJS.ErrnoException, settings: Settings): never {
   if (!error.code) throw error;
+  if (isDamage(error))
+    throw new SetupError(
+      `${path.resolve(sqliteFile(settings))} is damaged (${error.message}). ${howToRestore(settings)}`,
+    );
+  const { DATA_DIR, DATABASE_URL } = settings;
   const places = `DATA_DIR (${path.resolve(DATA_DIR)})${DATABASE_URL ? " and DATABASE_URL" : ""}`;
   throw new SetupError(`Cannot use the database: ${error.message || error.code}. Check ${places}.`);
 }

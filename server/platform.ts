@@ -2,6 +2,7 @@ import { createSecretKey, type KeyObject } from "node:crypto";
 import { pino, type Logger } from "pino";
 import { backUp } from "./db/backups";
 import { openDatabase, type Database } from "./db/database";
+import { refuseLost, refuseMoved } from "./db/dataFolder";
 import { migrate } from "./db/migrations";
 import { createMailer, type Mailer } from "./mailer";
 import { prepareDataDir, type Settings } from "./settings";
@@ -27,6 +28,10 @@ export async function openPlatform(
   settings: Settings,
   { inMemory, ...options }: PlatformOptions = {},
 ): Promise<Platform> {
+  if (!settings.DATABASE_URL && !inMemory) {
+    refuseMoved(settings);
+    refuseLost(settings);
+  }
   const secret = createSecretKey(prepareDataDir(settings), "utf8");
   const database = openDatabase(settings, inMemory);
   await migrate(

@@ -1,10 +1,19 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, rmSync } from "node:fs";
+import {
+  accessSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+} from "node:fs";
 import path from "node:path";
 import Sqlite from "better-sqlite3";
 import { toIso } from "@shared/rules/calendar";
 import { SetupError } from "../errors";
 import type { Settings } from "../settings";
-import { sqliteFile } from "./database";
+import { hasSqliteDatabase, sqliteFile } from "./database";
+import { isDamage } from "./failures";
 import { MIGRATIONS } from "./migrations";
 
 const KEPT_OF_EACH_KIND = 14;
@@ -13,7 +22,7 @@ type BackupKind = "daily" | "manual" | "before-migration" | "before-restore";
 const folderOf = (settings: Settings): string => path.join(settings.DATA_DIR, "backups");
 
 function filesOf(settings: Settings, kind: BackupKind): string[] {
-  mkdirSync(folderOf(settings), { recursive: true, mode: 0o700 });
+  if (!existsSync(folderOf(settings))) return [];
   return readdirSync(folderOf(settings))
     .filter((name) => name.startsWith(kind))
     .sort()
@@ -26,6 +35,16 @@ const backupsOf = (settings: Settings, kind: BackupKind): string[] =>
 const nameFor = (settings: Settings, kind: BackupKind | "damaged", now: number): string =>
   path.join(folderOf(settings), `${kind}-${toIso(now).slice(0, 19).replaceAll(":", "")}.db`);
 
+const timeOf = (file: string): string => path.basename(file).replace(/^\D+/, "");
+
+/** What a restore replaced was not wanted, so it comes last whatever its date. */
+export function newestBackup(settings: Settings): string | undefined {
+  const wanted = (["daily", "manual", "before-migration"] as const)
+    .flatMap((kind) => backupsOf(settings, kind))
+    .sort((a, b) => timeOf(a).localeCompare(timeOf(b)));
+  return wanted.at(-1) ?? backupsOf(settings, "before-restore").at(-1);
+}
+
 /** What a copy that failed or was killed left behind would otherwise fill the disk. */
 function dropUnfinished(settings: Settings, kind: BackupKind): void {
   for (const file of filesOf(settings, kind)) if (file.includes(".db.part")) rmSync(file);
@@ -33,6 +52,7 @@ function dropUnfinished(settings: Settings, kind: BackupKind): void {
 
 /** Copies the live database, which may be in use, and drops the oldest copies of that kind. */
 export async function backUp(settings: Settings, kind: BackupKind, now: number): Promise<string> {
+  mkdirSync(folderOf(settings), { recursive: true, mode: 0o700 });
   dropUnfinished(settings, kind);
   const file = nameFor(settings, kind, now);
   const live = new Sqlite(sqliteFile(settings), { fileMustExist: true });
@@ -56,6 +76,16 @@ export async function backUpDaily(settings: Settings, now: number): Promise<void
     await backUp(settings, "daily", now);
 }
 
+function requireReadable(file: string): void {
+  try {
+    accessSync(file, constants.R_OK);
+  } catch (error) {
+    const denied = (error as NodeJS.ErrnoException).code === "EACCES";
+    const fault = denied ? "This user may not read" : "There is no file at";
+    throw new SetupError(`${fault} ${path.resolve(file)}. Nothing was changed.`);
+  }
+}
+
 function requireWhole(file: string): Sqlite.Database {
   try {
     const backup = new Sqlite(file, { fileMustExist: true });
@@ -71,6 +101,7 @@ function requireWhole(file: string): Sqlite.Database {
 }
 
 function openBackup(file: string): Sqlite.Database {
+  requireReadable(file);
   const backup = requireWhole(file);
   const applied = backup.prepare<[], string>("select name from kysely_migration").pluck().all();
   if (applied.every((name) => name in MIGRATIONS)) return backup;
@@ -81,7 +112,7 @@ function openBackup(file: string): Sqlite.Database {
 /** A database too damaged to copy is moved, since that is just when a restore is needed. */
 async function keepPresent(settings: Settings, now: number): Promise<void> {
   await backUp(settings, "before-restore", now).catch((error: Error & { code?: string }) => {
-    if (!/^SQLITE_(CORRUPT|NOTADB)/.test(error.code ?? "")) throw error;
+    if (!isDamage(error)) throw error;
     for (const suffix of ["", "-wal", "-shm"]) {
       const file = sqliteFile(settings) + suffix;
       if (existsSync(file)) renameSync(file, nameFor(settings, "damaged", now) + suffix);
@@ -108,7 +139,8 @@ export function requireServerStopped(settings: Settings): void {
 export async function restore(settings: Settings, file: string, now: number): Promise<void> {
   const backup = openBackup(file);
   try {
-    if (existsSync(sqliteFile(settings))) await keepPresent(settings, now);
+    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+    if (hasSqliteDatabase(settings)) await keepPresent(settings, now);
     await backup.backup(sqliteFile(settings));
   } finally {
     backup.close();

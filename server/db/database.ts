@@ -1,3 +1,4 @@
+import { statSync } from "node:fs";
 import path from "node:path";
 import { Kysely, sql } from "kysely";
 import type { Settings } from "../settings";
@@ -22,6 +23,10 @@ export const scopeTo = (db: UnscopedDb | AcademyDb, academyId: unknown): Academy
 
 export const sqliteFile = (settings: Settings): string =>
   path.join(settings.DATA_DIR, "academy.db");
+
+/** SQLite takes a file that was cut down to a byte or none for a new database. */
+export const hasSqliteDatabase = (settings: Settings): boolean =>
+  (statSync(sqliteFile(settings), { throwIfNoEntry: false })?.size ?? 0) > 1;
 
 function openPostgres(url: string): Database {
   const unscoped = new Kysely<AllTables>({ dialect: postgresDialect(url) });

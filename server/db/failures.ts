@@ -7,6 +7,9 @@ const AWAY =
 const DROPPED =
   /^(Connection terminated|Client has encountered a connection|timeout exceeded when)/;
 
+export const isDamage = ({ code = "" }: { code?: string }): boolean =>
+  /^SQLITE_(CORRUPT|NOTADB)/.test(code);
+
 /** What a storage error means for the caller, the same on both engines; null if it is our fault. */
 export function explainStorageError(
   error: Error & { code?: string; constraint?: string },
