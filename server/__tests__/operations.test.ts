@@ -71,6 +71,14 @@ function withMigration(apply) {
   onTestFinished(remove);
   return remove;
 }
+/** As a failing disk would. The database still opens, and most of it still reads. */
+function spoilOnePage(file) {
+  const db = new Sqlite(file);
+  const page = db.prepare("select rootpage from sqlite_master where name = 'goals'").pluck().get();
+  const size = db.pragma("page_size", { simple: true });
+  db.close();
+  writeFileSync(file, readFileSync(file).fill(0, (page - 1) * size, page * size));
+}
 const eraseGoals = ({ db }) => db.deleteFrom("goals").execute();
 
 test("a restore gives back every row, and keeps what it replaced", async () => {
@@ -87,6 +95,7 @@ test("a restore gives back every row, and keeps what it replaced", async () => {
 test.each([
   ["overwritten", (file) => writeFileSync(file, "x".repeat(10_000))],
   ["cut short", (file) => truncateSync(file, 10_000)],
+  ["spoilt in one page", spoilOnePage],
 ])("a database that was %s can be restored over, and is no backup itself", async (_, damage) => {
   const place = await restored();
   damage(sqliteFile(place));
@@ -127,6 +136,16 @@ test("the server backs itself up once a day, keeps fourteen and drops half-made 
   const days = backupsIn(place, "daily").map((file) => /daily-2026-06-(\d\d)/.exec(file)[1]);
   expect(days.map(Number)).toEqual(Array.from({ length: 14 }, (_, n) => n + 4));
   expect(backupsIn(place, "manual")).toEqual([manual]);
+});
+
+test("copies of a damaged database never push out a good backup", async () => {
+  const place = await restored();
+  const good = await backUp(place, "daily", clock());
+  spoilOnePage(sqliteFile(place));
+  await expect(backUpDaily(place, clock() + DAY_MS)).rejects.toMatchObject({
+    code: "SQLITE_CORRUPT",
+  });
+  expect(backupsIn(place, "daily")).toEqual([good]);
 });
 
 test("a migration is preceded by one backup, which the older version can restore", async () => {

@@ -50,6 +50,19 @@ function dropUnfinished(settings: Settings, kind: BackupKind): void {
   for (const file of filesOf(settings, kind)) if (file.includes(".db.part")) rmSync(file);
 }
 
+/** SQLite copies damaged pages without noticing, and such copies would push out the good ones. */
+function requireSound(file: string): void {
+  const copy = new Sqlite(file);
+  try {
+    // Each page is read once, so a cache would only take memory from the server.
+    copy.pragma("cache_size = 100");
+    if (copy.pragma("quick_check(1)", { simple: true }) !== "ok")
+      throw new Sqlite.SqliteError("database disk image is malformed", "SQLITE_CORRUPT");
+  } finally {
+    copy.close();
+  }
+}
+
 /** Copies the live database, which may be in use, and drops the oldest copies of that kind. */
 export async function backUp(settings: Settings, kind: BackupKind, now: number): Promise<string> {
   mkdirSync(folderOf(settings), { recursive: true, mode: 0o700 });
@@ -60,6 +73,7 @@ export async function backUp(settings: Settings, kind: BackupKind, now: number):
     // An open read holds one moment still, so the copy goes in short steps and never starts over.
     live.exec("begin; select 1 from sqlite_master");
     await live.backup(`${file}.part`);
+    requireSound(`${file}.part`);
     renameSync(`${file}.part`, file);
   } finally {
     live.close();
