@@ -102,7 +102,7 @@ test.each([
   const damaged = readFileSync(sqliteFile(place));
   await restore(place, backup, clock());
   const [kept] = backupsIn(place, "damaged");
-  expect(readFileSync(kept)).toEqual(damaged);
+  expect(readFileSync(kept).equals(damaged)).toBe(true);
 
   await expect(restore(place, kept, clock())).rejects.toThrow("Nothing was changed");
   expect(await rowsIn(place)).toEqual(original);
