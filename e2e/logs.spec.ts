@@ -1,3 +1,4 @@
+import { addDays, monthOf } from "@shared/rules/calendar";
 import { expect, test, today } from "./harness";
 
 async function swimmerOf(academy) {
@@ -149,4 +150,30 @@ test("the Log tab turns to the view that lists what is being added", async ({ ac
   await page.getByRole("textbox", { name: /^Weight/ }).fill("48");
   await press(page, "Save");
   await expect(page.getByRole("tab", { name: "Health", selected: true })).toBeVisible();
+});
+
+test("a chart's line follows a change of reading", async ({ academy, open }) => {
+  const { swimmerId, own } = await swimmerOf(academy);
+  const record = (daysAgo, heightCm, weightKg) =>
+    own.post("/health-metrics", {
+      swimmerId,
+      month: monthOf(addDays(today(), -daysAgo)),
+      heightCm,
+      weightKg,
+    });
+  await record(40, 158, 52);
+  await record(0, 160, 50);
+  const page = await open(own, "/app/log");
+  await page.getByRole("tab", { name: "Health" }).click();
+  const rises = () =>
+    page
+      .getByRole("img", { name: /trend|by month/i })
+      .locator("path[stroke-width='2.5']")
+      .evaluate(
+        (line) => line.getPointAtLength(line.getTotalLength()).y < line.getPointAtLength(0).y,
+      );
+
+  await expect.poll(rises).toBe(false);
+  await page.getByText("Height", { exact: true }).first().click();
+  await expect.poll(rises).toBe(true);
 });

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { BarChart } from "react-native-gifted-charts/dist/BarChart";
-import { LineChart } from "react-native-gifted-charts/dist/LineChart";
+import { BarChart, LineChart } from "react-native-gifted-charts";
 import { SPACE, TYPE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
-import { addDays, daysBetween } from "@shared/rules/calendar";
+import { daysBetween } from "@shared/rules/calendar";
 import { Row } from "../Stack";
 import { Text } from "../Text";
-import { alongDays, SECTIONS, valueAxis, withMargin } from "./scale";
+import { alongDays, labelledAxis, labelledDays, SECTIONS, withMargin } from "./scale";
 import type { PlotProps } from "./TrendChart";
 
 const PLOT_HEIGHT = 140;
@@ -30,8 +29,11 @@ export default function Plot(props: PlotProps): ReactElement {
     ...points.map(({ value }) => value),
     ...(reference === undefined ? [] : [reference]),
   ];
-  const { floor, step } = valueAxis(bars ? [0, ...values] : withMargin(values), props.ceiling);
-  const ticks = Array.from({ length: SECTIONS + 1 }, (_, n) => formatValue(floor + n * step));
+  const { floor, step, ticks } = labelledAxis(
+    bars ? [0, ...values] : withMargin(values),
+    formatValue,
+    props.ceiling,
+  );
   const axisWidth = Math.max(...ticks.map(({ length }) => length)) * letterWidth + SPACE.sm;
   const width = props.width - axisWidth;
   // The library draws from zero, so it is given each value's height on the axis.
@@ -67,11 +69,26 @@ export default function Plot(props: PlotProps): ReactElement {
   const fewBars = bars && days.length <= MOST_BAR_LABELS;
   const crowded = fewBars && slot < 6 * letterWidth + SPACE.xs;
   const shift = fewBars ? (slot - barWidth) / 2 : 0;
-  const middle = span >= 4 ? [addDays(first, Math.round(span / 2))] : [];
-  const ends = span === 0 ? [first] : [first, ...middle, addDays(first, span)];
   const gaps = days.map(
     (day, index) => (daysBetween(day, days[index + 1] ?? day) / (span || 1)) * (width - 2 * INSET),
   );
+  const lines = series.map(({ points: own, tone, dashed }) => {
+    const line = alongDays(own, days);
+    return {
+      color: colors[tone],
+      dataPointsColor: colors[tone],
+      dataPointsRadius: 3.5,
+      thickness: dashed ? 1.5 : 2.5,
+      strokeDashArray: dashed ? [5, 4] : undefined,
+      startIndex: line.findIndex((point) => point.own),
+      endIndex: line.map((point) => point.own).lastIndexOf(true),
+      data: line.map((point, index) => ({
+        value: heightOf(point.value),
+        spacing: gaps[index] || INSET,
+        hideDataPoint: !point.own || own.length > MOST_DOTS,
+      })),
+    };
+  });
 
   return (
     <View style={styles.plot}>
@@ -91,25 +108,11 @@ export default function Plot(props: PlotProps): ReactElement {
         />
       ) : (
         <LineChart
+          // The library moves its dots when `dataSet` changes, but not its lines.
+          key={JSON.stringify([width, lines])}
           {...frame}
           initialSpacing={span === 0 ? width / 2 : INSET}
-          dataSet={series.map(({ points: own, tone, dashed }) => {
-            const line = alongDays(own, days);
-            return {
-              color: colors[tone],
-              dataPointsColor: colors[tone],
-              dataPointsRadius: 3.5,
-              thickness: dashed ? 1.5 : 2.5,
-              strokeDashArray: dashed ? [5, 4] : undefined,
-              startIndex: line.findIndex((point) => point.own),
-              endIndex: line.map((point) => point.own).lastIndexOf(true),
-              data: line.map((point, index) => ({
-                value: heightOf(point.value),
-                spacing: gaps[index] || INSET,
-                hideDataPoint: !point.own || own.length > MOST_DOTS,
-              })),
-            };
-          })}
+          dataSet={lines}
         />
       )}
       <Row
@@ -117,7 +120,7 @@ export default function Plot(props: PlotProps): ReactElement {
         justify={span === 0 ? "center" : "space-between"}
         style={[styles.days, { left: axisWidth - shift, right: shift }]}
       >
-        {(fewBars ? days : ends).map((day, index) => (
+        {(fewBars ? days : labelledDays(first, span, formatDay)).map((day, index) => (
           <Text
             key={day}
             variant="caption"

@@ -1,4 +1,4 @@
-import { type Day, daysBetween, inTimeOrder } from "@shared/rules/calendar";
+import { addDays, type Day, daysBetween, inTimeOrder } from "@shared/rules/calendar";
 
 export const SECTIONS = 3;
 const ROUND_STEPS = [1, 2, 3, 4, 5, 6, 8, 10, 20];
@@ -20,6 +20,33 @@ export function valueAxis(values: number[], ceiling = Infinity): { floor: number
   if (floor + step * SECTIONS <= ceiling) return { floor, step };
   const capped = Math.min(step, ceiling / SECTIONS);
   return { floor: ceiling - capped * SECTIONS, step: capped };
+}
+
+/** The axis with its ticks written out, widened until no two of them read the same. */
+export function labelledAxis(
+  values: number[],
+  format: (value: number) => string,
+  ceiling = Infinity,
+): { floor: number; step: number; ticks: string[] } {
+  const { floor, step } = valueAxis(values, ceiling);
+  const ticks = Array.from({ length: SECTIONS + 1 }, (_, n) => format(floor + n * step));
+  if (new Set(ticks).size === ticks.length || step * SECTIONS >= ceiling)
+    return { floor, step, ticks };
+  return labelledAxis(
+    [Math.max(0, floor - step / 2), floor + step * (SECTIONS + 0.5)],
+    format,
+    ceiling,
+  );
+}
+
+/** The ends of a span of days, and its middle where that is true to its place and says something new. */
+export function labelledDays(first: Day, span: number, format: (day: Day) => string): Day[] {
+  if (span === 0) return [first];
+  const last = addDays(first, span);
+  const middle = addDays(first, Math.round(span / 2));
+  const centred = span % 2 === 0 || span > 14;
+  const isNew = ![first, last].map(format).includes(format(middle));
+  return centred && isNew ? [first, middle, last] : [first, last];
 }
 
 /** A little beyond the values, but not under zero, so that a line touches neither edge. */

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { alongDays, SECTIONS, valueAxis } from "../scale";
+import { formatNumber, formatPercent } from "@shared/rules/numbers";
+import { alongDays, labelledAxis, labelledDays, SECTIONS, valueAxis, withMargin } from "../scale";
 
 test("the axis holds every value and stays at or above zero", () => {
   fc.assert(
@@ -32,4 +33,24 @@ test("another series' day lies on the line between a series' own points", () => 
     { value: 20, own: false },
     { value: 50, own: true },
   ]);
+});
+
+test("no two ticks read the same, however close the values", () => {
+  expect(labelledAxis([0, 1], formatNumber).ticks).toEqual(["0", "1", "2", "3"]);
+  fc.assert(
+    fc.property(fc.nat(998), fc.nat(2), (tenths, rise) => {
+      const values = [tenths / 10, (tenths + rise) / 10];
+      const { floor, step, ticks } = labelledAxis(withMargin(values), formatPercent, 100);
+      expect(new Set(ticks).size).toBe(SECTIONS + 1);
+      expect(floor).toBeLessThanOrEqual(values[0] + 1e-6);
+      expect(floor + step * SECTIONS).toBeGreaterThanOrEqual(values[1] - 1e-6);
+    }),
+  );
+});
+
+test("the middle day is labelled only where it is the middle and reads differently", () => {
+  expect(labelledDays("2026-06-01", 4, String)).toEqual(["2026-06-01", "2026-06-03", "2026-06-05"]);
+  expect(labelledDays("2026-06-01", 5, String)).toEqual(["2026-06-01", "2026-06-06"]);
+  const month = (day) => day.slice(0, 7);
+  expect(labelledDays("2026-06-01", 30, month)).toEqual(["2026-06-01", "2026-07-01"]);
 });
