@@ -326,3 +326,14 @@ test("with no signal, a swimmer's history leads with the mark that waits", async
   await press(page, "Details for Swimmer 01");
   await expect(page.getByRole("dialog").last()).toContainText(/Late · Tap.*Counts.*Present · Tap/);
 });
+
+test("the browser's Back leaves scan mode for the register", async ({ academy, open }) => {
+  const { coach, link } = await squad(academy, 1);
+  const page = await open(coach, "/app/", { permissions: [] });
+  await page.getByTestId("session-at-hand").first().click();
+  await press(page, "Scan ID cards");
+  await expect(page.getByText("The camera is not allowed")).toBeVisible();
+  await page.goBack();
+  await expect(row(page, nameOf(0))).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(link));
+});
