@@ -43,6 +43,8 @@ export function Button(props: ButtonProps): ReactElement {
         mode={MODES[variant]}
         icon={busy ? Spinner : icon}
         compact
+        // Paper cuts a label to one line, and buttons that share a row have little room.
+        maxFontSizeMultiplier={grow ? 1.2 : undefined}
         disabled={props.disabled || busy}
         accessibilityLabel={props["aria-label"] ?? label}
         onPress={() => onPress()}
@@ -51,7 +53,7 @@ export function Button(props: ButtonProps): ReactElement {
         style={[styles.button, { borderColor: colors.hairline }]}
         contentStyle={[
           { minHeight: compact ? SIZE.target : SIZE.button },
-          variant !== "text" && styles.padded,
+          variant !== "text" && !grow && styles.padded,
         ]}
       >
         {label}

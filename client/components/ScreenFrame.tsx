@@ -134,7 +134,11 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
         {!!pinned && <Stack style={styles.pinned}>{pinned}</Stack>}
         <View style={styles.fill}>
           {children}
-          {!!add?.length && <AddButton actions={add} />}
+          {!!add?.length && (
+            <View style={styles.overContent}>
+              <AddButton actions={add} />
+            </View>
+          )}
         </View>
         {!!footer && (
           <Stack gap="sm" style={[styles.footer, { borderColor: colors.hairline }]}>
@@ -148,6 +152,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  overContent: { ...COLUMN, position: "absolute", top: 0, bottom: 0, pointerEvents: "box-none" },
   bar: { ...COLUMN, minHeight: SIZE.button, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
   barWithoutBack: { paddingLeft: SPACE.lg },
   actions: { marginRight: -SPACE.sm, marginVertical: -6 },

@@ -24,7 +24,7 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactElement {
             onPress={() => props.onChange(value)}
             style={[
               styles.segment,
-              { borderColor: track, backgroundColor: selected ? colors.card : track },
+              { borderColor: track, backgroundColor: selected ? colors.raised : track },
             ]}
           />
         );

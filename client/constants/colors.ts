@@ -4,6 +4,8 @@ export type Tone = "neutral" | "accent" | "water" | "good" | "late" | "bad";
 export interface Colors extends Record<Tone, string> {
   canvas: string;
   card: string;
+  /** Lighter than the neutral tint that it lies on. */
+  raised: string;
   hairline: string;
   /** The edge of an input, at least 3:1 against the card. */
   outline: string;
@@ -18,6 +20,7 @@ export interface Colors extends Record<Tone, string> {
 export const LIGHT: Colors = {
   canvas: "#F5F5F7",
   card: "#FFFFFF",
+  raised: "#FFFFFF",
   hairline: "#E5E5EA",
   outline: "#949499",
   text: "#121212",
@@ -42,6 +45,7 @@ export const LIGHT: Colors = {
 export const DARK: Colors = {
   canvas: "#121212",
   card: "#1C1C1E",
+  raised: "#414144",
   hairline: "#333333",
   outline: "#6C6C70",
   text: "#ECEDEE",

@@ -7,11 +7,18 @@ import { TYPE } from "./type";
 /** Dark is built on the default theme too: importing Paper's dark one bundles all of Paper. */
 export function paperTheme(colors: Colors): MD3Theme {
   const { card } = colors;
+  const buttonFont = { ...TYPE.button, fontWeight: "normal" } as const;
   return {
     ...base,
     dark: colors === DARK,
     roundness: RADIUS.control,
-    fonts: { ...base.fonts, labelLarge: { ...TYPE.button, fontWeight: "normal" } },
+    fonts: {
+      ...base.fonts,
+      labelLarge: buttonFont,
+      // The calendar's month and days.
+      titleSmall: buttonFont,
+      bodySmall: { ...base.fonts.bodyLarge, fontFamily: "System" },
+    },
     colors: {
       ...base.colors,
       primary: colors.accent,

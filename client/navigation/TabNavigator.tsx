@@ -55,7 +55,8 @@ export function TabNavigator(): ReactElement {
         tabBarActiveBackgroundColor: wide ? colors.tint.accent : undefined,
         tabBarStyle: wide ? styles.rail : [styles.bar, { height }],
         tabBarItemStyle: wide && styles.railItem,
-        tabBarLabelStyle: wide ? TYPE.button : TYPE.tab,
+        tabBarLabelStyle: wide ? TYPE.button : styles.label,
+        tabBarAllowFontScaling: wide,
         tabBarIcon: ({ focused }) => (
           <Icon name={ICONS[route.name]} size={22} tone={focused ? "accent" : "neutral"} />
         ),
@@ -70,6 +71,8 @@ export function TabNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 0, elevation: 0, paddingTop: SPACE.xs },
+  // Into the item's padding, which "Swimmers" needs on a narrow phone.
+  label: { ...TYPE.tab, maxWidth: "116%" },
   rail: { minWidth: 220, paddingTop: SPACE.xl },
   railItem: { borderRadius: RADIUS.card, marginBottom: SPACE.xs },
 });

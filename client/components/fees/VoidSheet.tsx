@@ -15,6 +15,7 @@ export function VoidSheet({ invoice, onClose }: InvoiceSheetProps): ReactElement
     <FormSheet
       title={t("void.title")}
       submitLabel={t("void.title")}
+      submitTone="bad"
       form={form}
       onClose={onClose}
       onSubmit={async (body) => {

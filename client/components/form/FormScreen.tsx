@@ -19,7 +19,12 @@ function useSaveBar<Values extends FieldValues, Output>(
     footer: (
       <>
         {!!problem && <Banner tone="bad" message={problem} />}
-        <Button label={props.submitLabel ?? t("save")} busy={busy} onPress={submit} />
+        <Button
+          label={props.submitLabel ?? t("save")}
+          tone={props.submitTone}
+          busy={busy}
+          onPress={submit}
+        />
         {props.footer}
       </>
     ),

@@ -25,13 +25,17 @@ export interface PickerProps {
 const CALENDAR_HEIGHT = 440;
 
 function DayChoice({ value, min, max, onPick }: PickerProps): ReactElement {
+  const date = toLocalDate(value ?? today());
   return (
     <Stack style={{ height: CALENDAR_HEIGHT }}>
       <Calendar
         mode="single"
         locale={LOCALE}
         startWeekOnMonday
-        date={toLocalDate(value ?? today())}
+        date={date}
+        // The default list of four centuries is too long to open at the chosen year.
+        startYear={date.getFullYear() - 90}
+        endYear={date.getFullYear() + 30}
         validRange={{
           startDate: min ? toLocalDate(min) : undefined,
           endDate: max ? toLocalDate(max) : undefined,

@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import { useRef, useState } from "react";
 import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import type { Tone } from "@/constants";
 import { failureMessage, fieldErrors } from "@/lib/api/failure";
 import { confirm } from "@/lib/feedback";
 import { haptics } from "@/lib/haptics";
@@ -10,6 +11,7 @@ export interface FormProps<Values extends FieldValues, Output> {
   /** Whatever it throws is shown, and the form keeps its values. */
   onSubmit: (values: Output) => unknown;
   submitLabel?: string;
+  submitTone?: Tone;
 }
 
 interface Submission {

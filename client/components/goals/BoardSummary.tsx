@@ -65,7 +65,7 @@ export function BoardSummary({ board, group, onChoose }: Props): ReactElement {
           );
         })}
       </Row>
-      {ended > 0 && <Text variant="meta">{t("board.ended", { count: ended })}</Text>}
+      <Text variant="meta">{t("board.overlap", { count: Math.max(0, ended) })}</Text>
     </Card>
   );
 }

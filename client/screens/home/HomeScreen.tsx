@@ -90,12 +90,21 @@ export default function HomeScreen(): ReactElement {
       title={swimmerId ? name : t("dashboard")}
       subtitle={`${date} · ${academyName}`}
       actions={
-        <IconButton
-          icon="bell"
-          dot={unread > 0}
-          label={unread > 0 ? t("unread", { count: unread }) : t("notifications")}
-          onPress={() => navigation.navigate("Notifications")}
-        />
+        <>
+          {!!swimmerId && (
+            <IconButton
+              icon="credit-card"
+              label={t("showCard")}
+              onPress={() => navigation.navigate("IdCard", { swimmerId })}
+            />
+          )}
+          <IconButton
+            icon="bell"
+            dot={unread > 0}
+            label={unread > 0 ? t("unread", { count: unread }) : t("notifications")}
+            onPress={() => navigation.navigate("Notifications")}
+          />
+        </>
       }
       add={useAddActions("Home")}
     >
