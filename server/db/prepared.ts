@@ -38,6 +38,17 @@ export function prepared<Values extends object, R>(
   return builtOnce((db) => build(db, slots));
 }
 
+/** `prepared` twice: for one batch, and with no `batchId` for the whole academy. */
+export function preparedByBatch<Values extends { batchId?: string }, R>(
+  build: (db: AcademyDb, values: Values) => Compilable<R>,
+): (ctx: Scoped, values: Values) => Promise<R[]> {
+  const ofBatch = prepared(build);
+  const ofAll = prepared((db, values: Values) =>
+    build(db, Object.create(values, { batchId: { value: undefined } })),
+  );
+  return (ctx, values) => (values.batchId ? ofBatch : ofAll)(ctx, values);
+}
+
 const PREPARED_SIZES = [32, 16, 8, 4, 2, 1];
 
 /** `prepared` for a statement over any number of rows, which go in runs of a few fixed sizes. */

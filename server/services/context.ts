@@ -13,6 +13,9 @@ export interface Context {
   today: Day;
   platform: Platform;
 }
+/** Enough to build a query, and so what a prepared one can stand in for. */
+export type QueryContext = Pick<Context, "db" | "today">;
+export type BatchToday = { batchId?: string; today: Day };
 export interface MemberContext extends Context {
   member: Member;
 }

@@ -9,7 +9,7 @@ import { paginate } from "../db/paginate";
 import type { Row } from "../db/queries";
 import type { AcademyTables } from "../db/schema";
 import { conflict, denied, invalid } from "../errors";
-import type { Context, MemberContext } from "./context";
+import type { Context, MemberContext, QueryContext } from "./context";
 import {
   enrol,
   enrolledOn,
@@ -44,7 +44,7 @@ export async function loadSwimmer(ctx: Context, id: string): Promise<Swimmer> {
 
 /** The condition that it is the swimmer's main batch, or another that they are in today. */
 export const inBatch =
-  ({ today }: Context, batchId: string) =>
+  ({ today }: QueryContext, batchId: string) =>
   (eb: ExpressionBuilder<AcademyTables, "swimmers">): Expression<SqlBool> =>
     eb(
       "swimmers.id",

@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from "kysely";
 import type { CalendarEntry, Summary } from "@shared/contract/attendance";
 import { countsOf, type Tally } from "@shared/rules/attendance";
 import type { Day, DayRange } from "@shared/rules/calendar";
+import { preparedByBatch } from "../../db/prepared";
 import type { AcademyTables } from "../../db/schema";
 import type { Context } from "../context";
 import { enrolledOn } from "../enrolments";
@@ -12,7 +13,7 @@ export type Scope = DayRange & { batchId?: string };
 type SessionTally = Tally & { batchId: string; date: Day; extra: number };
 
 export function heldSessions(
-  { db }: Context,
+  { db }: Pick<Context, "db">,
   { from, to, batchId }: Scope,
 ): SelectQueryBuilder<AcademyTables, "sessions", object> {
   const held = db
@@ -23,12 +24,15 @@ export function heldSessions(
   return batchId ? held.where("sessions.batchId", "=", batchId) : held;
 }
 
+const turnoutsIn = preparedByBatch((db, scope: Scope) =>
+  heldSessions({ db }, scope)
+    .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
+    .select(["batchId", "date", "present", "late", "extra"]),
+);
+
 /** One tally for each held session. It reads stored totals, and no marks. */
 export async function sessionTallies(ctx: Context, scope: Scope): Promise<SessionTally[]> {
-  const sessions = await heldSessions(ctx, scope)
-    .leftJoin("turnouts", "turnouts.sessionId", "sessions.id")
-    .select(["batchId", "date", "present", "late", "extra"])
-    .execute();
+  const sessions = await turnoutsIn(ctx, scope);
   if (sessions.length === 0) return [];
   const headcountOf = await headcountsIn(ctx, scope);
   return sessions.map((session) => ({

@@ -1,6 +1,8 @@
 import type { Day } from "@shared/rules/calendar";
 import { groupBy } from "@shared/rules/schedule";
+import { preparedByBatch } from "../../db/prepared";
 import type { Row } from "../../db/queries";
+import type { AcademyDb } from "../../db/schema";
 import type { Context } from "../context";
 import type { Scope } from "./counts";
 
@@ -9,13 +11,22 @@ type Occasion = { batchId: string; date: Day };
 
 const SPELL = ["batchId", "firstDay", "lastDay"] as const;
 
-const spellsIn = ({ db }: Context, { from, to, batchId }: Scope) =>
+const spellsIn = (db: AcademyDb, { from, to, batchId }: Scope) =>
   db
     .selectFrom("enrolments")
     .select(SPELL)
     .where("firstDay", "<=", to)
     .where((eb) => eb("lastDay", "is", null).or("lastDay", ">=", from))
     .$if(!!batchId, (all) => all.where("batchId", "=", batchId ?? ""));
+
+const swimmersInSpells = preparedByBatch((db, scope: Scope) =>
+  spellsIn(db, scope).select("swimmerId"),
+);
+const spellsAlike = preparedByBatch((db, scope: Scope) =>
+  spellsIn(db, scope)
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .groupBy(SPELL),
+);
 
 function finderOf<S extends Spell>(spells: S[]): (session: Occasion) => S[] {
   const byBatch = groupBy(spells, ({ batchId }) => batchId);
@@ -30,7 +41,7 @@ export async function rostersIn(
   ctx: Context,
   scope: Scope,
 ): Promise<(session: Occasion) => string[]> {
-  const spellsAt = finderOf(await spellsIn(ctx, scope).select("swimmerId").execute());
+  const spellsAt = finderOf(await swimmersInSpells(ctx, scope));
   return (session) => spellsAt(session).map(({ swimmerId }) => swimmerId);
 }
 
@@ -39,9 +50,6 @@ export async function headcountsIn(
   ctx: Context,
   scope: Scope,
 ): Promise<(session: Occasion) => number> {
-  const alike = spellsIn(ctx, scope)
-    .select(({ fn }) => fn.countAll<number>().as("count"))
-    .groupBy(SPELL);
-  const spellsAt = finderOf(await alike.execute());
+  const spellsAt = finderOf(await spellsAlike(ctx, scope));
   return (session) => spellsAt(session).reduce((sum, { count }) => sum + count, 0);
 }

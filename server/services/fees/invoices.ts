@@ -6,9 +6,10 @@ import type { Page } from "@shared/contract/fields";
 import { toIsoOrNull } from "@shared/rules/calendar";
 import { formatReceiptNo, unpaidStatus } from "@shared/rules/fees";
 import { paginate } from "../../db/paginate";
+import { preparedByBatch } from "../../db/prepared";
 import type { Row } from "../../db/queries";
 import { conflict } from "../../errors";
-import { type Context, type MemberContext, swimmerInView } from "../context";
+import { type BatchToday, type Context, type MemberContext, swimmerInView } from "../context";
 import { nameContains } from "../swimmers";
 import { UNPAID } from "./billing";
 import { withdrawReminders } from "./reminders";
@@ -70,21 +71,16 @@ export function listInvoices(
 }
 
 /** A debt counts under the swimmer's main batch alone, so the batches add up to the whole. */
-export async function overduePaise({ db, today }: Context, batchId?: string): Promise<number> {
-  let overdue = db
+export const sumOverduePaise = preparedByBatch((db, { today, batchId }: BatchToday) => {
+  const overdue = db
     .selectFrom("invoices")
-    .select(({ fn }) => fn.sum<number | null>("amountPaise").as("paise"))
+    .select(({ fn }) => fn.sum<number | null>("amountPaise").as("total"))
     .where("state", "=", "unpaid")
     .where("dueDate", "<", today);
-  if (batchId) {
-    overdue = overdue.where(
-      "swimmerId",
-      "in",
-      db.selectFrom("swimmers").select("id").where("batchId", "=", batchId),
-    );
-  }
-  return (await overdue.executeTakeFirstOrThrow()).paise ?? 0;
-}
+  if (!batchId) return overdue;
+  const ofBatch = db.selectFrom("swimmers").select("id").where("batchId", "=", batchId);
+  return overdue.where("swimmerId", "in", ofBatch);
+});
 
 /** The same debt again: its amount and due date carry over, and the latest reminder goes anew. */
 export async function reissueInvoice(ctx: Context, voided: Row<"invoices">): Promise<Invoice> {

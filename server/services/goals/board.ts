@@ -2,7 +2,8 @@ import type { QueryOf } from "@shared/contract/endpoint";
 import type { GoalBoard, goalsApi } from "@shared/contract/goals";
 import { addDays } from "@shared/rules/calendar";
 import { boardGrouper } from "@shared/rules/goalStanding";
-import type { Context } from "../context";
+import type { BatchToday, Context } from "../context";
+import { preparedByBatch } from "../../db/prepared";
 import { among } from "../../db/queries";
 import { invalid } from "../../errors";
 import { ofActiveSwimmer } from "../results/audience";
@@ -11,15 +12,13 @@ import { presentGoals } from "./rows";
 const ENDED_GOALS_STAY_DAYS = 30;
 
 /** The dashboard's figure. `onTrackUntil` never lies past the deadline, so one comparison does. */
-export async function countGoalsOnTrack(ctx: Context, batchId?: string): Promise<number> {
-  const { count } = await ctx.db
+export const countGoalsOnTrack = preparedByBatch((db, { today, batchId }: BatchToday) =>
+  db
     .selectFrom("goals")
-    .select(({ fn }) => fn.countAll<number>().as("count"))
-    .where("onTrackUntil", ">=", ctx.today)
-    .where(ofActiveSwimmer(ctx, batchId))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+    .select(({ fn }) => fn.countAll<number>().as("total"))
+    .where("onTrackUntil", ">=", today)
+    .where(ofActiveSwimmer({ db, today }, batchId)),
+);
 
 export async function readBoard(
   ctx: Context,

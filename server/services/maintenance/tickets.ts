@@ -5,8 +5,9 @@ import { DONE, type Done, type Page } from "@shared/contract/fields";
 import type { Ticket, ticketsApi } from "@shared/contract/maintenance";
 import { toIso } from "@shared/rules/calendar";
 import { paginate } from "../../db/paginate";
+import { preparedByBatch } from "../../db/prepared";
 import type { Row } from "../../db/queries";
-import type { AcademyTables } from "../../db/schema";
+import type { AcademyDb, AcademyTables } from "../../db/schema";
 import { denied } from "../../errors";
 import type { Context } from "../context";
 import { attachPhotos } from "../media";
@@ -18,7 +19,7 @@ export const presentTicket = ({ academyId: _, createdAt, ...row }: Row<"tickets"
 
 /** A ticket that names no batch counts for every batch. */
 function ticketsOf(
-  { db }: Context,
+  db: AcademyDb,
   batchId?: string,
 ): SelectQueryBuilder<AcademyTables, "tickets", object> {
   const all = db.selectFrom("tickets");
@@ -29,20 +30,18 @@ export function listTickets(
   ctx: Context,
   query: QueryOf<typeof ticketsApi.list>,
 ): Promise<Page<Ticket>> {
-  let tickets = ticketsOf(ctx, query.batchId).selectAll();
+  let tickets = ticketsOf(ctx.db, query.batchId).selectAll();
   if (query.status) tickets = tickets.where("status", "=", query.status);
   if (query.equipmentId) tickets = tickets.where("equipmentId", "=", query.equipmentId);
   return paginate(tickets, query, { by: ["createdAt", "id"], direction: "desc" }, presentTicket);
 }
 
 /** A ticket in progress is still open. */
-export async function countOpenTickets(ctx: Context, batchId?: string): Promise<number> {
-  const { count } = await ticketsOf(ctx, batchId)
-    .select((eb) => eb.fn.countAll<number>().as("count"))
-    .where("status", "!=", "done")
-    .executeTakeFirstOrThrow();
-  return count;
-}
+export const countOpenTickets = preparedByBatch((db, { batchId }: { batchId?: string }) =>
+  ticketsOf(db, batchId)
+    .select((eb) => eb.fn.countAll<number>().as("total"))
+    .where("status", "!=", "done"),
+);
 
 async function keepPhotos(ctx: Context, ticketId: string, urls: string[]): Promise<string> {
   await attachPhotos(ctx, ticketId, urls);

@@ -2,7 +2,7 @@ import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import { among } from "../../db/queries";
 import type { AcademyTables } from "../../db/schema";
 import { denied } from "../../errors";
-import { type Context, type MemberContext, swimmerInView } from "../context";
+import { type Context, type MemberContext, type QueryContext, swimmerInView } from "../context";
 import { inBatch } from "../swimmers";
 
 export interface Whose {
@@ -11,7 +11,7 @@ export interface Whose {
 }
 type SwimmerIds = SelectQueryBuilder<AcademyTables, "swimmers", { id: string }>;
 
-function swimmersOf(ctx: Context, { swimmerId, batchId }: Whose): SwimmerIds {
+function swimmersOf(ctx: QueryContext, { swimmerId, batchId }: Whose): SwimmerIds {
   let swimmers = ctx.db.selectFrom("swimmers").select("id");
   if (swimmerId) swimmers = swimmers.where("id", "=", swimmerId);
   return batchId ? swimmers.where(inBatch(ctx, batchId)) : swimmers;
@@ -30,12 +30,12 @@ export function inAudience(ctx: MemberContext, whose: Whose): Expression<boolean
 }
 
 /** The condition that `swimmerId` is active. Academy-wide, those who left are the shorter list. */
-export const ofActiveSwimmer = (ctx: Context, batchId?: string): Expression<boolean> =>
+export const ofActiveSwimmer = (ctx: QueryContext, batchId?: string): Expression<boolean> =>
   batchId
     ? sql`"swimmerId" in ${activeSwimmersOf(ctx, batchId)}`
     : sql`"swimmerId" not in ${swimmersOf(ctx, {}).where("active", "=", false)}`;
 
-export const activeSwimmersOf = (ctx: Context, batchId?: string): SwimmerIds =>
+export const activeSwimmersOf = (ctx: QueryContext, batchId?: string): SwimmerIds =>
   swimmersOf(ctx, { batchId }).where("active", "=", true);
 
 export async function swimmerNames(
