@@ -64,13 +64,15 @@ export async function readTerminalLog(
   const log: TerminalLog = { rowCount: 0, punches: [], rejected: [], names: new Map() };
   const readStamp = stampReader();
   const timeColumns = timeColumnsOf(table, columns);
+  const numbers = new Map<string, string | null>();
 
   /** Adds the row's punches (a daily report has several), or says why it has none. */
   function readRow(line: number, cells: string[]): string | null {
     const stamp = readStamp(momentAt(cells, columns.date));
     if (!stamp) return UNREADABLE.date;
     const person = cellAt(cells, columns.person);
-    const number = readPersonNumber(person);
+    if (!numbers.has(person)) numbers.set(person, readPersonNumber(person));
+    const number = numbers.get(person);
     if (!number)
       return isEmpty(person) || /^'?0+$/.test(person) ? UNREADABLE.failedRead : UNREADABLE.id;
 

@@ -11,12 +11,12 @@ import { rematch, type Rematch } from "./rematch";
 import { punchesByDay, type Sheet, type SheetPunch } from "./sheets";
 
 /** One transaction's share of a file: short enough that other requests hardly wait. */
-const PUNCHES_PER_RUN = 3000;
+const PUNCHES_PER_RUN = 1500;
 /** Bounds a run when a file has only a few punches a day. */
 const LEAST_PUNCHES_PER_DAY = 100;
 
-export const inDayRuns = (sheets: Sheet[], countOf: (sheet: Sheet) => number): Sheet[][] =>
-  inRuns(sheets, (sheet) => Math.max(countOf(sheet), LEAST_PUNCHES_PER_DAY), PUNCHES_PER_RUN);
+export const inDayRuns = <T>(days: T[], countOf: (day: T) => number): T[][] =>
+  inRuns(days, (day) => Math.max(countOf(day), LEAST_PUNCHES_PER_DAY), PUNCHES_PER_RUN);
 
 const sheetsOn = prepared((db, { days }: { days: Day[] }) =>
   db

@@ -4,13 +4,13 @@ import type { Settled } from "../attendance/settle";
 import type { MemberContext } from "../context";
 import { linkSheets, storePunches } from "./ledger";
 import type { Rematch } from "./rematch";
-import { digestOf, type Sheet } from "./sheets";
+import { digestOf, type Sheet, type SheetName } from "./sheets";
 
 /** Starts an import of these sheets, or takes up an interrupted one of the same. */
 export async function beginImport(
   { db, now, member }: MemberContext,
   file: { fileName: string; rowCount: number },
-  sheets: Sheet[],
+  sheets: SheetName[],
 ): Promise<string> {
   const fingerprint = digestOf(sheets.map(({ id }) => id).join());
   const unfinished = await db

@@ -18,6 +18,8 @@ export interface Sheet {
   punches: string;
 }
 
+export type SheetName = Pick<Sheet, "id" | "day">;
+
 type Stored = [swimmerId: string, number: string, at: number, assignedTo?: string];
 
 export const digestOf = (text: string): string =>

@@ -3,6 +3,7 @@ import type { importsApi, TerminalReport } from "@shared/contract/imports";
 import { decideDateOrder, type DateOrder } from "@shared/formats/dates";
 import { openTerminalFile, readTerminalLog, type WrittenPunch } from "@shared/formats/terminal";
 import { findTerminalColumns } from "@shared/formats/terminalColumns";
+import type { Day } from "@shared/rules/calendar";
 import { denied } from "../../errors";
 import { loadAcademy } from "../academy";
 import { loadHistories } from "../attendance/history";
@@ -17,7 +18,7 @@ import { daysSpanned, exampleOf, idExampleOf } from "./reading";
 import { loadRoll, loadTimetable, type Roll } from "./records";
 import { rejectionsOf, unknownIdsOf } from "./rejections";
 import { beginImport, saveRun } from "./saving";
-import { sheetOf, type Sheet } from "./sheets";
+import { sheetOf, type Sheet, type SheetName } from "./sheets";
 
 type Options = QueryOf<typeof importsApi.run>;
 
@@ -31,24 +32,35 @@ async function requireSessions({ db }: Context, ids: Set<string>): Promise<void>
   if (own.length < ids.size) throw denied();
 }
 
-async function sheetsOf({ days }: Placement): Promise<Sheet[]> {
+/** The sheets' text is made again as each is saved, which is cheaper than holding it all. */
+async function nameSheets(days: Day[], sheetOn: (day: Day) => Sheet): Promise<SheetName[]> {
   const pause = pacer();
-  const sheets: Sheet[] = [];
-  for (const day of [...days.keys()].sort()) {
-    sheets.push(sheetOf(day, days.get(day) ?? []));
+  const names: SheetName[] = [];
+  for (const day of days) {
+    names.push({ day, id: sheetOn(day).id });
     await pause();
   }
-  return sheets;
+  return names;
 }
 
+// Each step returns only what the next needs, so that a long file is never held three times over.
 async function readFile(ctx: Context, bytes: Uint8Array, options: Options, roll: Roll) {
-  const leaveOut = new Set(options.leaveOut);
-  await requireSessions(ctx, leaveOut);
   const table = openTerminalFile(bytes);
   const columns =
     (await chosenColumns(ctx, "terminal", table, options.columns)) ?? findTerminalColumns(table);
   const log = await readTerminalLog(table, columns, pacer());
   const dates = decideDateOrder(log.punches, options.dateOrder);
+  if (options.columns && !options.dryRun)
+    await rememberColumns(ctx, "terminal", table, options.columns);
+  const example = exampleOf(table, columns, log.punches, dates.order);
+  const idExample = idExampleOf(table, columns, log.punches, roll);
+  return { log, dates, columns, example, idExample };
+}
+
+async function placeFile(ctx: Context, bytes: Uint8Array, options: Options, roll: Roll) {
+  const leaveOut = new Set(options.leaveOut);
+  await requireSessions(ctx, leaveOut);
+  const { log, dates, ...asRead } = await readFile(ctx, bytes, options, roll);
 
   const place = async (punches: WrittenPunch[], order: DateOrder): Promise<Placement> => {
     await giveWay();
@@ -69,19 +81,15 @@ async function readFile(ctx: Context, bytes: Uint8Array, options: Options, roll:
     options.dryRun && dates.open
       ? await place(log.punches, dates.order === "dmy" ? "mdy" : "dmy")
       : placement;
-  if (options.columns && !options.dryRun)
-    await rememberColumns(ctx, "terminal", table, options.columns);
 
   return {
     placement,
     reading: {
       rows: log.rowCount,
-      columns,
       dates,
+      ...asRead,
       ...rejectionsOf([log.rejected, placement.rejected], options.brief),
       unknownIds: unknownIdsOf(placement.unknown, log.names),
-      example: exampleOf(table, columns, log.punches, dates.order),
-      idExample: idExampleOf(table, columns, log.punches, roll),
       otherOrderFitsBetter: other.sessionIds.size > placement.sessionIds.size,
     },
   };
@@ -94,25 +102,24 @@ export async function importTerminalFile(
   options: Options,
 ): Promise<TerminalReport> {
   const roll = await loadRoll(ctx);
-  const { placement, reading } = await readFile(ctx, file.bytes, options, roll);
-  const punchesOf = ({ day }: Sheet) => placement.days.get(day) ?? [];
-  const sheets = await sheetsOf(placement);
+  const { placement, reading } = await placeFile(ctx, file.bytes, options, roll);
+  const fileDays = [...placement.days.keys()].sort();
+  const punchesOn = (day: Day) => placement.days.get(day) ?? [];
+  const sheetOn = (day: Day) => sheetOf(day, punchesOn(day));
   const book = findingsBook({
     swimmerNames: roll.swimmerNames,
     graceMinutes: (await loadAcademy(ctx)).lateAfterMinutes,
   });
-  const id = options.dryRun
-    ? null
-    : await inTransaction(ctx, (tx) =>
-        beginImport(tx, { fileName: file.name, rowCount: reading.rows }, sheets),
-      );
+  const sheets = options.dryRun ? null : await nameSheets(fileDays, sheetOn);
+  const about = { fileName: file.name, rowCount: reading.rows };
+  const id = sheets && (await inTransaction(ctx, (tx) => beginImport(tx, about, sheets)));
 
   let changed = 0;
-  for (const run of inDayRuns(sheets, (sheet) => punchesOf(sheet).length)) {
-    const days = new Map(run.map((sheet) => [sheet.day, punchesOf(sheet)]));
+  for (const run of inDayRuns(fileDays, (day) => punchesOn(day).length)) {
+    const days = new Map(run.map((day) => [day, punchesOn(day)]));
     const { rematched, histories, total } = await inTransaction(ctx, async (tx) => {
       const rematched = await rematchDays(tx, roll.swimmerIds, days, "adding");
-      const saved = id ? await saveRun(tx, id, run, rematched) : undefined;
+      const saved = id ? await saveRun(tx, id, run.map(sheetOn), rematched) : undefined;
       const sessionIds = [...rematched.changes.keys()];
       const histories = saved?.histories ?? (await loadHistories(tx, { sessionIds }));
       return { rematched, histories, total: saved?.changed };
@@ -126,8 +133,8 @@ export async function importTerminalFile(
   return {
     id,
     changed,
-    from: sheets[0]?.day ?? null,
-    to: sheets.at(-1)?.day ?? null,
+    from: fileDays[0] ?? null,
+    to: fileDays.at(-1) ?? null,
     ...reading,
     ...book.close(),
   };
