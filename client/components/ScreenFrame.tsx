@@ -122,7 +122,10 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
     >
       <View style={[styles.fill, safeArea]}>
         {(back || compact) && (
-          <Row gap="xs" style={[styles.bar, !back && styles.barWithoutBack]}>
+          <Row
+            gap="xs"
+            style={[styles.bar, compact && styles.barWithTitle, !back && styles.barWithoutBack]}
+          >
             {back && <IconButton icon="arrow-left" label={t("back")} onPress={back} />}
             {compact ? <Title {...props} /> : <View style={styles.fill} />}
             <Row gap="none" style={styles.actions}>
@@ -136,7 +139,9 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
           {children}
           {!!add?.length && (
             <View style={styles.overContent}>
-              <AddButton actions={add} />
+              <View style={styles.overColumn}>
+                <AddButton actions={add} />
+              </View>
             </View>
           )}
         </View>
@@ -152,8 +157,10 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overContent: { ...COLUMN, position: "absolute", top: 0, bottom: 0, pointerEvents: "box-none" },
+  overContent: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  overColumn: { ...COLUMN, flex: 1, pointerEvents: "box-none" },
   bar: { ...COLUMN, minHeight: SIZE.button, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
+  barWithTitle: { paddingVertical: SPACE.sm },
   barWithoutBack: { paddingLeft: SPACE.lg },
   actions: { marginRight: -SPACE.sm, marginVertical: -6 },
   badge: { marginVertical: -SPACE.md },

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
@@ -12,8 +12,9 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
-  const reveal = (value: Value, animated: boolean): void =>
-    strip.current?.scrollTo({ x: (offsets.current.get(value) ?? 0) - LEAD_IN, animated });
+  useEffect(() => {
+    strip.current?.scrollTo({ x: offsets.current.get(props.value) ?? 0 });
+  }, [props.value]);
 
   return (
     <ScrollView
@@ -32,13 +33,11 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
             key={String(value)}
             {...{ label, selected }}
             onLayout={({ nativeEvent }) => {
-              offsets.current.set(value, nativeEvent.layout.x);
-              if (selected) reveal(value, false);
+              const x = nativeEvent.layout.x - LEAD_IN;
+              offsets.current.set(value, x);
+              if (selected) strip.current?.scrollTo({ x, animated: false });
             }}
-            onPress={() => {
-              props.onChange(value);
-              reveal(value, true);
-            }}
+            onPress={() => props.onChange(value)}
             style={[styles.tab, { borderColor: selected ? colors.accent : colors.canvas }]}
           />
         );

@@ -34,7 +34,8 @@ export function paperTheme(colors: Colors): MD3Theme {
       surface: card,
       onSurface: colors.text,
       surfaceVariant: colors.tint.neutral,
-      onSurfaceVariant: colors.neutral,
+      // The calendar fades this, which would take the neutral grey under 4.5:1.
+      onSurfaceVariant: colors.text,
       surfaceDisabled: colors.tint.neutral,
       onSurfaceDisabled: colors.neutral,
       outline: colors.outline,

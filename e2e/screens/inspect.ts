@@ -42,6 +42,13 @@ function overflowingText() {
     .slice(0, 1);
 }
 
+/** Runs in the page. */
+const hasStrayAddButton = () =>
+  [...document.querySelectorAll("[data-testid=add-button]")].some(
+    (button) =>
+      button.checkVisibility() && button.getBoundingClientRect().bottom < innerHeight * 0.75,
+  );
+
 /** Runs in the page. A missing translation shows as its key, and a missing value by name. */
 function rawWords() {
   const labels = [...document.querySelectorAll("[aria-label]")].map(({ ariaLabel }) => ariaLabel);
@@ -107,6 +114,7 @@ export async function inspectorOf(page, pictureName, { lightOnly = false } = {})
     note(await page.getByText(FAILURES).allInnerTexts());
     note((await page.evaluate(overflowingText)).map((text) => `overflows at "${text}"`));
     note((await page.evaluate(rawWords)).map((word) => `shows "${word}"`));
+    if (await page.evaluate(hasStrayAddButton)) note(["the add button is not at the bottom"]);
     note(await page.evaluate(seriousFindings, {}));
     await takePictures();
     if (lightOnly && !process.env.SCREENSHOTS) return;
