@@ -1,9 +1,16 @@
-import type { DehydratedState } from "@tanstack/react-query";
+import type { DehydratedState, QueryKey } from "@tanstack/react-query";
 
 /** Android keeps at most 2 MB in one entry, and the outbox shares the store. */
 const MOST_CHARACTERS = 1_200_000;
-/** What a coach needs beside the pool with no signal. */
-const KEPT_FIRST = /^\/(academy|batches|sessions|plans|attendance(\/poolside)?$)/;
+/** What a coach needs beside the pool with no signal, from the least needed to the most. */
+const NEEDS = [
+  /^\/(batches|sessions|attendance$)/,
+  /^\/plans/,
+  /^\/sessions\/.*\/register$/,
+  /^\/(academy|batches|dashboard|attendance\/poolside)$/,
+];
+const needFor = ([path]: QueryKey): number =>
+  NEEDS.map((paths) => paths.test(String(path))).lastIndexOf(true);
 /** A read that failed later still has its last answer, which is what an offline start shows. */
 const AS_RESTORED = {
   status: "success",
@@ -18,8 +25,8 @@ export function serializeBounded(
   budget: number = MOST_CHARACTERS,
 ): string {
   const ranked = queries
-    .map((query) => ({ query, first: Number(KEPT_FIRST.test(String(query.queryKey[0]))) }))
-    .sort((a, b) => b.first - a.first || b.query.state.dataUpdatedAt - a.query.state.dataUpdatedAt);
+    .map((query) => ({ query, need: needFor(query.queryKey) }))
+    .sort((a, b) => b.need - a.need || b.query.state.dataUpdatedAt - a.query.state.dataUpdatedAt);
 
   const kept: string[] = [];
   let left = budget;
