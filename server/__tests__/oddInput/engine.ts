@@ -15,9 +15,6 @@ export const queryString = (query) =>
     .flatMap(([key, value]) => [value].flat().map((one) => `${key}=${escape(one)}`))
     .join("&");
 
-// Ids differ from run to run, and the row picked must not.
-const withoutIds = (row) => JSON.stringify(row).replace(/[0-9a-f-]{36}/g, "");
-
 function contentOf({ raw, file, body }) {
   if (raw) return raw;
   if (!file) return [JSON.stringify(body), { "Content-Type": "application/json" }];
@@ -31,6 +28,12 @@ export async function openEngine(server, demo) {
   const { database } = server.platform;
   // Rows are picked where they were made, so that both engines get the same ones.
   const { db } = contextFor(demo.platform, demo.admin.academyId);
+  // Ids differ from run to run, and the row picked must not, so its owner goes by number.
+  const owners = [...demo.batches, ...demo.swimmers, demo.admin, ...demo.coaches].map(
+    ({ id, uid }) => id ?? uid,
+  );
+  const withoutIds = (row) =>
+    JSON.stringify(row).replace(/[0-9a-f-]{36}/g, (id) => owners.indexOf(id));
   async function first(table, where = {}) {
     const rows = await db
       .selectFrom(table)

@@ -132,6 +132,7 @@ export const EXAMPLES = {
   }),
   "POST /plans": ({ demo }) => ({ body: { date: demo.today } }),
   "POST /plans/:id/completions": ownPlan,
+  "DELETE /plans/:id/completions": ownPlan,
   "GET /goals/baselines": ({ known: { swimmerId, event } }) => ({ query: { swimmerId, event } }),
   "POST /goals": ({ known: { event } }) => ({ body: { event } }),
   "POST /goals/batch": ({ known: { event } }) => ({ body: { event } }),
