@@ -188,3 +188,13 @@ test("a long list keeps its place, and draws no more rows, while another screen 
   await expect(wanted).toBeInViewport();
   expect(await rows.count()).toBeLessThan(100);
 });
+
+test("the chosen tab stays in view when the window narrows", async ({ academy, open }) => {
+  const { id } = await academy.swimmer(await academy.batch());
+  const viewport = { width: 1280, height: 800 };
+  const page = await open(academy.admin, `/app/swimmers/${id}`, { viewport });
+  const tab = page.getByRole("tab", { name: "Attendance" });
+  await tab.click();
+  await page.setViewportSize({ width: 360, height: 780 });
+  await expect(tab).toBeInViewport();
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SPACE } from "@/constants";
 import { useColors } from "@/hooks/useColors";
@@ -12,9 +12,13 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
   const colors = useColors();
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
-  useEffect(() => {
-    strip.current?.scrollTo({ x: offsets.current.get(props.value) ?? 0 });
-  }, [props.value]);
+  const revealChosen = useCallback(
+    (animated: boolean): void => {
+      strip.current?.scrollTo({ x: (offsets.current.get(props.value) ?? 0) - LEAD_IN, animated });
+    },
+    [props.value],
+  );
+  useEffect(() => revealChosen(true), [revealChosen]);
 
   return (
     <ScrollView
@@ -23,6 +27,7 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
       role="tablist"
       aria-label={props.label}
       showsHorizontalScrollIndicator={false}
+      onLayout={() => revealChosen(false)}
       style={[styles.strip, { borderColor: colors.hairline }]}
       contentContainerStyle={styles.content}
     >
@@ -33,9 +38,8 @@ export function ScrollTabs<Value>(props: ChoiceProps<Value>): ReactElement {
             key={String(value)}
             {...{ label, selected }}
             onLayout={({ nativeEvent }) => {
-              const x = nativeEvent.layout.x - LEAD_IN;
-              offsets.current.set(value, x);
-              if (selected) strip.current?.scrollTo({ x, animated: false });
+              offsets.current.set(value, nativeEvent.layout.x);
+              if (selected) revealChosen(false);
             }}
             onPress={() => props.onChange(value)}
             style={[styles.tab, { borderColor: selected ? colors.accent : colors.canvas }]}

@@ -21,7 +21,7 @@ export function StatTile({ label, value, icon, tone, hint, onPress }: Props): Re
     <Card onPress={onPress} style={[styles.tile, useIsWide() && styles.wide]}>
       <Row>
         <Text
-          variant={value.length > (icon ? 7 : 10) ? "heading" : "figure"}
+          variant={value.length > (icon ? 7 : 9) ? "heading" : "figure"}
           tone={icon ? "text" : tone}
           grow
         >
